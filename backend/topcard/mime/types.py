@@ -14,6 +14,7 @@ class Address:
 @dataclass(frozen=True, slots=True)
 class Attachment:
     name: str
+    """Empty when the sender gave none."""
     content_type: str
     content: bytes = field(repr=False)
     content_id: str | None = None
@@ -57,3 +58,8 @@ class ParsedMessage:
     """The HTML part, not sanitised."""
     calendar_parts: tuple[str, ...] = ()
     attachments: tuple[Attachment, ...] = ()
+
+    @property
+    def attachment_names(self) -> list[str]:
+        """The names of the named parts, inline images included."""
+        return [attachment.name for attachment in self.attachments if attachment.name]
