@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+
+import { Text, type TextProps } from './text';
+
+export function SectionLabel({ style, ...props }: TextProps) {
+  return (
+    <Text
+      role="heading"
+      variant="label"
+      color="textSecondary"
+      style={[styles.label, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {
+    marginTop: spacing.lg,
+    marginBottom: spacing.sm,
+    letterSpacing: 0.5,
+    textTransform: 'uppercase',
+  },
+});

@@ -1,0 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+export type Appearance = (typeof APPEARANCES)[number];
+
+export const useAppearanceStore = create<{ appearance: Appearance }>()(
+  persist(() => ({ appearance: 'system' as Appearance }), {
+    name: 'topcard.appearance',
+    storage: createJSONStorage(() => AsyncStorage),
+    // The root component restores it while the splash screen is showing.
+    skipHydration: true,
+  }),
+);
+
+export function setAppearance(appearance: Appearance): void {
+  useAppearanceStore.setState({ appearance });
+}
