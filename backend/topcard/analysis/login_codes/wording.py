@@ -13,7 +13,7 @@ _WORD_START = r"(?<![a-z])"
 _WORD_END = r"(?![a-z])"
 
 CODE_NOUN = _compile_alternatives(
-    r"(?:code|kode|kod[ua]?|koodi|c[oó]digo|codice|(?<![a-z])cod|pin|otp|tan|2fa|mfa|token|clave"
+    r"(?:code|kode|kod(?:a|u|unuz)?|koodi|c[oó]digo|codice|(?<![a-z])cod|pin|otp|tan|2fa|mfa|token|clave"
     rf"|password|passwort|kennwort|senha|contraseña|mot de passe|şifre\w{{0,4}}|mã){_WORD_END}",
     r"verification number|ma (?:xac|kich)|口令|код|пароль|κωδικ|קוד|رمز|كود|کد|कोड|ओटीपी|รหัส",
     r"[验驗][证證][码碼]|校[验驗][码碼]|[动動][态態]密?[码碼]|[确確][认認][码碼]|安全[码碼]|代[码碼]|[认認][证證][码碼]",
@@ -77,7 +77,8 @@ OTHER_NUMBER_LABEL = _compile_alternatives(
 )
 
 OTHER_NUMBER_UNIT = re.compile(
-    r" ?(?:[%€£$元円원年년]|(?:usd|eur|gbp|inr|dollars|euros?|points|miles|items|users|lines|руб)\b)"
+    r" ?(?:[%€£$元円원年년]"
+    r"|(?:usd|eur|gbp|inr|dollars|euros?|points|miles|items|users|lines|руб)\b)"
     r"| (?:\w{1,15} ){1,2}(?:street|st|avenue|ave|road|rd|blvd|parkway|pkwy|drive|way)\b"
 )
 

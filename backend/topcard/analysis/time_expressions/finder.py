@@ -9,7 +9,12 @@ from zoneinfo import ZoneInfo
 
 from topcard.analysis.time_expressions.calendar_days import CALENDAR_RULES, HOLIDAY_TRIGGER
 from topcard.analysis.time_expressions.clock_times import find_clock_times
-from topcard.analysis.time_expressions.relative_days import DURATION, RELATIVE_RULES, add_duration
+from topcard.analysis.time_expressions.relative_days import (
+    DURATION,
+    END_OF_DAY,
+    RELATIVE_RULES,
+    add_duration,
+)
 from topcard.analysis.time_expressions.rules import Reference
 from topcard.analysis.time_expressions.types import ClockMatch, DayKind, DayMatch, TimeExpression
 from topcard.analysis.time_expressions.vocabulary import MONTH, WEEKDAY, compile_pattern
@@ -35,6 +40,7 @@ _OFFSET_BEFORE_DAY = compile_pattern(
     rf"\b{DURATION} (?P<direction>from|after|before|prior to) (?:the )?\Z"
 )
 _WEEKDAY_BEFORE_DATE = compile_pattern(rf"\b(?:(?:this|next) )?{WEEKDAY}\.?,? \(?(?:the )?\Z")
+_END_OF_DAY = compile_pattern(END_OF_DAY)
 _DAY_SEPARATOR = compile_pattern(r",? \(?(?:on |the )?")
 _TIME_CONNECTOR = compile_pattern(
     r"T|[,.)]? ?(?:[-@|·(] ?)?(?:(?:at|by|on|from|around|about|before|until|in|the|of|time:"
@@ -121,7 +127,8 @@ def _merge_adjacent_days(text: str, days: list[DayMatch]) -> list[DayMatch]:
             day.start < merged[-1].end or _DAY_SEPARATOR.fullmatch(text, merged[-1].end, day.start)
         ):
             previous = merged.pop()
-            precise = previous if previous.kind is DayKind.CALENDAR else day
+            is_suffix = _END_OF_DAY.fullmatch(text, day.start, day.end) is not None
+            precise = previous if previous.kind is DayKind.CALENDAR or is_suffix else day
             day = replace(precise, start=min(previous.start, day.start), end=day.end)
         merged.append(day)
     return merged
