@@ -1,0 +1,70 @@
+"""Recognises the parts of an email body that carry no content."""
+
+import re
+
+_GREETING_WORDS = (
+    r"hi|hello|hey|hiya|dear|greetings|good (?:morning|afternoon|evening|day)|morning"
+    r"|hola|querid[oa]|estimad[oa]s?|bonjour|bonsoir|salut|cher|chère|hallo|liebe[rs]?"
+    r"|sehr geehrter?|guten (?:tag|morgen)|ciao|gentile|olá|oi|prezad[oa]|hej|hoi|beste"
+    r"|привет|здравствуйте|добрый день|уважаем(?:ый|ая)|مرحبا|مرحباً|שלום|नमस्ते"
+)
+_NAME = r"[^\W\d_][\w'’.-]{0,24}"
+_CAPITALISED_NAME = r"[A-ZÀ-ÞА-Я][\w'’.]{0,24}"
+_NAME_LIST = rf"{_CAPITALISED_NAME}(?:(?: and | & | ?/ ?|, | ){_CAPITALISED_NAME}){{0,3}}"
+
+GREETING_PATTERN = re.compile(
+    # "Hi Sam," and "Hello!", on their own line or before the first sentence.
+    rf"¡?(?i:{_GREETING_WORDS})(?:,? (?:{_NAME_LIST}|{_NAME}(?: {_NAME})?(?=[,:!]|$)))?"
+    r"(?: ?[,:;!.،]+| [-–—]+|$)\s*"
+    # A line that holds only names, such as "Sam and Lee:".
+    rf"|(?!(?:Yes|No|Sure|OK|Ok|Thanks|Done|Approved|Agreed)\b){_NAME_LIST} ?(?:[,:;]|[-–—]+)$"
+    r"|.{1,12}(?:様|さま|さん|님)[,、]?$|.{0,12}(?:你好|您好|こんにちは|안녕하세요)[,，:：!！。.、]?\s*"
+)
+
+SIGN_OFF_PATTERN = re.compile(
+    r"(?:(?:many )?thanks(?: again| so much| a lot| in advance)?|thank you|thx|cheers|best"
+    r"|(?:(?:thanks and|best|kind|warm|warmest) )?regards|best wishes|all the best|warmly"
+    r"|(?:yours )?sincerely|yours(?: truly| faithfully)?|(?:lots of )?love|take care"
+    r"|(?:talk|speak|see you) soon|(?:un )?saludos?|un abrazo|gracias|cordialement|merci"
+    r"|(?:viele|liebe|beste|mit freundlichen) grü(?:ß|ss)en?|с уважением|спасибо)"
+    rf"(?:[,.!]{{0,3}}|[,.!]? [-–—]? ?(?-i:{_NAME_LIST})\.?)",
+    re.IGNORECASE,
+)
+
+FOOTER_PATTERN = re.compile(
+    r"unsubscribe|opt[ -]out\b|all rights reserved|©|\bcopyright (?:\(c\) ?)?\d{4}"
+    r"|you(?:'re| are| have|'ve)? (?:currently )?(?:receiv(?:ed|ing)|getting|subscribed) "
+    r"(?:this|these|to|as)\b"
+    r"|this (?:e-?mail|message|newsletter) (?:was sent (?:to|by|from)|is (?:intended|confidential"
+    r"|the property)|(?:and any|may contain|contains confidential))"
+    r"|intended recipient|privacy (?:policy|notice|statement)|terms (?:of (?:use|service)|apply)"
+    r"|(?:manage|update|change) (?:your )?(?:e-?mail |notification )?(?:preferences|subscription)"
+    r"|(?:do not|don't) (?:reply|respond) (?:directly )?to this|automat\w+ (?:e-?mail|message)\b"
+    r"|to be removed from|^sent (?:from my|via|with)\b|^get outlook for",
+    re.IGNORECASE,
+)
+
+NAVIGATION_PATTERN = re.compile(
+    r"(?:view|read|open|see) (?:\w+ ){0,3}(?:in (?:your |a |the )?(?:web )?browser|online\b"
+    r"|as a web ?page|on the web)|(?:trouble|problems?|difficulty) (?:viewing|reading|seeing)"
+    r"|(?:can't|cannot|unable to) (?:see|view|read) (?:this|the|images)|not displaying"
+    r"|web version|(?:address book|safe senders?)\b|^(?:advertisement|sponsored)\b"
+    r"|^(?:caution|warning|external)\b.{0,60}(?:outside|external)|reply above this line"
+    r"|^(?:from|to|cc|bcc|sent|date|subject|reply-to|importance|url) ?:|\bwrote:$"
+    r"|(?:original|forwarded) message|forwarded by|pgp sign|^hash: | \| .{1,40} \| ",
+    re.IGNORECASE,
+)
+
+COURTESY_PATTERN = re.compile(
+    r"^(?:i |we )?(?:hope|trust) (?:that )?(?:you|this|all|your|everything|things|the week)"
+    r"|^how(?: are|'s| is| was| have) (?:you|it going|things|everything|your (?:week|day))"
+    r"|^(?:many )?thank(?:s| you)\b[^,;:\d–—]{0,60}$|^(?:sorry|apologies) for\b[^,;]{0,40}$"
+    r"|\b(?:any|have|with|further|other) (?:\w+ )?(?:questions?|concerns|queries)\b"
+    r"|hesitate to|feel free to|(?:need|want) anything else|look(?:ing)? forward to"
+    r"|^have an? (?:good|great|nice|lovely)|^happy (?:monday|friday|new year)\W*$"
+    r"|^(?:just )?(?:a )?(?:quick (?:one|question|note|update)|fyi|good news|heads[ -]up)\W*$"
+    r"|(?:ignore|disregard) this|^if (?:this was|you did(?:n't| not))|\bclick (?:here|below)"
+    r"|^espero que|^j'espère que|^ich hoffe|お世話になって|お疲れ様|よろしくお願い",
+    re.IGNORECASE,
+)
+"""Sentences that belong to the body but say nothing specific to this email."""

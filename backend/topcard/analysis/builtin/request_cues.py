@@ -1,0 +1,83 @@
+"""Grammatical and lexical cues that a sentence makes a request or a proposal."""
+
+import re
+
+from topcard.analysis.builtin.sentences import normalize_apostrophes
+
+MAX_SENTENCE_LENGTH = 400
+
+_CONTACT_VERBS = "call|e-?mail|contact|reply|respond|phone|text|ping|write|fax|page|reach"
+_TASK_VERBS = (
+    "send|forward|review|check|confirm|approve|sign|submit|complete|fill|update|add|remove|print"
+    "|prepare|provide|schedule|set|book|arrange|bring|pay|return|share|upload|read|look|take|make"
+    "|give|get|put|tell|ask|advise|verify|change|fix|keep|hold|pick|come|join|attend|register"
+    "|rsvp|help|handle|follow|work|talk|discuss|meet|plan|use|try|go|find|remember|remind|let"
+    "|start|stop|run|order|buy|leave|include|consider|think|save|copy|delete|cancel|renew"
+)
+_LINK_VERBS = "click|visit|download|learn|see|view|shop|discover|enjoy|watch|browse|log"
+_ACTION_VERBS = f"{_CONTACT_VERBS}|{_TASK_VERBS}"
+_LEAD_WORDS = "(?:(?:and|also|so|then|just|now|but|or|ok|okay|otherwise|simply),? ){0,2}"
+_START = rf"^\W{{0,4}}{_LEAD_WORDS}"
+_CLAUSE_START = rf"(?:[,;:]|\s-|--)\s?{_LEAD_WORDS}"
+
+_CUES = {
+    "please": r"\b(?:please|pls|plz|kindly)\b",
+    "please_action": rf"\b(?:please|pls|plz|kindly),? (?:\w+ )?(?:{_ACTION_VERBS})\b",
+    "please_inform": r"\bplease (?:note|find|see|be (?:advised|aware)|accept|excuse|disregard)",
+    "modal_you": r"\b(?:can|could|would|will) (?:you|u|someone|somebody|one of you|either of)\b",
+    "modal_we": r"\b(?:can|could|shall|should|may) (?:we|i)\b",
+    "question": r"\?",
+    "auxiliary_question": rf"{_START}(?:do|does|did|are|is|have|has|was|were) (?:you|we)\b",
+    "open_question": rf"{_START}(?:what|why|how|who|where|which)\b",
+    "suggestion_question": r"\b(?:how|what) about\b|\bwhy (?:don'?t|not)\b|\bwhat (?:time|day)\b",
+    "invitation": r"\b(?:you (?:like|want|care|mind|interested|willing)|wanna|invited?)\b",
+    "availability": r"\b(?:available|availability|convenient|free (?:on|for|to|at)|works? for)\b",
+    "let_me_know": r"\blet (?:me|us|\w+) know\b|\blmk\b|\bget back to (?:me|us)\b",
+    "keep_informed": r"\bkeep (?:me|us)\b|\b(?:tell|give|send|e-?mail|call|show) (?:me|us)\b",
+    "lets": r"\blet'?s\b",
+    "imperative_contact": rf"{_START}(?:{_CONTACT_VERBS})\b",
+    "imperative_task": rf"{_START}(?:{_TASK_VERBS})\b",
+    "imperative_link": rf"(?:{_START}|{_CLAUSE_START}|please )(?:{_LINK_VERBS})\b",
+    "imperative_clause": rf"{_CLAUSE_START}(?:{_ACTION_VERBS})\b",
+    "reminder": r"\b(?:don'?t forget|do not forget|(?:make|be) sure|remember to|reminder)\b",
+    "you_obligation": r"\byou(?:'ll| will)? (?:\w+ )?(?:need|must|should|have to|ought)\b",
+    "you_option": r"\byou (?:can|could|may|might)\b",
+    "we_obligation": r"\bwe(?:'ll| will)? (?:\w+ )?(?:need|must|should|have to|ought)\b",
+    "we_option": r"\b(?:we (?:can|could|might)|(?:maybe|perhaps) (?:we|you))\b",
+    "speaker_need": r"\b(?:i|we) (?:\w+ )?need\b",
+    "speaker_wish": r"\b(?:i|we)(?:'d| would) (?:\w+ )?(?:like|love|prefer)\b|\b(?:i|we) want\b",
+    "wish_for_you": r"\b(?:like|want|need|ask|asking|encourage|urge|invite) (?:for |that )?you\b",
+    "need_from_you": r"\b(?:need|like|want|appreciate|awaiting|for) your\b|\bfrom you\b",
+    "appreciation": r"\bappreciate|\b(?:would|it'd) be (?:\w+ )?(?:great|helpful|good|nice)\b",
+    "suggestion": r"\b(?:suggest|propose|recommend|request(?:ed|ing)?|wondering|hoping)\b",
+    "if_you_could": r"\bif you (?:can|could|would|get a|have (?:a|time))\b|\bwhen you\b",
+    "conditional": r"\bif\b",
+    "courtesy": r"\b(?:questions?|hesitate|feel free)\b",
+    "meeting": r"\b(?:meet|get together|lunch|dinner|coffee|drinks?|chat|catch up|talk)\b",
+    "meeting_noun": r"\b(?:meeting|conference|appointment|interview)\b",
+    "discussion": r"\bdiscuss\b",
+    "contact_verb": r"\b(?:call|contact|reply|respond)\b",
+    "delivery_verb": r"\b(?:send|forward|provide|submit|return)\b",
+    "review_verb": r"\b(?:review|look at|take a look|check|comments?|thoughts|feedback)\b",
+    "scheduling_verb": r"\b(?:schedule|set up|arrange|attend|join|plan)\b",
+    "time": r"\b(?:today|tomorrow|tonight|(?:mon|tues|wednes|thurs|fri)day|(?:next|this) week)\b",
+    "urgency": r"\b(?:asap|as soon as|urgent|immediately|deadline|no later than)\b",
+    "second_person": r"\b(?:you|your)\b",
+    "object_me": r"\b(?:me|us)\b",
+    "speaker_subject": rf"{_START}i\b",
+    "speaker_commitment": r"\b(?:i|we)(?:'ll| will| am going to|'m going to)\b",
+    "third_person": r"\b(?:he|she|they)\b",
+    "nominal_subject": rf"{_START}(?:the|this|it|there|that|these|our|a|an)\b",
+    "past_tense": r"\b(?:was|were|had|did|said|sent|told|(?:i|we|he|she|they) \w{2,15}ed)\b",
+    "copula": r"\b(?:is|are)\b",
+    "negation": r"n't\b|\b(?:not|never|no)\b",
+    "thanks": r"\b(?:thanks?|hope|glad|sorry|look(?:ing)? forward)\b",
+    "attachment": r"\b(?:attached|enclosed)\b",
+    "marketing": r"\b(?:free|offers?|click|online|website|subscri\w+|receive)\b|!|\$|%",
+}
+_CUE_PATTERNS = {name: re.compile(pattern) for name, pattern in _CUES.items()}
+
+
+def extract_request_features(sentence: str) -> dict[str, float]:
+    text = normalize_apostrophes(sentence[:MAX_SENTENCE_LENGTH]).lower()
+    return {name: 1.0 for name, pattern in _CUE_PATTERNS.items() if pattern.search(text)}

@@ -1,0 +1,138 @@
+"""Splits an email body into its greeting and its content sentences."""
+
+import re
+from dataclasses import dataclass
+
+from topcard.analysis.builtin.boilerplate import (
+    FOOTER_PATTERN,
+    GREETING_PATTERN,
+    NAVIGATION_PATTERN,
+    SIGN_OFF_PATTERN,
+)
+
+MAX_TEXT_LENGTH = 6_000
+MAX_SENTENCE_COUNT = 30
+MIN_WRAPPED_LINE_LENGTH = 55
+MAX_WRAPPED_LINE_LENGTH = 82
+MAX_SIGNATURE_LINE_LENGTH = 60
+
+# Zero-width characters pad preheaders. U+200C and U+200D stay inside words, where scripts need them.
+_INVISIBLE_PATTERN = re.compile(
+    r"[\u00ad\u034f\u200b\u2060\u2800\ufeff\u202a-\u202e\u2066-\u2069]|(?<!\S)[\u200c\u200d]+"
+)
+_LINK_PATTERN = re.compile(
+    r"[<(\[] ?(?:https?://|mailto:|cid:|image:)[^>)\]]{0,2000}[>)\]]|<<[^>]{0,200}>>|\[image\]"
+    r"|(?:https?://|www\.)\S*[^\s.,;:!?)]",
+    re.IGNORECASE,
+)
+_RULE_PATTERN = re.compile(r"[-=_*~#+─━]{3,}")
+_BULLET_PATTERN = re.compile(r"(?:[-*•·–]|#{1,3}|\d{1,2}[.)]) ")
+_FIELD_PATTERN = re.compile(r"[A-Z][\w /-]{1,20}: ")
+_EMPHASIS_PATTERN = re.compile(r"(?<!\w)\*{1,2}(\w[^*]{0,200})\*{1,2}(?!\w)")
+_SPACE_BEFORE_PUNCTUATION_PATTERN = re.compile(r":? (?=[.,](?: |$))")
+_BOUNDARY_PATTERN = re.compile(r"[.!?…؟।][\"'”’)]? |[。！？][」』]?")
+_ABBREVIATION_PATTERN = re.compile(
+    r"(?:\b(?:Mrs?|Ms|Dr|Prof|St|Jr|Sr|No|Inc|Corp|Co|Ltd|vs|approx|ext|e\.g|i\.e|[A-Z]"
+    r"|Jan|Feb|Aug|Sept?|Oct|Nov|Dec|Mon|Tues?|Wed|Thur?s?|Fri))\. $"
+)
+_TIME_SUFFIX_PATTERN = re.compile(r"[ap]\.m\. (?:[A-Z]{2,4}\b|[A-Z][a-z]{2,5}day\b)")
+
+
+@dataclass(frozen=True, slots=True)
+class Body:
+    greeting: str
+    sentences: tuple[str, ...]
+
+
+def parse_body(text: str) -> Body:
+    """Return the start of `text` without links, quoted lines, sign-off and footers."""
+    lines = [_clean_line(line) for line in text[:MAX_TEXT_LENGTH].splitlines()]
+    greeting = ""
+    sentences: list[str] = []
+    paragraphs = _unwrap_lines(lines)
+    for index, paragraph in enumerate(paragraphs):
+        if sentences and _starts_signature(paragraphs, index):
+            break
+        if not greeting and len(sentences) <= 2 and (match := GREETING_PATTERN.match(paragraph)):
+            greeting = match.group().strip()
+            paragraph = paragraph[match.end() :]
+        sentences += filter(_has_content, split_sentences(paragraph))
+        if len(sentences) >= MAX_SENTENCE_COUNT:
+            break
+    return Body(greeting, tuple(dict.fromkeys(sentences[:MAX_SENTENCE_COUNT])))
+
+
+def split_sentences(paragraph: str) -> list[str]:
+    sentences = []
+    start = 0
+    for match in _BOUNDARY_PATTERN.finditer(paragraph):
+        end = match.end()
+        is_false_boundary = match.group().startswith((".", "…")) and (
+            paragraph[end : end + 1].islower()
+            or _ABBREVIATION_PATTERN.search(paragraph, max(0, end - 10), end)
+            or _TIME_SUFFIX_PATTERN.match(paragraph, max(0, end - len("a.m. ")))
+        )
+        if not is_false_boundary:
+            sentences.append(paragraph[start:end].strip())
+            start = end
+    sentences.append(paragraph[start:].strip())
+    return [sentence for sentence in sentences if sentence]
+
+
+def normalize_apostrophes(text: str) -> str:
+    """Return `text` with the ASCII apostrophe that the patterns expect; indexes are unchanged."""
+    return text.replace("’", "'")
+
+
+def _clean_line(line: str) -> str:
+    if line.lstrip().startswith(">"):
+        return ""
+    line = _RULE_PATTERN.sub(" ", _INVISIBLE_PATTERN.sub("", line))
+    return " ".join(line.split())
+
+
+def _unwrap_lines(lines: list[str]) -> list[str]:
+    paragraphs: list[str] = []
+    previous_line = ""
+    for line in lines:
+        if line and previous_line and _continues_line(previous_line, line):
+            paragraphs[-1] += f" {line}"
+        elif line:
+            paragraphs.append(line)
+        previous_line = line
+    return [cleaned for paragraph in paragraphs if (cleaned := _remove_markup(paragraph))]
+
+
+def _continues_line(previous_line: str, line: str) -> bool:
+    if _BULLET_PATTERN.match(line) or _FIELD_PATTERN.match(line):
+        return False
+    if GREETING_PATTERN.fullmatch(previous_line) or SIGN_OFF_PATTERN.fullmatch(line):
+        return False
+    return (
+        line[0].islower()
+        or MIN_WRAPPED_LINE_LENGTH <= len(previous_line) <= MAX_WRAPPED_LINE_LENGTH
+    )
+
+
+def _remove_markup(paragraph: str) -> str:
+    if bullet := _BULLET_PATTERN.match(paragraph):
+        paragraph = paragraph[bullet.end() :]
+    paragraph = _EMPHASIS_PATTERN.sub(r"\1", _LINK_PATTERN.sub("", paragraph))
+    return _SPACE_BEFORE_PUNCTUATION_PATTERN.sub("", " ".join(paragraph.split()))
+
+
+def _starts_signature(paragraphs: list[str], index: int) -> bool:
+    """A "Thanks!" that more prose follows is part of the message."""
+    following = paragraphs[index + 1 : index + 2]
+    return bool(SIGN_OFF_PATTERN.fullmatch(paragraphs[index])) and all(
+        len(paragraph) <= MAX_SIGNATURE_LINE_LENGTH for paragraph in following
+    )
+
+
+def _has_content(sentence: str) -> bool:
+    sentence = normalize_apostrophes(sentence)
+    return (
+        any(character.isalnum() for character in sentence)
+        and not FOOTER_PATTERN.search(sentence)
+        and not NAVIGATION_PATTERN.search(sentence)
+    )
