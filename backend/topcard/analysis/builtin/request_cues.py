@@ -73,6 +73,10 @@ _CUES = {
     "negation": r"n't\b|\b(?:not|never|no)\b",
     "thanks": r"\b(?:thanks?|hope|glad|sorry|look(?:ing)? forward)\b",
     "attachment": r"\b(?:attached|enclosed)\b",
+    "possibility": r"\b(?:is it|would it be|if) possible\b|\bany chance\b|\bto see if\b",
+    "get_together": r"\b(?:get(?:ting)? together|meet (?:with )?you|join (?:you|us|me)|see you)\b",
+    "prohibition": rf"{_START}(?:don'?t|do not)\b",
+    "mail_settings": r"\b(?:inbox|address book|unsubscribe|preferences|e-?mails|help cent\w+)\b",
     "marketing": r"\b(?:free|offers?|click|online|website|subscri\w+|receive)\b|!|\$|%",
 }
 _CUE_PATTERNS = {name: re.compile(pattern) for name, pattern in _CUES.items()}

@@ -5,7 +5,7 @@ import re
 from topcard.analysis.builtin.linear_model import compute_log_odds, compute_sigmoid, load_weights
 from topcard.analysis.builtin.request_cues import extract_request_features
 
-REQUEST_THRESHOLD = 0.5
+REQUEST_THRESHOLD = 0.4
 TRANSLATED_REQUEST_PROBABILITY = 0.8
 
 _WEIGHTS = load_weights("requests")
@@ -22,7 +22,3 @@ def compute_request_probability(sentence: str) -> float:
     if _TRANSLATED_REQUEST_PATTERN.search(sentence):
         return TRANSLATED_REQUEST_PROBABILITY
     return compute_sigmoid(compute_log_odds(extract_request_features(sentence), _WEIGHTS))
-
-
-def is_request(sentence: str) -> bool:
-    return compute_request_probability(sentence) >= REQUEST_THRESHOLD

@@ -1,0 +1,22 @@
+"""The structured facts that the extractors find in one message."""
+
+from dataclasses import dataclass
+
+from topcard.analysis.plans import ExtractedPlan, extract_plans
+from topcard.analysis.types import AnalysisInput, DueDate
+
+
+@dataclass(frozen=True, slots=True)
+class Findings:
+    login_code: str | None = None
+    due_date: DueDate | None = None
+    plans: tuple[ExtractedPlan, ...] = ()
+
+    @property
+    def confirmed_plan(self) -> ExtractedPlan | None:
+        """The first invite or booking; a proposal in prose is neither."""
+        return next((plan for plan in self.plans if plan.is_invite or plan.is_certain), None)
+
+
+def extract_findings(analysis_input: AnalysisInput) -> Findings:
+    return Findings(plans=extract_plans(analysis_input))

@@ -1,0 +1,97 @@
+"""Facts about one message that both ranking and summarising use."""
+
+import re
+from dataclasses import dataclass
+
+from topcard.analysis.builtin.boilerplate import COURTESY_PATTERN
+from topcard.analysis.builtin.categories import Category, classify_message
+from topcard.analysis.builtin.names import get_first_name
+from topcard.analysis.builtin.requests import REQUEST_THRESHOLD, compute_request_probability
+from topcard.analysis.builtin.sentences import normalize_apostrophes, parse_body
+from topcard.analysis.types import AnalysisInput
+
+MAX_SCORED_SENTENCE_COUNT = 15
+
+# The request model counts these as requests, but they only point at information.
+_POINTER_PATTERN = re.compile(
+    r"\b(?:please|kindly) (?:note|find|see|be (?:advised|aware)|accept|excuse|disregard|ignore)\b"
+    r"|\bno (?:need|action|reply)\b|\bnothing (?:needed|to do)\b",
+    re.IGNORECASE,
+)
+
+
+@dataclass(frozen=True, slots=True)
+class Sentence:
+    text: str
+    is_courtesy: bool
+    request_probability: float
+
+    @property
+    def is_request(self) -> bool:
+        return self.request_probability >= REQUEST_THRESHOLD
+
+
+@dataclass(frozen=True, slots=True)
+class Signals:
+    category: Category
+    sentences: tuple[Sentence, ...]
+    is_in_to: bool
+    is_in_cc: bool
+    is_greeted: bool
+    """True when the greeting or the first sentence names the user."""
+    is_addressee: bool
+    """True when the body's "you" means the user, and not only another recipient."""
+
+    @property
+    def request_probability(self) -> float:
+        return max((sentence.request_probability for sentence in self.sentences), default=0.0)
+
+    @property
+    def has_request(self) -> bool:
+        return any(sentence.is_request for sentence in self.sentences)
+
+
+def extract_signals(analysis_input: AnalysisInput) -> Signals:
+    message = analysis_input.message
+    category = classify_message(analysis_input)
+    body = parse_body(message.new_text)
+    user_addresses = analysis_input.user_addresses
+    is_in_to = any(recipient.address in user_addresses for recipient in message.to)
+    opening = " ".join([body.greeting, *body.sentences[:1]])
+    first_name = get_first_name(analysis_input.user_name)
+    is_greeted = bool(first_name) and first_name.casefold() in re.findall(
+        r"\w+", opening.casefold()
+    )
+    return Signals(
+        category=category,
+        sentences=score_sentences(body.sentences, detects_requests=category is Category.PERSONAL),
+        is_in_to=is_in_to,
+        is_in_cc=any(recipient.address in user_addresses for recipient in message.cc),
+        is_greeted=is_greeted,
+        is_addressee=is_greeted or (is_in_to and not _greets_recipient(analysis_input, opening)),
+    )
+
+
+def score_sentences(texts: tuple[str, ...], *, detects_requests: bool) -> tuple[Sentence, ...]:
+    sentences = []
+    for index, text in enumerate(texts):
+        is_courtesy = bool(COURTESY_PATTERN.search(normalize_apostrophes(text)))
+        is_candidate = (
+            detects_requests
+            and index < MAX_SCORED_SENTENCE_COUNT
+            and not is_courtesy
+            and not _POINTER_PATTERN.search(text)
+        )
+        probability = compute_request_probability(text) if is_candidate else 0.0
+        sentences.append(Sentence(text, is_courtesy, probability))
+    return tuple(sentences)
+
+
+def _greets_recipient(analysis_input: AnalysisInput, opening: str) -> bool:
+    """Return whether the first words name a recipient other than the user."""
+    first_words = re.findall(r"\w+", opening)[:3]
+    return any(
+        get_first_name(recipient.name) in first_words
+        for recipient in analysis_input.message.to
+        if recipient.address not in analysis_input.user_addresses
+    )
