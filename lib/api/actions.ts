@@ -1,0 +1,17 @@
+import { apiClient } from './client';
+import type { ActionKind, ActionPayload, ActionResponse, ResponseBody } from './types';
+
+export type RecentActions = ResponseBody<'/actions', 'get'>;
+
+/** The server applies each `id` at most once, so the request is safe to repeat. */
+export async function postAction<Kind extends ActionKind>(
+  kind: Kind,
+  id: string,
+  payload: ActionPayload<Kind>,
+): Promise<ActionResponse<Kind>> {
+  return (await apiClient.post<ActionResponse<Kind>>(`/actions/${kind}`, { ...payload, id })).data;
+}
+
+export async function fetchRecentActions(): Promise<RecentActions> {
+  return (await apiClient.get<RecentActions>('/actions')).data;
+}

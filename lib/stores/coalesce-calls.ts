@@ -1,0 +1,23 @@
+/**
+ * Returns a function that runs `task` without overlap. Calls made during a run share one further
+ * run, so every caller's promise settles with a run that began after its call.
+ */
+export function coalesceCalls(task: () => Promise<void>): () => Promise<void> {
+  let currentRun: Promise<void> | null = null;
+  let nextRun: Promise<void> | null = null;
+
+  function startRun(): Promise<void> {
+    nextRun = null;
+    currentRun = task().finally(() => {
+      currentRun = null;
+    });
+    return currentRun;
+  }
+
+  return () => {
+    if (nextRun) return nextRun;
+    if (!currentRun) return startRun();
+    nextRun = currentRun.then(startRun, startRun);
+    return nextRun;
+  };
+}
