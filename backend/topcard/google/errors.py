@@ -25,6 +25,10 @@ class InvalidRequestError(GoogleError):
     """Google rejected the request itself. A retry cannot succeed."""
 
 
+class ConflictError(InvalidRequestError):
+    """The resource id is already in use, or the resource changed since it was read."""
+
+
 class FilterLimitError(InvalidRequestError):
     """The account already has the maximum number of filters."""
 
@@ -35,6 +39,10 @@ class TransientError(GoogleError):
     def __init__(self, message: str, retry_after_seconds: float = 1.0) -> None:
         super().__init__(message)
         self.retry_after_seconds = retry_after_seconds
+
+
+class UnconfirmedRequestError(TransientError):
+    """A server error or a lost response. Only an idempotent call is safe to repeat."""
 
 
 class SendOutcomeUnknownError(GoogleError):
