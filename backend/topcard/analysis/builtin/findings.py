@@ -2,6 +2,8 @@
 
 from dataclasses import dataclass
 
+from topcard.analysis.due_dates import find_due_date
+from topcard.analysis.login_codes import find_login_code
 from topcard.analysis.plans import ExtractedPlan, extract_plans
 from topcard.analysis.types import AnalysisInput, DueDate
 
@@ -19,4 +21,11 @@ class Findings:
 
 
 def extract_findings(analysis_input: AnalysisInput) -> Findings:
-    return Findings(plans=extract_plans(analysis_input))
+    message = analysis_input.message
+    return Findings(
+        login_code=find_login_code(message.subject, message.text),
+        due_date=find_due_date(
+            message.subject, message.new_text, analysis_input.received_at, analysis_input.time_zone
+        ),
+        plans=extract_plans(analysis_input),
+    )

@@ -16,7 +16,7 @@ MIN_WRAPPED_LINE_LENGTH = 55
 MAX_WRAPPED_LINE_LENGTH = 82
 MAX_SIGNATURE_LINE_LENGTH = 60
 
-# Zero-width characters pad preheaders. U+200C and U+200D stay inside words, where scripts need them.
+# Zero-width characters pad preheaders. Some scripts need U+200C and U+200D inside words.
 _INVISIBLE_PATTERN = re.compile(
     r"[\u00ad\u034f\u200b\u2060\u2800\ufeff\u202a-\u202e\u2066-\u2069]|(?<!\S)[\u200c\u200d]+"
 )
