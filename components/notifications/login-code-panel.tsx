@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Panel } from '@/components/ui/panel';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
+import { useNow } from '@/hooks/use-now';
+import { copyLoginCode } from '@/lib/notifications/copy-login-code';
+
+const COUNTDOWN_INTERVAL_MS = 1000;
+const LONG_CODE_LENGTH = 7;
+
+type LoginCodePanelProps = Pick<ViewProps, 'style'> & {
+  loginCode: { code: string; expires_at: string };
+};
+
+/** Shows a login code with Copy and a countdown. Renders nothing once the code has expired. */
+export function LoginCodePanel({ loginCode, style }: LoginCodePanelProps) {
+  const { t } = useTranslation('notifications');
+  const now = useNow(COUNTDOWN_INTERVAL_MS);
+  const remainingMs = Date.parse(loginCode.expires_at) - now.getTime();
+  if (remainingMs <= 0) return null;
+
+  const { code } = loginCode;
+  return (
+    <Panel tone="primary" style={[styles.panel, style]}>
+      <View style={styles.row}>
+        <Text
+          variant={code.length < LONG_CODE_LENGTH ? 'headline' : 'display'}
+          aria-label={t('code.spoken', { digits: [...code].join(' ') })}
+          style={styles.code}
+        >
+          {code}
+        </Text>
+        <Button
+          label={t('code.copy')}
+          icon="content-copy"
+          isCompact
+          onPress={() => copyLoginCode(code)}
+        />
+      </View>
+      <View style={styles.countdown}>
+        <Icon name="timer" size={16} tone="primary" />
+        <Text variant="secondary" tone="primary" style={styles.remaining}>
+          {t('code.remaining', { time: formatCountdown(remainingMs) })}
+        </Text>
+      </View>
+    </Panel>
+  );
+}
+
+function formatCountdown(remainingMs: number): string {
+  const totalSeconds = Math.ceil(remainingMs / 1000);
+  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  code: { letterSpacing: 2, fontVariant: ['tabular-nums'] },
+  countdown: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  remaining: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+});
