@@ -123,7 +123,12 @@ def test_numeric_date_order_follows_user_zone(zone_name, expected):
     assert find_local_time("Due 5/3/27", time_zone=ZoneInfo(zone_name)) == expected
 
 
-FRAGMENTS = ["by ", "in ", "the ", "of ", "at ", "31", "0", "2", "9999", "999 ", "th ", "/", "-", ":", ".", " ", "feb ", "may ", "fri ", "next ", "last ", "pm", "years ", "business days ", "after ", "end of ", "month ", "easter ", "twenty ", "ninth ", "UTC+", "ſ", "2099", "\n"]
+FRAGMENTS = [
+    *("by ", "in ", "the ", "of ", "at ", "next ", "last ", "after ", "end of ", "UTC+", "pm"),
+    *("31", "0", "2", "999 ", "2099", "9999", "th ", "twenty ", "ninth "),
+    *("feb ", "may ", "fri ", "month ", "years ", "business days ", "easter "),
+    *"/-:. ſ\n",
+]
 
 
 @settings(derandomize=True, deadline=None, max_examples=300)

@@ -166,7 +166,9 @@ function buildNotification(payload: NotificationPayload): Notification {
       onlyAlertOnce: true,
       showTimestamp: true,
       ...(body && { style: { type: AndroidStyle.BIGTEXT, text: body } }),
-      ...(loginCode && { timeoutAfter: Math.max(1, Date.parse(loginCode.expires_at) - Date.now()) }),
+      ...(loginCode && {
+        timeoutAfter: Math.max(1, Date.parse(loginCode.expires_at) - Date.now()),
+      }),
     },
     ios: {
       categoryId: kind,
