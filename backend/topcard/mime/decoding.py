@@ -34,7 +34,10 @@ def decode_header_text(value: str) -> str:
 
 def decode_parameter(part: Message, name: str, header: str = "content-type") -> str:
     """Return the decoded RFC 2231 or RFC 2047 parameter `name`, or an empty string."""
-    value = part.get_param(name, "", header)
+    try:
+        value = part.get_param(name, "", header)
+    except (TypeError, ValueError):  # `email` raises these for inconsistent RFC 2231 numbering.
+        return ""
     if isinstance(value, tuple):
         charset, _language, text = value
         return _collapse_whitespace(decode_bytes(_restore_bytes(text), charset))

@@ -16,6 +16,7 @@ _ADDRESS = re.compile(r"[^\s@<>,;\x00-\x1f]+@[^\s@<>,;\x00-\x1f]+")
 # One mailbox: quoted strings, comments and angle brackets may contain a separator.
 _MAILBOX = re.compile(r'(?:"(?:[^"\\]|\\.){0,500}+"|\([^()]{0,500}+\)|<[^<>]{0,500}+>|[^,;])++')
 _ANGLE_ADDRESS = re.compile(r"(.*)<([^<>]*@[^<>]*)>[^<>]*")
+_GROUP_NAME = re.compile(r'^[^":=]*:(?=.*\S)')
 _MAX_MAILBOX_CHARACTERS = 1_000
 _MAX_NESTING_CHARACTERS = 50
 _MESSAGE_ID = re.compile(r"<[!-;=?-~]{1,900}>")
@@ -76,7 +77,7 @@ def is_automated(message: Message, sender: Address) -> bool:
 
 def _parse_mailbox(mailbox: str) -> Address | None:
     if match := _ANGLE_ADDRESS.fullmatch(mailbox):
-        name, address = match.groups()
+        name, address = _GROUP_NAME.sub("", match.group(1)), match.group(2)
     elif mailbox.count("(") + mailbox.count(":") <= _MAX_NESTING_CHARACTERS:
         # `getaddresses` recurses once per comment and group.
         name, address = next(iter(getaddresses([mailbox])), ("", ""))

@@ -52,28 +52,6 @@ _CLIENT_SIGNATURE = re.compile(
 )
 
 
-def is_forward_subject(subject: str) -> bool:
-    return bool(_FORWARD_SUBJECT.match(subject))
-
-
-def is_forward_marker(line: str) -> bool:
-    return bool(_FORWARD_MARKER.fullmatch(line))
-
-
-def is_attribution(line: str) -> bool:
-    """Return True for a line such as "On 3 June, Ana <ana@example.com> wrote:"."""
-    if len(line) > _MAX_MARKER_CHARACTERS or not line.endswith((":", "：")):
-        return False
-    evidence = (_WROTE.search(line), _DATE.search(line), _BRACKETED_ADDRESS.search(line))
-    return sum(match is not None for match in evidence) >= 2
-
-
-def is_history_start(text: str) -> bool:
-    """Return True when `text` opens with a reply's attribution, separator or header block."""
-    lines = [line.strip() for line in text.split("\n") if line.strip()]
-    return bool(lines) and _measure_marker(lines, 0) > 0
-
-
 def split_quoted_text(text: str, subject: str = "") -> tuple[str, str]:
     """Split `text` into what to show and the trailing history to collapse.
 
@@ -82,8 +60,8 @@ def split_quoted_text(text: str, subject: str = "") -> tuple[str, str]:
     lines = text.split("\n")
     stripped_lines = [line.strip() for line in lines]
     index = _find_history_index(stripped_lines)
-    is_forward = is_forward_subject(subject) or any(
-        is_forward_marker(line) for line in stripped_lines[: index + 1]
+    is_forward = _FORWARD_SUBJECT.match(subject) or any(
+        _is_forward_marker(line) for line in stripped_lines[: index + 1]
     )
     shown_text = "\n".join(lines[:index]).rstrip()
     if is_forward or not shown_text:
@@ -128,18 +106,31 @@ def _measure_marker(lines: list[str], index: int) -> int:
     line = lines[index]
     if len(line) > _MAX_MARKER_CHARACTERS:
         return 0
-    if _ORIGINAL_MESSAGE.fullmatch(line) or is_forward_marker(line) or is_attribution(line):
+    if _ORIGINAL_MESSAGE.fullmatch(line) or _is_forward_marker(line) or _is_attribution(line):
         return 1
     following = [each for each in lines[index + 1 : index + _HEADER_BLOCK_LINES] if each]
     if not following:
         return 0
     if line.endswith(":") and following[0].startswith(">") and _WROTE.search(line):
         return 1
-    if _ATTRIBUTION_START.match(line) and lines[index + 1] and not is_attribution(following[0]):
-        return 2 if is_attribution(f"{line} {following[0]}") else 0
+    is_wrapped = _ATTRIBUTION_START.match(line) and not _DATE.search(following[0][:100])
+    if is_wrapped and _is_attribution(f"{line} {lines[index + 1]}"):
+        return 2
     if _RULE.fullmatch(line):
         return int(_is_header_block(following))
     return int(_is_header_block([line, *following]))
+
+
+def _is_forward_marker(line: str) -> bool:
+    return bool(_FORWARD_MARKER.fullmatch(line))
+
+
+def _is_attribution(line: str) -> bool:
+    """Return True for a line such as "On 3 June, Ana <ana@example.com> wrote:"."""
+    if len(line) > _MAX_MARKER_CHARACTERS or not line.endswith((":", "：")):
+        return False
+    evidence = (_WROTE.search(line), _DATE.search(line), _BRACKETED_ADDRESS.search(line))
+    return sum(match is not None for match in evidence) >= 2
 
 
 def _is_header_block(lines: list[str]) -> bool:

@@ -2,10 +2,11 @@
 
 import re
 from collections.abc import Mapping
+from typing import NamedTuple
 
 from lxml import etree
 
-from topcard.mime.limits import MAX_HTML_CHARACTERS
+from topcard.mime.limits import MAX_HTML_CHARACTERS, MAX_HTML_DEPTH, MAX_HTML_TAG_COUNT
 from topcard.mime.visibility import Visibility, compute_visibility, find_hidden_selectors
 
 _UNSTORABLE_CHARACTERS = re.compile("[\0\ud800-\udfff]")
@@ -21,6 +22,12 @@ _LINE_TAGS = frozenset(
     {"address", "article", "center", "dd", "div", "dt", "footer", "header", "li", "section", "tr"}
 )
 _MAX_QUOTE_DEPTH = 10
+_CHUNK_BYTES = 16_384
+
+
+class HtmlText(NamedTuple):
+    text: str
+    exceeds_limits: bool
 
 
 def clean_text(text: str) -> str:
@@ -51,27 +58,42 @@ def unwrap_flowed_text(text: str, *, deletes_space: bool) -> str:
 
 def convert_html_to_text(html: str) -> str:
     """Return the text that a reader sees, with `> ` before the lines of a cited message."""
+    return read_html(html).text
+
+
+def read_html(html: str) -> HtmlText:
+    """Read the visible text of `html`, stopping at the size, tag count or depth limit."""
     collector = _TextCollector()
     parser = etree.HTMLParser(target=collector, encoding="utf-8", huge_tree=True)
-    parser.feed(b"<html>" + clean_text(html[:MAX_HTML_CHARACTERS]).encode())
-    return clean_text(parser.close())
+    content = b"<html>" + clean_text(html[:MAX_HTML_CHARACTERS]).encode()
+    for offset in range(0, len(content), _CHUNK_BYTES):
+        parser.feed(content[offset : offset + _CHUNK_BYTES])
+        if collector.exceeds_limits:
+            break
+    return HtmlText(clean_text(parser.close()), collector.exceeds_limits)
 
 
 class _TextCollector:
     """An lxml parser target. It builds no tree, so nesting depth costs no recursion."""
 
     def __init__(self) -> None:
+        self.exceeds_limits = False
+        self._tag_count = 0
         self._lines: list[str] = []
         self._line_pieces: list[str] = []
         self._style_pieces: list[str] = []
         self._hidden_selectors: set[str] = set()
         self._visibilities = [Visibility()]
         self._citation_flags: list[bool] = []
+        self._list_marker = ""
         self._quote_depth = 0
         self._preformatted_depth = 0
         self._is_in_style = False
 
     def start(self, tag: str, attributes: Mapping[str, str]) -> None:
+        self._tag_count += 1
+        if self._tag_count > MAX_HTML_TAG_COUNT or len(self._visibilities) > MAX_HTML_DEPTH:
+            self.exceeds_limits = True
         parent = self._visibilities[-1]
         self._visibilities.append(
             compute_visibility(parent, tag, attributes, self._hidden_selectors)
@@ -83,7 +105,7 @@ class _TextCollector:
         if tag == "br":
             self._end_line(keeps_blank=True)
         elif tag == "li":
-            self._line_pieces.append("- ")
+            self._list_marker = "- "
         elif tag == "pre":
             self._preformatted_depth += 1
         elif tag == "blockquote":
@@ -99,7 +121,9 @@ class _TextCollector:
         if len(self._visibilities) == 1 or self._visibilities.pop().is_removed:
             return
         self._break_at(tag)
-        if tag == "pre":
+        if tag == "li":
+            self._list_marker = ""
+        elif tag == "pre":
             self._preformatted_depth -= 1
         elif tag == "blockquote" and self._citation_flags:
             self._quote_depth -= self._citation_flags.pop()
@@ -134,11 +158,11 @@ class _TextCollector:
     def _end_line(self, *, keeps_blank: bool = False) -> None:
         line = _INVISIBLE_CHARACTERS.sub("", "".join(self._line_pieces))
         line = _WHITESPACE.sub(" ", line).strip()
-        if line == "-":
-            return  # A list marker belongs on the line of the item's first block.
         self._line_pieces.clear()
         if line:
-            self._lines.append("> " * min(self._quote_depth, _MAX_QUOTE_DEPTH) + line)
+            quote_prefix = "> " * min(self._quote_depth, _MAX_QUOTE_DEPTH)
+            self._lines.append(quote_prefix + self._list_marker + line)
+            self._list_marker = ""
         elif keeps_blank:
             self._add_blank_line()
 

@@ -5,6 +5,7 @@ from collections.abc import Iterator
 from email.message import Message
 from email.parser import BytesParser
 from email.policy import Compat32
+from typing import Any
 
 from topcard.mime.decoding import decode_parameter
 from topcard.mime.limits import (
@@ -41,6 +42,12 @@ class _BoundedPart(Message):
         if next(self.part_counter) > MAX_PART_COUNT:
             raise UnreadableMessageError(f"MIME part count exceeds {MAX_PART_COUNT}")
         super().attach(payload)
+
+    def get_boundary(self, failobj: Any = None) -> Any:  # `Message` declares it with overloads.
+        try:
+            return super().get_boundary(failobj)
+        except (TypeError, ValueError):  # Raised for a malformed RFC 2231 parameter.
+            return failobj
 
     def get_content_maintype(self) -> str:
         # The parser descends into `message/*`, which would lose an attached email's exact bytes.

@@ -1,0 +1,1 @@
+"""Turns an untrusted body into something that the app can show."""
