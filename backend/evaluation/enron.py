@@ -10,9 +10,9 @@ from zoneinfo import ZoneInfo
 
 from pydantic import BaseModel
 
-from topcard.analysis.builtin.subjects import get_topic, is_reply_subject
+from topcard.analysis.builtin.subjects import get_topic, is_forward_subject, is_reply_subject
 from topcard.analysis.types import AnalysisInput, Correspondence
-from topcard.mime.quotes import extract_new_text, is_forward_subject
+from topcard.mime.quotes import extract_new_text
 from topcard.mime.types import Address, ParsedMessage
 
 TIME_ZONE = ZoneInfo("America/Chicago")

@@ -5,9 +5,8 @@ import re
 from datetime import timedelta
 
 from topcard.analysis.builtin.signals import Signals
-from topcard.analysis.builtin.subjects import is_reply_subject
+from topcard.analysis.builtin.subjects import is_forward_subject, is_reply_subject
 from topcard.analysis.types import AnalysisInput
-from topcard.mime.quotes import is_forward_subject
 
 RECENCY_TIME_CONSTANT = timedelta(days=14)
 PRIOR_RECEIVED_COUNT = 2

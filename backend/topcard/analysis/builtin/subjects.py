@@ -2,17 +2,20 @@
 
 import re
 
-from topcard.mime.quotes import is_forward_subject
-
 MAX_SUBJECT_LENGTH = 300
 
 _REPLY_PATTERN = re.compile(r"(?:re|aw|sv|antw|回复|回覆) ?[:：]", re.IGNORECASE)
+_FORWARD_PATTERN = re.compile(r"(?:fwd?|wg|tr|rv|enc|vb|转发|転送) ?[:：]", re.IGNORECASE)
 _LIST_TAG_PATTERN = re.compile(r"^\[[^\]]{1,40}\] (?=\S)")
 _COLON_PATTERN = re.compile(r"[:：] ?")
 
 
 def is_reply_subject(subject: str) -> bool:
     return bool(_REPLY_PATTERN.match(subject))
+
+
+def is_forward_subject(subject: str) -> bool:
+    return bool(_FORWARD_PATTERN.match(subject))
 
 
 def get_topic(subject: str) -> str:
