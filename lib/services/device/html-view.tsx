@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { WebView } from 'react-native-webview';
+import type {
+  ShouldStartLoadRequest,
+  WebViewScrollEvent,
+} from 'react-native-webview/lib/WebViewTypes';
+
+import type { HtmlViewProps } from '../html-view';
+
+/** Without this, the library would hand every URL outside its own list to `Linking`. */
+const ALL_ORIGINS = ['*'];
+
+export function DeviceHtmlView({
+  html,
+  height,
+  label,
+  onContentHeight,
+  onLinkPress,
+}: HtmlViewProps) {
+  const { fontScale } = useWindowDimensions();
+  const [restartCount, setRestartCount] = useState(0);
+  const restartView = () => setRestartCount((count) => count + 1);
+
+  function handleNavigation({ url }: ShouldStartLoadRequest): boolean {
+    if (url === 'about:blank') return true;
+    onLinkPress(url);
+    return false;
+  }
+
+  function handleScroll({ nativeEvent: { contentSize, layoutMeasurement } }: WebViewScrollEvent) {
+    // A pinch enlarges the content in both directions; the view keeps its unzoomed height.
+    const zoom = Math.max(contentSize.width / layoutMeasurement.width, 1);
+    onContentHeight(contentSize.height / zoom);
+  }
+
+  return (
+    <View style={{ height }}>
+      <WebView
+        key={restartCount}
+        aria-label={label}
+        source={{ html }}
+        javaScriptEnabled={false}
+        domStorageEnabled={false}
+        thirdPartyCookiesEnabled={false}
+        allowsLinkPreview={false}
+        setSupportMultipleWindows={false}
+        originWhitelist={ALL_ORIGINS}
+        onShouldStartLoadWithRequest={handleNavigation}
+        onScroll={handleScroll}
+        onContentProcessDidTerminate={restartView}
+        onRenderProcessGone={restartView}
+        bounces={false}
+        overScrollMode="never"
+        automaticallyAdjustContentInsets={false}
+        textZoom={Math.round(fontScale * 100)}
+        style={styles.view}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ view: { backgroundColor: 'transparent' } });
