@@ -134,7 +134,8 @@ class OAuthServer:
         if mailbox.hosted_domain:
             claims["hd"] = mailbox.hosted_domain
         claims |= self.id_token_overrides
-        return jwt.encode(claims, get_signing_key(), "RS256", headers={"kid": KEY_ID})
+        key = jwt.Key.load(get_signing_key(), "RS256")
+        return jwt.encode(claims, key, "RS256", headers={"kid": KEY_ID})
 
 
 def issue_refresh_token(mailbox: Mailbox, scopes: Collection[str]) -> str:
