@@ -8,7 +8,7 @@
 import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 
-import type { ActionKind, ActionPayload, Card, CardRef } from '@/lib/api/types';
+import type { ActionKind, ActionPayload, Card, CardRef, ThreadRef } from '@/lib/api/types';
 import { getCardRef, getSenderKey, getThreadKey, redactLoginCode } from '@/lib/triage/cards';
 import { UNDO_WINDOW_MS } from '@/lib/triage/queue-rules';
 import type { QueuedAction } from '@/lib/triage/queued-action';
@@ -135,4 +135,11 @@ export function retryAction(id: string): void {
 /** Ends every Undo window, and resolves once all that can be sent now has been tried. */
 export function flushActions(): Promise<void> {
   return sendActionsNow((action) => action.errorCode === null);
+}
+
+/** Retries the "Not synced" actions on `thread`. */
+export function retryThreadActions(thread: ThreadRef): void {
+  for (const { id, status, orderKeys } of getActions()) {
+    if (status === 'failed' && orderKeys.includes(getThreadKey(thread))) retryAction(id);
+  }
 }

@@ -53,6 +53,11 @@ export function getTodoPresets(now: Date): SchedulePreset[] {
   return buildPresets(now, TODO_HOUR);
 }
 
+/** Returns tomorrow at 9:00 local time. */
+export function getDefaultDueTime(now: Date): Date {
+  return setLocalHour(addDays(now, 1), TODO_HOUR);
+}
+
 export interface TodoProposal {
   dueAt: Date;
   /** The words of the email that gave `dueAt`; null for the default or the user's own choice. */
@@ -65,5 +70,5 @@ export function proposeTodo(card: Card, now: Date): TodoProposal {
   if (card.proposed_due) {
     return { dueAt: new Date(card.proposed_due.due_at), phrase: card.proposed_due.phrase };
   }
-  return { dueAt: setLocalHour(addDays(now, 1), TODO_HOUR), phrase: null };
+  return { dueAt: getDefaultDueTime(now), phrase: null };
 }
