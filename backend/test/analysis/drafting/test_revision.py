@@ -1,0 +1,130 @@
+import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
+from topcard.analysis.drafting.revision import revise_draft
+from topcard.analysis.drafting.types import DraftContext, Revision, RevisionStatus
+
+CONTEXT = DraftContext("Sam Reyes", ("Priya Nair",))
+INSTRUCTION_WORDS = "make it shorter change to remove the add that not and last sentence time 4 , ("
+
+
+def build_draft(body):
+    return f"Hi Priya,\n\n{body}\n\nThanks,\nSam"
+
+
+DRAFT = build_draft("Thursday at 3 works, and I'll book a room.\n\nCan you bring the slides?")
+
+
+def revise(instruction, draft=DRAFT):
+    return revise_draft(draft, instruction, CONTEXT).text
+
+
+def test_shorter_drops_padding_and_keeps_the_facts():
+    draft = build_draft("Hope you're well. I just wanted to say that I am really busy on Monday.")
+
+    assert revise("make it shorter", draft) == build_draft("I'm busy on Monday.")
+
+
+def test_shorter_drops_the_closing_of_a_concise_draft():
+    assert (
+        revise("shorter please", build_draft("Monday works."))
+        == "Hi Priya,\n\nMonday works.\n\nSam"
+    )
+
+
+def test_shortest_draft_reports_nothing_to_change():
+    assert revise_draft("Yes.", "shorter", CONTEXT).status is RevisionStatus.NOTHING_TO_CHANGE
+
+
+def test_formal_changes_frame_contractions_and_requests():
+    assert revise("can you make it a bit more formal") == (
+        "Dear Priya,\n\nThursday at 3 works, and I will book a room.\n\n"
+        "Could you please bring the slides?\n\nKind regards,\nSam Reyes"
+    )
+
+
+def test_friendlier_adds_warmth():
+    assert revise("friendlier", "Dear Priya,\n\nI will be there.\n\nKind regards,\nSam Reyes") == (
+        "Hi Priya,\n\nHope you're doing well! I'll be there.\n\nThanks so much,\nSam"
+    )
+
+
+@pytest.mark.parametrize(
+    ("instruction", "addition"),
+    [
+        ("add that i'm not free on friday", "I'm not free on Friday."),
+        ("also ask if she needs a projector", "Do you need a projector?"),
+        ("say i'm not driving", "I'm not driving."),
+        ("add a thank you for the notes", "Thank you for the notes."),
+    ],
+)
+def test_addition_goes_before_the_sign_off(instruction, addition):
+    assert revise(instruction, build_draft("Yes.")) == build_draft(f"Yes.\n\n{addition}")
+
+
+def test_addition_can_go_first():
+    revised = revise("add sorry for the delay at the beginning", build_draft("Yes."))
+
+    assert revised == build_draft("Sorry for the delay.\n\nYes.")
+
+
+@pytest.mark.parametrize(
+    ("instruction", "expected_body"),
+    [
+        ("remove the part about the slides", "Thursday at 3 works, and I'll book a room."),
+        ("delete the last sentence", "Thursday at 3 works, and I'll book a room."),
+        ("don't mention booking a room", "Thursday at 3 works.\n\nCan you bring the slides?"),
+        ("take out at 3", "Thursday works, and I'll book a room.\n\nCan you bring the slides?"),
+    ],
+)
+def test_removal_takes_only_the_named_part(instruction, expected_body):
+    assert revise(instruction) == build_draft(expected_body)
+
+
+@pytest.mark.parametrize(
+    ("instruction", "old", "new"),
+    [
+        ("change thursday to friday", "Thursday", "Friday"),
+        ("Replace the slides with the prototype.", "the slides", "the prototype"),
+        ("say friday instead of thursday", "Thursday", "Friday"),
+        ("friday not thursday", "Thursday", "Friday"),
+        ("change the time to 4 pm", "3", "4 pm"),
+        ("actually make it monday", "Thursday", "Monday"),
+        ("change book a room to talk to tom", "book a room", "talk to tom"),
+    ],
+)
+def test_replacement_changes_only_the_named_text(instruction, old, new):
+    assert revise(instruction) == DRAFT.replace(old, new)
+
+
+def test_two_instructions_are_applied_in_order():
+    revised = revise("change thursday to friday and remove the question")
+
+    assert revised == build_draft("Friday at 3 works, and I'll book a room.")
+
+
+@pytest.mark.parametrize(
+    "instruction", ["translate it into french", "add a joke", "don't make it shorter", "send it"]
+)
+def test_unsupported_instruction_leaves_the_draft(instruction):
+    assert revise_draft(DRAFT, instruction, CONTEXT) == Revision(
+        RevisionStatus.NOT_UNDERSTOOD, DRAFT
+    )
+
+
+@pytest.mark.parametrize(
+    "instruction", ["change monday to friday", "make it shorter and remove the part about lunch"]
+)
+def test_absent_text_leaves_the_draft(instruction):
+    assert revise_draft(DRAFT, instruction, CONTEXT) == Revision(
+        RevisionStatus.TEXT_NOT_FOUND, DRAFT
+    )
+
+
+@settings(derandomize=True, max_examples=400, deadline=None)
+@given(st.lists(st.sampled_from(INSTRUCTION_WORDS.split()), max_size=7))
+def test_draft_changes_exactly_when_the_status_is_revised(words):
+    revision = revise_draft(DRAFT, " ".join(words), CONTEXT)
+
+    assert (revision.text != DRAFT) == (revision.status is RevisionStatus.REVISED)

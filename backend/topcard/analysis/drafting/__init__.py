@@ -1,0 +1,1 @@
+"""Turns dictation into an email, and revises the email on instruction."""

@@ -1,0 +1,136 @@
+"""Adds, removes and replaces parts of a letter. Each returns None when its target is absent."""
+
+import re
+from dataclasses import replace
+
+from topcard.analysis.drafting.capitalization import capitalize_tokens, collect_proper_nouns
+from topcard.analysis.drafting.dictation import write_body
+from topcard.analysis.drafting.letter import Letter, join_body, split_body
+from topcard.analysis.drafting.types import DraftContext
+from topcard.analysis.drafting.words import (
+    DETERMINERS,
+    MONTHS,
+    PREPOSITIONS,
+    WEEKDAYS,
+    capitalize_first,
+    get_value_kind,
+    normalize_word,
+)
+
+ORDINAL_INDEXES = {"first": 0, "second": 1, "third": 2, "fourth": 3, "last": -1, "final": -1}
+POSITION = re.compile(
+    rf"(?:the )?({'|'.join(ORDINAL_INDEXES)}) (sentence|line|paragraph|part|point)"
+)
+TOPIC = re.compile(
+    r"(?:the |that |any )?"
+    r"(?:part|bit|sentence|line|paragraph|question|mention|thing|stuff|anything)"
+    r" (?:about|on|of|with|where|that says|saying) (.+)"
+)
+CLAUSE_SEPARATOR = re.compile(r", (?:and|but|so) ")
+DAY_PATTERN = rf"\b(?:{'|'.join(sorted(WEEKDAYS))}|today|tomorrow)\b"
+TIME_PATTERN = r"\b\d{1,2}(?::\d\d)?(?: ?[ap]m\b)?(?!\w)|\bnoon\b"
+MONTH_PATTERN = rf"\b(?-i:{'|'.join(sorted(month.title() for month in MONTHS))})\b"
+VALUE_PATTERNS = {
+    "day": DAY_PATTERN,
+    "date": DAY_PATTERN,
+    "month": MONTH_PATTERN,
+    "time": TIME_PATTERN,
+    "number": TIME_PATTERN,
+}
+STEM_LENGTH = 5
+
+
+def add_text(letter: Letter, tokens: list[str], context: DraftContext, *, at_start: bool) -> Letter:
+    addition = write_body(tokens, context)
+    parts = (addition, letter.body) if at_start else (letter.body, addition)
+    return replace(letter, body="\n\n".join(filter(None, parts)))
+
+
+def remove_text(letter: Letter, target: str) -> Letter | None:
+    name = target.removeprefix("the ")
+    if name == "greeting":
+        return replace(letter, greeting="")
+    if name in {"sign off", "sign-off", "closing", "signature"}:
+        return replace(letter, closing="", name="")
+
+    paragraphs = split_body(letter.body)
+    if position := POSITION.fullmatch(target):
+        body = remove_position(paragraphs, ORDINAL_INDEXES[position[1]], position[2])
+    elif name == "question":
+        body = join_body([[item for item in items if item[-1:] != "?"] for items in paragraphs])
+    elif topic := TOPIC.fullmatch(target):
+        body = remove_topic(paragraphs, topic[1])
+    elif target.startswith("the ") and not name.startswith("word"):
+        body = remove_topic(paragraphs, name)
+    else:
+        body = remove_phrase(paragraphs, re.sub("^the words? ", "", target))
+    return None if body == letter.body else replace(letter, body=body)
+
+
+def remove_position(paragraphs: list[list[str]], index: int, unit: str) -> str:
+    positions = [
+        (row, column) for row, items in enumerate(paragraphs) for column in range(len(items))
+    ]
+    if unit == "paragraph" and index < len(paragraphs):
+        del paragraphs[index]
+    elif unit != "paragraph" and index < len(positions):
+        row, column = positions[index]
+        del paragraphs[row][column]
+    return join_body(paragraphs)
+
+
+def remove_topic(paragraphs: list[list[str]], topic: str) -> str:
+    """Remove each clause that has all the content words of `topic`."""
+    topic_stems = get_stems(topic)
+
+    def remove_clauses(sentence: str) -> str:
+        clauses = CLAUSE_SEPARATOR.split(sentence)
+        kept = [item for item in clauses if not topic_stems or not topic_stems <= get_stems(item)]
+        if len(kept) == len(clauses):
+            return sentence
+        return " ".join(capitalize_first(item.rstrip(".?!")) + sentence[-1] for item in kept)
+
+    return join_body([list(filter(None, map(remove_clauses, items))) for items in paragraphs])
+
+
+def get_stems(text: str) -> set[str]:
+    words = set(map(normalize_word, text.split())) - DETERMINERS - PREPOSITIONS
+    return {word.removesuffix("ing").rstrip("se")[:STEM_LENGTH] for word in words}
+
+
+def remove_phrase(paragraphs: list[list[str]], phrase: str) -> str:
+    pattern = re.compile(rf"(?:,? |^){build_phrase_pattern(phrase)},?", re.I)
+
+    def remove_from_sentence(sentence: str) -> str:
+        remainder, count = pattern.subn("", sentence)
+        return capitalize_first(remainder.lstrip(" .?!")) if count else sentence
+
+    return join_body([list(filter(None, map(remove_from_sentence, items))) for items in paragraphs])
+
+
+def replace_text(letter: Letter, old: str, new: str, context: DraftContext) -> Letter | None:
+    """Replace the phrase `old`; "the day" or "the time" stands for the letter's only such value."""
+    replacement = " ".join(capitalize_tokens(new.split(), collect_proper_nouns(context)))
+    value_pattern = VALUE_PATTERNS.get(old.lower().removeprefix("the "))
+    values = set(re.findall(value_pattern, letter.body, re.I)) if value_pattern else set()
+    pattern = re.compile(build_phrase_pattern(values.pop() if len(values) == 1 else old), re.I)
+
+    def get_replacement(match: re.Match[str]) -> str:
+        preceding = match.string[: match.start()].rstrip(" ")
+        starts_sentence = preceding[-1:] in {"", ".", "?", "!", "\n"}
+        is_name = match[0].istitle() and " " not in new and not get_value_kind(match[0].lower())
+        return capitalize_first(replacement) if starts_sentence or is_name else replacement
+
+    if pattern.search(letter.body):
+        return replace(letter, body=pattern.sub(get_replacement, letter.body))
+    frame = (letter.greeting, letter.closing, letter.name)
+    greeting, closing, name = (pattern.sub(get_replacement, part) for part in frame)
+    return (
+        None if (greeting, closing, name) == frame else Letter(greeting, letter.body, closing, name)
+    )
+
+
+def build_phrase_pattern(phrase: str) -> str:
+    """Match `phrase` as whole words, across commas that the speaker did not say."""
+    words = (re.escape(normalize_word(word)) for word in phrase.split())
+    return rf"(?<![\w']){',? '.join(words)}(?![\w'])"
