@@ -12,6 +12,7 @@ TARGET_COUNT = 198
 
 
 class Row(BaseModel):
+    subject: str = ""
     text: str
     expected_code: str | None
     code_is_4_to_8_digits: bool | None = None
@@ -21,7 +22,7 @@ def measure_figures(data_directory: Path) -> list[Figure]:
     lines = (data_directory / "login_codes.jsonl").read_bytes().splitlines()
     rows = [Row.model_validate_json(line) for line in lines]
     results = [
-        (find_login_code("", row.text), row.expected_code)
+        (find_login_code(row.subject, row.text), row.expected_code)
         for row in rows
         if row.expected_code is None or row.code_is_4_to_8_digits
     ]

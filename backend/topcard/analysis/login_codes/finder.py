@@ -114,7 +114,8 @@ def _classify_link(noun: re.Match[str], number: re.Match[str]) -> _Link | None:
         return _Link.INTRODUCED
     if _is_on_own_line(number):
         return _Link.OWN_LINE
-    return _Link.SAME_SENTENCE if is_same_sentence and not re.search(r"\n|\d{4}", gap) else None
+    is_loosely_linked = is_same_sentence and not wording.UNRELATED_LINK.search(gap)
+    return _Link.SAME_SENTENCE if is_loosely_linked else None
 
 
 def _score_pair(noun: re.Match[str], number: re.Match[str], link: _Link) -> int:

@@ -92,6 +92,9 @@ INTRODUCING_LINK = re.compile(
 )
 """The end of a longer text between a noun and its number, as in "code for Acme is 123456"."""
 
+UNRELATED_LINK = re.compile(r"\n|\d{4}|\b(?:to|for|from|of|on|at|in|and|with) \Z")
+"""Between a noun and a number, marks an unrelated number: "OTP for a payment to 560027"."""
+
 REVERSE_LINK = re.compile(
     r"[\s\])】」*\"]{0,3}(?:(?:is|as|ist|est|es|é|è|är|er|l[aà]|to|[-–—:])\s"
     r"|[(\u3040-\u9fff]|your\s|ваш\s)"
