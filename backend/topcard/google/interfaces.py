@@ -6,6 +6,8 @@ from datetime import datetime
 from enum import StrEnum
 from typing import Protocol
 
+from topcard.google.calendar_interfaces import CalendarClient
+
 GMAIL_MODIFY_SCOPE = "https://www.googleapis.com/auth/gmail.modify"
 GMAIL_SETTINGS_SCOPE = "https://www.googleapis.com/auth/gmail.settings.basic"
 CALENDAR_SCOPE = "https://www.googleapis.com/auth/calendar.events"
@@ -154,3 +156,5 @@ class GoogleProvider(Protocol):
 
     def get_gmail_client(self, refresh_token: str) -> GmailClient:
         """Return a client that shares its access token and quota budget between calls."""
+
+    def get_calendar_client(self, refresh_token: str) -> CalendarClient: ...

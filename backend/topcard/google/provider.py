@@ -6,8 +6,10 @@ from collections import OrderedDict
 from collections.abc import Callable
 
 from topcard.clock import Clock
+from topcard.google.calendar import CalendarApiClient
+from topcard.google.calendar_interfaces import CalendarClient
 from topcard.google.credentials import AccountCredentials, AuthorizedHttp
-from topcard.google.endpoints import GOOGLE_ENDPOINTS, GoogleEndpoints
+from topcard.google.endpoints import GOOGLE_ENDPOINTS, GoogleEndpoints, build_api_service
 from topcard.google.executor import ApiExecutor
 from topcard.google.gmail import GmailApiClient, GmailResources
 from topcard.google.interfaces import GmailClient, Grant
@@ -38,6 +40,7 @@ class GoogleApiProvider:
             client_id, client_secret, redirect_uri, endpoints, self._transport
         )
         self._gmail_resources = GmailResources(endpoints)
+        self._calendar_events = build_api_service("calendar", "v3", endpoints).events()
         self._executors: OrderedDict[str, ApiExecutor] = OrderedDict()
         """By refresh token, least recently used first."""
         self._executors_lock = threading.Lock()
@@ -65,6 +68,9 @@ class GoogleApiProvider:
 
     def get_gmail_client(self, refresh_token: str) -> GmailClient:
         return GmailApiClient(self._gmail_resources, self._get_executor(refresh_token))
+
+    def get_calendar_client(self, refresh_token: str) -> CalendarClient:
+        return CalendarApiClient(self._calendar_events, self._get_executor(refresh_token))
 
     def _get_executor(self, refresh_token: str, access_token: str | None = None) -> ApiExecutor:
         with self._executors_lock:

@@ -4,6 +4,7 @@ import re
 from collections.abc import Callable, Mapping
 from http import HTTPStatus
 
+from test.fakes.google.calendar_api import CALENDAR_API
 from test.fakes.google.gmail import GMAIL_API
 from test.fakes.google.mailbox import Mailbox
 from test.fakes.google.routing import ApiCall, build_routes, match_route
@@ -18,7 +19,7 @@ from test.fakes.google.wire import (
     split_multipart,
 )
 
-APIS = (GMAIL_API,)
+APIS = (GMAIL_API, CALENDAR_API)
 MAX_BATCH_SIZE = 100
 BATCH_BOUNDARY = "batch_fake_google"
 

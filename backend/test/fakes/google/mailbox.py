@@ -6,6 +6,7 @@ from collections.abc import Collection
 from dataclasses import dataclass, field
 from datetime import datetime
 
+from test.fakes.google.calendar import Calendar
 from test.fakes.google.message import StoredMessage
 from test.fakes.google.search import parse_query
 from test.fakes.google.store import MessageStore
@@ -43,6 +44,7 @@ class Mailbox:
     """The granted scopes and the expiry by access token."""
     store: MessageStore = field(default_factory=MessageStore, repr=False)
     traffic: Traffic = field(default_factory=Traffic, repr=False)
+    calendar: Calendar = field(default_factory=Calendar, repr=False)
 
     @property
     def subject(self) -> str:

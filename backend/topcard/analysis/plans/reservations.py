@@ -7,7 +7,7 @@ from zoneinfo import ZoneInfo
 
 from dateutil import parser as date_parser
 
-from topcard.analysis.plans.airports import find_airport
+from topcard.analysis.plans.airports import find_airport, find_city_zone
 from topcard.analysis.plans.structured_data import Item, read_items
 from topcard.analysis.plans.time_zones import convert_to_iana_zone
 from topcard.analysis.plans.titles import (
@@ -23,6 +23,7 @@ MAX_RESERVATION_COUNT = 100
 
 _FULL_DATE = re.compile(r"\d{4}.{1,12}\d|\d.{1,12}\d{4}|\d{8}")
 _CLOCK_TIME = re.compile(r"\d:\d\d|T\d")
+_UNSPACED_FLIGHT_NUMBER = re.compile(r"^([A-Z]\w|\d[A-Z])(\d{1,4})$")
 _UNCONFIRMED_STATUSES = ("Pending", "Hold")
 
 
@@ -36,6 +37,7 @@ class _Details:
     end_text: str
     location: str
     leg: str = ""
+    flight_number: str = ""
     start_zone: ZoneInfo | None = None
     end_zone: ZoneInfo | None = None
     start_city: str = ""
@@ -53,10 +55,13 @@ def read_reservations(html: str, user_zone: ZoneInfo) -> list[ExtractedPlan]:
 
 def _build_plan(reservation: Item, user_zone: ZoneInfo) -> ExtractedPlan | None:
     details = _READERS[reservation.type_name](reservation, reservation.get_item("reservationFor"))
-    start = _parse_time(details.start_text, details.start_zone, user_zone)
+    # A stay is away from home, whereas a table in "Cambridge" is probably in the nearest one.
+    is_stay = details.category is PlanCategory.HOTEL
+    default_zone = (is_stay and find_city_zone(details.start_city, user_zone)) or user_zone
+    start = _parse_time(details.start_text, details.start_zone, default_zone)
     if start is None:
         return None
-    end = _parse_time(details.end_text, details.end_zone or details.start_zone, user_zone)
+    end = _parse_time(details.end_text, details.end_zone or details.start_zone, default_zone)
     status = reservation.get_text("reservationStatus")
     party_size = reservation.get_text("partySize")
     is_table = details.category is PlanCategory.RESTAURANT
@@ -68,6 +73,7 @@ def _build_plan(reservation: Item, user_zone: ZoneInfo) -> ExtractedPlan | None:
         location=details.location or None,
         reference=reservation.get_text("reservationNumber", "reservationId") or None,
         leg=details.leg,
+        flight_number=details.flight_number or None,
         start_city=details.start_city or None,
         end_city=details.end_city or details.start_city or None,
         party_size=int(party_size) if re.fullmatch(r"[0-9]{1,3}", party_size) else None,
@@ -80,7 +86,7 @@ def _build_plan(reservation: Item, user_zone: ZoneInfo) -> ExtractedPlan | None:
     return replace(plan, end=last_day + timedelta(days=1), is_all_day=True, is_certain=False)
 
 
-def _parse_time(text: str, place_zone: ZoneInfo | None, user_zone: ZoneInfo) -> datetime | None:
+def _parse_time(text: str, place_zone: ZoneInfo | None, default_zone: ZoneInfo) -> datetime | None:
     if not _FULL_DATE.search(text):
         return None
     try:
@@ -88,14 +94,14 @@ def _parse_time(text: str, place_zone: ZoneInfo | None, user_zone: ZoneInfo) -> 
         if moment.year not in SUPPORTED_YEARS:
             return None
         if moment.tzinfo is None:
-            return moment.replace(tzinfo=place_zone or user_zone)
+            return moment.replace(tzinfo=place_zone or default_zone)
         # The round trip replaces the `tzinfo` classes of dateutil with a `datetime.timezone`.
         stated_moment = datetime.fromisoformat(moment.isoformat())
     except (ValueError, OverflowError):
         return None
     if place_zone is not None:
         return stated_moment.astimezone(place_zone)
-    return convert_to_iana_zone(stated_moment, user_zone)
+    return convert_to_iana_zone(stated_moment, default_zone)
 
 
 def _format_address(place: Item) -> str:
@@ -127,6 +133,7 @@ def _read_flight(_reservation: Item, flight: Item) -> _Details:
     if number.isdigit():
         airline = flight.get_item("airline", "provider").get_text("iataCode", "name")
         number = join_present(" ", airline, number)
+    number = _UNSPACED_FLIGHT_NUMBER.sub(r"\1 \2", number)
     airport_name = origin.get_text("name") or (origin_airport.name if origin_airport else "")
     terminal = flight.get_text("departureTerminal").removeprefix("Terminal ")
     return _Details(
@@ -136,6 +143,7 @@ def _read_flight(_reservation: Item, flight: Item) -> _Details:
         end_text=flight.get_text("arrivalTime"),
         location=join_present(", ", airport_name, terminal and f"Terminal {terminal}"),
         leg=f"{origin_code}-{destination_code}",
+        flight_number=number,
         start_zone=origin_airport.time_zone if origin_airport else None,
         end_zone=destination_airport.time_zone if destination_airport else None,
         start_city=origin_city,
@@ -196,7 +204,8 @@ def _read_ticket(_reservation: Item, event: Item) -> _Details:
 
 
 def _read_car(reservation: Item, service: Item) -> _Details:
-    label = "Taxi" if reservation.type_name == "TaxiReservation" else "Rental car"
+    is_taxi = reservation.type_name == "TaxiReservation"
+    label = "Taxi" if is_taxi else join_present(": ", "Rental car", service.get_text("name"))
     provider = reservation.get_text("provider") or service.get_text("provider", "rentalCompany")
     pickup = reservation.get_item("pickupLocation")
     return _Details(

@@ -4,6 +4,7 @@ import json
 import re
 from collections.abc import Iterator
 from dataclasses import dataclass
+from itertools import takewhile
 from typing import Any
 
 from lxml import etree
@@ -100,6 +101,10 @@ def _read_microdata(scope: _Element, depth: int) -> dict[str, object]:
 
 def _iterate_properties(scope: _Element) -> Iterator[_Element]:
     pending_elements = list(scope.iterchildren(etree.Element, reversed=True))
+    if scope.tag == "p" and not scope.get("itemprop"):
+        # HTML parsing closes a paragraph at its first block, which then becomes a sibling.
+        siblings = scope.itersiblings(etree.Element)
+        pending_elements[:0] = list(takewhile(lambda sibling: sibling.get("itemprop"), siblings))
     while pending_elements:
         element = pending_elements.pop()
         if element.get("itemprop"):

@@ -47,13 +47,6 @@ _KIND_BY_CATEGORY = {
 }
 
 
-class InviteResponse(StrEnum):
-    NEEDS_ACTION = "needs_action"
-    ACCEPTED = "accepted"
-    TENTATIVE = "tentative"
-    DECLINED = "declined"
-
-
 @dataclass(frozen=True, slots=True)
 class CalendarEntry:
     """The iCalendar properties of a plan that came from a calendar part."""
@@ -85,6 +78,7 @@ class ExtractedPlan:
     """The booking reference."""
     leg: str = ""
     """Distinguishes the plans that share a reference or a thread, such as `BOS-LIS`."""
+    flight_number: str | None = None
     start_city: str | None = None
     end_city: str | None = None
     party_size: int | None = None
@@ -107,9 +101,13 @@ class PlanAmendment:
     """A cancellation or a new time that refers to an earlier plan without restating it."""
 
     reference: str | None
+    flight_number: str | None = None
     is_cancelled: bool = False
     new_date: date | None = None
     new_time: time | None = None
+    """Local to the amended plan's own zone."""
+    is_certain: bool = True
+    """False when the new time is only proposed."""
 
 
 def normalize_field(text: str) -> str:

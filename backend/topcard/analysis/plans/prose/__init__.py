@@ -1,0 +1,1 @@
+"""Finds plans in the English text of an email that has no calendar part and no markup."""
