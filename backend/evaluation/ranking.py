@@ -17,7 +17,7 @@ from topcard.analysis.scoring import (
     get_initial_sender_score,
 )
 
-L2_PENALTY = 3.0
+L2_PENALTY = 4.0
 REPLY_STEP = 0.1
 MAX_BUNDLED_REPLY_PERCENT = 1.0
 # Scored mailbox: (training mailbox, baseline ROC AUC, target ROC AUC).

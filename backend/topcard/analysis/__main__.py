@@ -12,6 +12,7 @@ from topcard.analysis.plans import ExtractedPlan
 from topcard.analysis.scoring import compute_priority, get_initial_sender_score
 from topcard.analysis.types import AnalysisInput
 from topcard.clock import SystemClock
+from topcard.mime.limits import UnreadableMessageError
 from topcard.mime.parser import parse_message
 from topcard.mime.types import ParsedMessage
 
@@ -34,8 +35,8 @@ def main(argv: Sequence[str] | None = None) -> int:
     for path in arguments.files:
         try:
             message = parse_message(path.read_bytes())
-        except OSError as error:
-            print(f"{path}: {error.strerror}", file=sys.stderr)
+        except (OSError, UnreadableMessageError) as error:
+            print(f"Cannot read {path}: {error}", file=sys.stderr)
             exit_status = 1
             continue
         print(json.dumps(build_report(model, message, arguments.timezone), ensure_ascii=False))

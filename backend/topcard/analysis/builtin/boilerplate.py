@@ -18,13 +18,17 @@ GREETING_PATTERN = re.compile(
     r"(?: ?[,:;!.،]+| [-–—]+|$)\s*"
     # A line that holds only names, such as "Sam and Lee:".
     rf"|(?!(?:Yes|No|Sure|OK|Ok|Thanks|Done|Approved|Agreed)\b){_NAME_LIST} ?(?:[,:;]|[-–—]+)$"
-    r"|.{1,12}(?:様|さま|さん|님)[,、]?$|.{0,12}(?:你好|您好|こんにちは|안녕하세요)[,，:：!！。.、]?\s*"
+    r"|(?:مرحباً|مرحبا) \w{1,20}،$|.{1,12}(?:様|さま|さん|님)[,、]?$|.{0,12}(?:你好|您好|こんにちは|안녕하세요)[,，:：!！。.、]?\s*"
+)
+
+NAME_LINE_PATTERN = re.compile(
+    rf"[-–—]? ?(?P<name>{_CAPITALISED_NAME})(?: {_CAPITALISED_NAME}){{0,3}}"
 )
 
 SIGN_OFF_PATTERN = re.compile(
     r"(?:(?:many )?thanks(?: again| so much| a lot| in advance)?|thank you|thx|cheers|best"
     r"|(?:(?:thanks and|best|kind|warm|warmest) )?regards|best wishes|all the best|warmly"
-    r"|(?:yours )?sincerely|yours(?: truly| faithfully)?|(?:lots of )?love|take care"
+    r"|(?:yours )?sincerely|yours(?: truly| faithfully)?|(?:lots of )?love(?: you)?|take care"
     r"|(?:talk|speak|see you) soon|(?:un )?saludos?|un abrazo|gracias|cordialement|merci"
     r"|(?:viele|liebe|beste|mit freundlichen) grü(?:ß|ss)en?|с уважением|спасибо)"
     rf"(?:[,.!]{{0,3}}|[,.!]? [-–—]? ?(?-i:{_NAME_LIST})\.?)",
@@ -59,12 +63,14 @@ COURTESY_PATTERN = re.compile(
     r"^(?:i |we )?(?:hope|trust) (?:that )?(?:you|this|all|your|everything|things|the week)"
     r"|^how(?: are|'s| is| was| have) (?:you|it going|things|everything|your (?:week|day))"
     r"|^(?:many )?thank(?:s| you)\b[^,;:\d–—]{0,60}$|^(?:sorry|apologies) for\b[^,;]{0,40}$"
-    r"|\b(?:any|have|with|further|other) (?:\w+ )?(?:questions?|concerns|queries)\b"
+    r"|\b(?:any|you have|with|further|other) (?:\w+ )?(?:questions?|concerns|queries)\b"
+    r"|\bif you have (?:any )?(?:trouble|problems)|^for (?:more|further) (?:info|details)"
+    r"|^no (?:action|reply|need to)\b|^nothing (?:is )?(?:needed|to do)\b|\bif\b.*anything else"
     r"|hesitate to|feel free to|(?:need|want) anything else|look(?:ing)? forward to"
     r"|^have an? (?:good|great|nice|lovely)|^happy (?:monday|friday|new year)\W*$"
     r"|^(?:just )?(?:a )?(?:quick (?:one|question|note|update)|fyi|good news|heads[ -]up)\W*$"
     r"|(?:ignore|disregard) this|^if (?:this was|you did(?:n't| not))|\bclick (?:here|below)"
-    r"|^espero que|^j'espère que|^ich hoffe|お世話になって|お疲れ様|よろしくお願い",
+    r"|^espero que|^أتمنى أن|^j'espère que|^ich hoffe|お世話になって|お疲れ様|よろしくお願い",
     re.IGNORECASE,
 )
 """Sentences that belong to the body but say nothing specific to this email."""

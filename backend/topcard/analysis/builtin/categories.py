@@ -63,7 +63,7 @@ _MENTION_PATTERN = re.compile(
     re.IGNORECASE,
 )
 _RECEIPT_PATTERN = re.compile(
-    r"\b(?:receipt|invoice|refund(?:ed)?|order (?:confirm\w+|number|#)|has shipped|dispatched"
+    r"\b(?:(?:receipt|invoice)\b|refund(?:ed)?|order (?:confirm\w+|number|#)|has shipped|dispatched"
     r"|your (?:\S+ ){0,2}(?:order|package|parcel|statement|bill|payment|payslip|purchase)"
     r"|payment (?:received|confirm\w+)|out for delivery|you (?:paid|sent|received) \W?\d"
     r"|rechnung|bestellung|facture|commande|factura|pedido|recibo|заказ)|領収|注文|订单|주문",

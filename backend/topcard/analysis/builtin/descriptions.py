@@ -1,5 +1,6 @@
 """Summaries assembled from structured facts instead of the body's sentences."""
 
+import re
 from zoneinfo import ZoneInfo
 
 from topcard.analysis.builtin.names import MAX_NAME_LENGTH, get_short_name
@@ -8,6 +9,10 @@ from topcard.analysis.plans import ExtractedPlan, PlanKind
 from topcard.mime.types import Address, ParsedMessage
 
 MAX_TITLE_LENGTH = 70
+
+_COMMON_NOUN_TITLE_PATTERN = re.compile(
+    r"(?:Stay|Dinner|Lunch|Breakfast|Table|Train|Bus) (?:at|to) "
+)
 
 
 def describe_login_code(code: str, sender: Address) -> str:
@@ -23,11 +28,19 @@ def describe_plan(plan: ExtractedPlan, sender: Address, time_zone: ZoneInfo) -> 
         return f"{title} on {start} is cancelled."
     if plan.is_invite:
         organizer = plan.calendar_entry.organizer if plan.calendar_entry else None
-        host = organizer if organizer and organizer.name else sender
+        host = organizer if organizer and organizer.address != sender.address else sender
         return f"{get_short_name(host)} invites you to {title} on {start}."
     if plan.kind is PlanKind.FLIGHT:
         return f"Your flight {title} leaves on {start}."
-    return f"{title} is {'booked for' if plan.kind is PlanKind.RESERVATION else 'on'} {start}."
+    if plan.kind is not PlanKind.RESERVATION:
+        return f"{title} is on {start}."
+    if _COMMON_NOUN_TITLE_PATTERN.match(title):
+        title = f"Your {title[0].lower()}{title[1:]}"
+    return f"{title} is booked for {start}."
+
+
+def describe_forward(sender: Address, topic: str) -> str:
+    return f"{get_short_name(sender)} forwarded “{shorten_text(topic, MAX_TITLE_LENGTH)}”."
 
 
 def describe_attachments(message: ParsedMessage) -> str | None:

@@ -27,4 +27,8 @@ def get_first_name(display_name: str) -> str:
 
 
 def get_short_name(sender: Address) -> str:
+    """Return a person's given name, or the whole name of the organisation that owns the domain."""
+    compact_name = "".join(filter(str.isalnum, sender.name[:MAX_NAME_LENGTH])).casefold()
+    if compact_name and compact_name in sender.address.rpartition("@")[2].replace("-", ""):
+        return sender.name[:MAX_NAME_LENGTH]
     return get_first_name(sender.name) or sender.address[:MAX_NAME_LENGTH] or "The sender"

@@ -2,13 +2,11 @@
 
 import math
 import re
-from datetime import timedelta
 
 from topcard.analysis.builtin.signals import Signals
 from topcard.analysis.builtin.subjects import is_forward_subject, is_reply_subject
 from topcard.analysis.types import AnalysisInput
 
-RECENCY_TIME_CONSTANT = timedelta(days=14)
 PRIOR_RECEIVED_COUNT = 2
 MAX_COUNTED_TEXT_LENGTH = 4_000
 
@@ -20,16 +18,10 @@ def extract_reply_features(analysis_input: AnalysisInput, signals: Signals) -> d
     history = analysis_input.correspondence
     text = message.new_text[:MAX_COUNTED_TEXT_LENGTH]
     recipient_count = len(message.to) + len(message.cc)
-    sender_domain = message.sender.address.rpartition("@")[2]
     return {
-        "has_written_to_sender": history.has_written_to_sender,
         "sent_ratio": min(1, history.sent_count / (history.received_count + PRIOR_RECEIVED_COUNT)),
         "unanswered_count": 0 if history.sent_count else math.log1p(history.received_count),
-        "sent_recency": _compute_sent_recency(analysis_input),
         "has_written_in_thread": history.has_written_in_thread,
-        "is_same_domain": any(
-            address.endswith(f"@{sender_domain}") for address in analysis_input.user_addresses
-        ),
         "is_in_to": signals.is_in_to,
         "is_only_in_to": signals.is_in_to and len(message.to) == 1,
         "recipient_count": math.log1p(recipient_count),
@@ -42,10 +34,3 @@ def extract_reply_features(analysis_input: AnalysisInput, signals: Signals) -> d
         "has_link": "http" in text,
         "text_length": len(text) / MAX_COUNTED_TEXT_LENGTH,
     }
-
-
-def _compute_sent_recency(analysis_input: AnalysisInput) -> float:
-    last_sent_at = analysis_input.correspondence.last_sent_at
-    if last_sent_at is None:
-        return 0.0
-    return math.exp(-abs(analysis_input.received_at - last_sent_at) / RECENCY_TIME_CONSTANT)

@@ -16,6 +16,7 @@ _TASK_VERBS = (
 )
 _LINK_VERBS = "click|visit|download|learn|see|view|shop|discover|enjoy|watch|browse|log"
 _ACTION_VERBS = f"{_CONTACT_VERBS}|{_TASK_VERBS}"
+_DAYS = "today|tomorrow|tonight|(?:mon|tues|wednes|thurs|fri|satur|sun)day|(?:next|this) week"
 _LEAD_WORDS = "(?:(?:and|also|so|then|just|now|but|or|ok|okay|otherwise|simply),? ){0,2}"
 _START = rf"^\W{{0,4}}{_LEAD_WORDS}"
 _CLAUSE_START = rf"(?:[,;:]|\s-|--)\s?{_LEAD_WORDS}"
@@ -60,7 +61,7 @@ _CUES = {
     "delivery_verb": r"\b(?:send|forward|provide|submit|return)\b",
     "review_verb": r"\b(?:review|look at|take a look|check|comments?|thoughts|feedback)\b",
     "scheduling_verb": r"\b(?:schedule|set up|arrange|attend|join|plan)\b",
-    "time": r"\b(?:today|tomorrow|tonight|(?:mon|tues|wednes|thurs|fri)day|(?:next|this) week)\b",
+    "time": rf"\b(?:{_DAYS})\b",
     "urgency": r"\b(?:asap|as soon as|urgent|immediately|deadline|no later than)\b",
     "second_person": r"\b(?:you|your)\b",
     "object_me": r"\b(?:me|us)\b",
@@ -77,6 +78,17 @@ _CUES = {
     "get_together": r"\b(?:get(?:ting)? together|meet (?:with )?you|join (?:you|us|me)|see you)\b",
     "prohibition": rf"{_START}(?:don'?t|do not)\b",
     "mail_settings": r"\b(?:inbox|address book|unsubscribe|preferences|e-?mails|help cent\w+)\b",
+    "leading_please": rf"{_START}(?:please|pls)\b",
+    "conditional_please": r"\bif\b.*\bplease\b",
+    "conditional_time": rf"\bif\b.*\b(?:{_DAYS})\b|\b(?:{_DAYS})\b.*\bif\b",
+    "support_offer": r"\b(?:questions?|concerns|problems?|assistance)\b.*\b(?:please|contact)\b",
+    "company_voice": r"\b(?:contact|e-?mail|reach|visit|follow|add|call) us\b|\bus at\b",
+    "subscription": r"\b(?:subscription|wish to|no longer|continue to|to receive)\b",
+    "link_instruction": r"\bclick\b",
+    "willingness": r"\b(?:happy|glad|pleased|willing|love) to\b|\binterested in\b",
+    "opinion": r"\b(?:you think|works?\W*$|any ?time|sound good)",
+    "phone_request": r"\b(?:a (?:call|ring|shout|buzz)|to (?:speak|talk|meet)|discussion)\b",
+    "hypothetical": r"\b(?:would|could|shall)\b",
     "marketing": r"\b(?:free|offers?|click|online|website|subscri\w+|receive)\b|!|\$|%",
 }
 _CUE_PATTERNS = {name: re.compile(pattern) for name, pattern in _CUES.items()}

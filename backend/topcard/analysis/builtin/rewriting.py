@@ -10,9 +10,10 @@ _TEMPLATES = tuple(
     (re.compile(opening + _TAIL, re.IGNORECASE), template)
     for opening, template in (
         (
-            rf"(?:(?:can|could|would) you )?{_ADVERBS}let (?:me|us) know (?:if|whether) ",
-            "asks you to say whether",
+            rf"(?:(?:can|could|would) you )?{_ADVERBS}let (?:me|us) know (?:whether|if(?= you (?:can|are|will))) ",
+            "asks whether",
         ),
+        (rf"(?:(?:can|could) you )?{_ADVERBS}let (?:me|us) know (?=what |which |how )", "asks"),
         (rf"(?:can|could|would|will) you (?:also )?(?:please|kindly) {_ADVERBS}", "asks you to"),
         (rf"could you {_ADVERBS}(?!be |have |make it|do )(?!.*\bor\b)", "asks you to"),
         (rf"(?:can|could) you {_ADVERBS}(?!believe|imagine)", "asks if you can"),

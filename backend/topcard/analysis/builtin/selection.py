@@ -2,26 +2,34 @@
 
 import re
 from collections.abc import Sequence
+from dataclasses import dataclass
 
+from topcard.analysis.builtin.phrasing import is_terminated, join_sentences, remove_filler
 from topcard.analysis.builtin.signals import Sentence
 
 POSITION_PENALTY = 0.3
-MAX_POSITION_PENALTY = 2.0
+MAX_POSITION_PENALTY = 3.0
+FRAGMENT_POSITION_STEP = 0.3
 REQUEST_WEIGHT = 2.5
-DEADLINE_BONUS = 1.2
-TOPIC_WORD_BONUS = 0.35
+DEADLINE_BONUS = 0.8
+TOPIC_WORD_BONUS = 0.28
 MAX_TOPIC_WORD_COUNT = 2
-DETAIL_BONUS = 0.4
+AMOUNT_BONUS = 0.5
+TIME_BONUS = 0.25
+ASIDE_FACTOR = 0.4
 DEPENDENCE_PENALTY = 0.6
 FRAGMENT_PENALTY = 1.2
 REPETITION_PENALTY = 1.5
 COURTESY_PENALTY = 4.0
 MIN_INFORMATIVE_LENGTH = 22
+MIN_SELF_CONTAINED_LENGTH = 45
 
 _WORD_PATTERN = re.compile(r"\w{4,}")
 _STOP_WORDS = frozenset({"your", "with", "from", "this", "that", "have", "about", "what", "will"})
-_DETAIL_PATTERN = re.compile(
-    r"[$£€¥₹] ?\d|\d ?(?:[€%]|[ap]m\b)|\d:\d\d|\b(?:today|tomorrow|tonight)\b"
+_AMOUNT_PATTERN = re.compile(r"[$£€¥₹] ?\d|\d ?[€%]")
+_CONDITION_PATTERN = re.compile(r"(?:if|should|in case|in the event) ", re.IGNORECASE)
+_TIME_PATTERN = re.compile(
+    r"\d ?[ap]m\b|\d:\d\d|\b(?:today|tomorrow|tonight)\b"
     r"|\b(?:mon|tues|wednes|thurs|fri|satur|sun)day\b",
     re.IGNORECASE,
 )
@@ -37,21 +45,49 @@ _GENERIC_REQUEST_PATTERN = re.compile(
     r"|let (?:me|us) know|call(?: me)?|discuss|handle|help|confirm|ideas|feedback)\W{0,3}$",
     re.IGNORECASE,
 )
-_SENTENCE_END_PATTERN = re.compile(r"[.!?…。！？؟।][\"'”’)」』]?$")
+
+
+@dataclass(frozen=True, slots=True)
+class Excerpt:
+    text: str
+    sentence_indexes: tuple[int, ...]
 
 
 def select_sentence_index(
-    sentences: Sequence[Sentence], topic: str, due_phrase: str | None = None
+    sentences: Sequence[Sentence],
+    topic: str,
+    deadline_phrase: str | None = None,
+    *,
+    prefers_request: bool = True,
 ) -> int:
     """Return the index of the best of `sentences`, which must not be empty."""
     topic_words = _extract_words(topic)
     scores = []
-    position = 0
+    position = 0.0
     for sentence in sentences:
-        score = _score_sentence(sentence, topic_words, due_phrase)
+        score = _score_content(sentence, topic_words, deadline_phrase)
+        score += _score_request(sentence) * (1 if prefers_request else ASIDE_FACTOR)
         scores.append(score - min(MAX_POSITION_PENALTY, POSITION_PENALTY * position))
-        position += not (sentence.is_courtesy or _is_fragment(sentence.text))
+        if not sentence.is_courtesy:
+            position += FRAGMENT_POSITION_STEP if _is_fragment(sentence.text) else 1
     return scores.index(max(scores))
+
+
+def add_context(sentences: Sequence[Sentence], index: int, max_length: int) -> Excerpt:
+    """Return sentence `index`, joined to a neighbour when it says too little on its own."""
+    text = remove_filler(sentences[index].text)
+    is_brief = len(text.encode()) < MIN_SELF_CONTAINED_LENGTH
+    pairs = []
+    if index > 0 and (is_brief or depends_on_context(text)):
+        pairs.append((index - 1, index))
+    if index + 1 < len(sentences) and is_brief:
+        pairs.append((index, index + 1))
+    for pair in pairs:
+        first, second = (sentences[each] for each in pair)
+        joined = join_sentences(remove_filler(first.text), remove_filler(second.text), max_length)
+        if joined and not first.is_courtesy and not second.is_courtesy:
+            return Excerpt(joined, pair)
+    return Excerpt(text, (index,))
 
 
 def depends_on_context(sentence: str) -> bool:
@@ -63,16 +99,23 @@ def shares_words(sentence: str, topic: str) -> bool:
     return bool(_extract_words(sentence) & _extract_words(topic))
 
 
-def _score_sentence(sentence: Sentence, topic_words: set[str], due_phrase: str | None) -> float:
+def _score_request(sentence: Sentence) -> float:
+    if not sentence.is_request or _is_generic_request(sentence.text):
+        return 0.0
+    factor = ASIDE_FACTOR if _CONDITION_PATTERN.match(sentence.text) else 1
+    return REQUEST_WEIGHT * sentence.request_probability * factor
+
+
+def _score_content(sentence: Sentence, topic_words: set[str], deadline_phrase: str | None) -> float:
     text = sentence.text
     words = _extract_words(text)
     score = TOPIC_WORD_BONUS * min(MAX_TOPIC_WORD_COUNT, len(words & topic_words))
-    if sentence.is_request and not _is_generic_request(text):
-        score += REQUEST_WEIGHT * sentence.request_probability
-    if due_phrase and due_phrase in text:
+    if deadline_phrase and deadline_phrase in text:
         score += DEADLINE_BONUS
-    if _DETAIL_PATTERN.search(text):
-        score += DETAIL_BONUS
+    if _AMOUNT_PATTERN.search(text):
+        score += AMOUNT_BONUS
+    if _TIME_PATTERN.search(text):
+        score += TIME_BONUS
     if depends_on_context(text):
         score -= DEPENDENCE_PENALTY
     if _is_fragment(text):
@@ -85,13 +128,14 @@ def _score_sentence(sentence: Sentence, topic_words: set[str], due_phrase: str |
 
 
 def _is_generic_request(text: str) -> bool:
-    return len(text) < 2 * MIN_INFORMATIVE_LENGTH and bool(_GENERIC_REQUEST_PATTERN.search(text))
+    return len(text) < MIN_SELF_CONTAINED_LENGTH and bool(_GENERIC_REQUEST_PATTERN.search(text))
 
 
 def _is_fragment(text: str) -> bool:
     # The length in bytes credits scripts that say more with each character.
     is_short = len(text.encode()) < MIN_INFORMATIVE_LENGTH
-    return is_short or not _SENTENCE_END_PATTERN.search(text)
+    is_heading = len(text) < MIN_SELF_CONTAINED_LENGTH or text.istitle() or text.endswith(":")
+    return is_short or text.isupper() or (is_heading and not is_terminated(text))
 
 
 def _extract_words(text: str) -> set[str]:

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from topcard.analysis.builtin.boilerplate import (
     FOOTER_PATTERN,
     GREETING_PATTERN,
+    NAME_LINE_PATTERN,
     NAVIGATION_PATTERN,
     SIGN_OFF_PATTERN,
 )
@@ -25,6 +26,11 @@ _LINK_PATTERN = re.compile(
     r"|(?:https?://|www\.)\S*[^\s.,;:!?)]",
     re.IGNORECASE,
 )
+# The words that introduce a link would dangle without it.
+_LINK_INTRODUCTION_PATTERN = re.compile(
+    r" (?:at|on|here|via|from):? (?=https?://\S+(?:$| [A-Z]))"
+    r"|\b(?:click|go to|visit) https?://\S+ (?:to|and) "
+)
 _RULE_PATTERN = re.compile(r"[-=_*~#+─━]{3,}")
 _BULLET_PATTERN = re.compile(r"(?:[-*•·–]|#{1,3}|\d{1,2}[.)]) ")
 _FIELD_PATTERN = re.compile(r"[A-Z][\w /-]{1,20}: ")
@@ -32,10 +38,10 @@ _EMPHASIS_PATTERN = re.compile(r"(?<!\w)\*{1,2}(\w[^*]{0,200})\*{1,2}(?!\w)")
 _SPACE_BEFORE_PUNCTUATION_PATTERN = re.compile(r":? (?=[.,](?: |$))")
 _BOUNDARY_PATTERN = re.compile(r"[.!?…؟।][\"'”’)]? |[。！？][」』]?")
 _ABBREVIATION_PATTERN = re.compile(
-    r"(?:\b(?:Mrs?|Ms|Dr|Prof|St|Jr|Sr|No|Inc|Corp|Co|Ltd|vs|approx|ext|e\.g|i\.e|[A-Z]"
+    r"(?:\b(?:Mrs?|Ms|Dr|Prof|St|Jr|Sr|No|Inc|Corp|Co|Ltd|vs?|approx|ext|e\.g|i\.e|[A-Z]"
     r"|Jan|Feb|Aug|Sept?|Oct|Nov|Dec|Mon|Tues?|Wed|Thur?s?|Fri))\. $"
 )
-_TIME_SUFFIX_PATTERN = re.compile(r"[ap]\.m\. (?:[A-Z]{2,4}\b|[A-Z][a-z]{2,5}day\b)")
+_TIME_SUFFIX_PATTERN = re.compile(r"[ap]\.m\. (?:\(?[A-Z]{2,4}\b|[A-Z][a-z]{2,5}day\b)")
 
 
 @dataclass(frozen=True, slots=True)
@@ -44,15 +50,18 @@ class Body:
     sentences: tuple[str, ...]
 
 
-def parse_body(text: str) -> Body:
+def parse_body(text: str, sender_first_name: str = "") -> Body:
     """Return the start of `text` without links, quoted lines, sign-off and footers."""
     lines = [_clean_line(line) for line in text[:MAX_TEXT_LENGTH].splitlines()]
     greeting = ""
     sentences: list[str] = []
     paragraphs = _unwrap_lines(lines)
     for index, paragraph in enumerate(paragraphs):
-        if sentences and _starts_signature(paragraphs, index):
+        if sentences and _starts_signature(paragraphs, index, sender_first_name):
             break
+        if not greeting and not sentences and _is_name_greeting(paragraphs, index):
+            greeting = paragraph
+            continue
         if not greeting and len(sentences) <= 2 and (match := GREETING_PATTERN.match(paragraph)):
             greeting = match.group().strip()
             paragraph = paragraph[match.end() :]
@@ -67,8 +76,8 @@ def split_sentences(paragraph: str) -> list[str]:
     start = 0
     for match in _BOUNDARY_PATTERN.finditer(paragraph):
         end = match.end()
-        is_false_boundary = match.group().startswith((".", "…")) and (
-            paragraph[end : end + 1].islower()
+        is_false_boundary = match.group().strip() not in ("?", "!") and (
+            (paragraph[end : end + 1].islower() and not paragraph.islower())
             or _ABBREVIATION_PATTERN.search(paragraph, max(0, end - 10), end)
             or _TIME_SUFFIX_PATTERN.match(paragraph, max(0, end - len("a.m. ")))
         )
@@ -117,16 +126,32 @@ def _continues_line(previous_line: str, line: str) -> bool:
 def _remove_markup(paragraph: str) -> str:
     if bullet := _BULLET_PATTERN.match(paragraph):
         paragraph = paragraph[bullet.end() :]
+    paragraph = _LINK_INTRODUCTION_PATTERN.sub(" ", paragraph)
     paragraph = _EMPHASIS_PATTERN.sub(r"\1", _LINK_PATTERN.sub("", paragraph))
     return _SPACE_BEFORE_PUNCTUATION_PATTERN.sub("", " ".join(paragraph.split()))
 
 
-def _starts_signature(paragraphs: list[str], index: int) -> bool:
-    """A "Thanks!" that more prose follows is part of the message."""
-    following = paragraphs[index + 1 : index + 2]
-    return bool(SIGN_OFF_PATTERN.fullmatch(paragraphs[index])) and all(
-        len(paragraph) <= MAX_SIGNATURE_LINE_LENGTH for paragraph in following
-    )
+def _is_name_greeting(paragraphs: list[str], index: int) -> bool:
+    """A lone capitalised word above the text, such as "Sam", addresses the reader."""
+    paragraph = paragraphs[index]
+    return paragraph.isalpha() and paragraph.istitle() and index + 1 < len(paragraphs)
+
+
+def _starts_signature(paragraphs: list[str], index: int, sender_first_name: str) -> bool:
+    following = [each for each in paragraphs[index + 1 : index + 2] if not _is_postscript(each)]
+    # A "Thanks!" or a name that more prose follows is part of the message.
+    if any(len(paragraph) > MAX_SIGNATURE_LINE_LENGTH for paragraph in following):
+        return False
+    if SIGN_OFF_PATTERN.fullmatch(paragraphs[index]):
+        return True
+    name_line = NAME_LINE_PATTERN.fullmatch(paragraphs[index])
+    if name_line is None or paragraphs[index].endswith("."):
+        return False
+    return name_line["name"] == sender_first_name or not following
+
+
+def _is_postscript(paragraph: str) -> bool:
+    return paragraph.upper().startswith(("P.S", "PS:", "PS "))
 
 
 def _has_content(sentence: str) -> bool:

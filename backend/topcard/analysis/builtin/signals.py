@@ -11,6 +11,8 @@ from topcard.analysis.builtin.sentences import normalize_apostrophes, parse_body
 from topcard.analysis.types import AnalysisInput
 
 MAX_SCORED_SENTENCE_COUNT = 15
+MAX_OPENING_WORD_COUNT = 6
+QUESTION_MINIMUM_PROBABILITY = 0.6
 
 # The request model counts these as requests, but they only point at information.
 _POINTER_PATTERN = re.compile(
@@ -18,6 +20,7 @@ _POINTER_PATTERN = re.compile(
     r"|\bno (?:need|action|reply)\b|\bnothing (?:needed|to do)\b",
     re.IGNORECASE,
 )
+_NEED_PATTERN = re.compile(r"\b(?:need(?:s|ed)?|due|deadline|must)\b", re.IGNORECASE)
 
 
 @dataclass(frozen=True, slots=True)
@@ -30,6 +33,10 @@ class Sentence:
     def is_request(self) -> bool:
         return self.request_probability >= REQUEST_THRESHOLD
 
+    @property
+    def states_need(self) -> bool:
+        return bool(_NEED_PATTERN.search(self.text))
+
 
 @dataclass(frozen=True, slots=True)
 class Signals:
@@ -38,7 +45,7 @@ class Signals:
     is_in_to: bool
     is_in_cc: bool
     is_greeted: bool
-    """True when the greeting or the first sentence names the user."""
+    """True when the body addresses the user by name."""
     is_addressee: bool
     """True when the body's "you" means the user, and not only another recipient."""
 
@@ -54,13 +61,14 @@ class Signals:
 def extract_signals(analysis_input: AnalysisInput) -> Signals:
     message = analysis_input.message
     category = classify_message(analysis_input)
-    body = parse_body(message.new_text)
+    body = parse_body(message.new_text, get_first_name(message.sender.name))
     user_addresses = analysis_input.user_addresses
     is_in_to = any(recipient.address in user_addresses for recipient in message.to)
     opening = " ".join([body.greeting, *body.sentences[:1]])
     first_name = get_first_name(analysis_input.user_name)
-    is_greeted = bool(first_name) and first_name.casefold() in re.findall(
-        r"\w+", opening.casefold()
+    is_greeted = bool(first_name) and (
+        first_name.casefold() in re.findall(r"\w+", opening.casefold())[:MAX_OPENING_WORD_COUNT]
+        or any(sentence.startswith(f"{first_name}, ") for sentence in body.sentences)
     )
     return Signals(
         category=category,
@@ -83,6 +91,8 @@ def score_sentences(texts: tuple[str, ...], *, detects_requests: bool) -> tuple[
             and not _POINTER_PATTERN.search(text)
         )
         probability = compute_request_probability(text) if is_candidate else 0.0
+        if is_candidate and text.endswith(("?", "？", "؟")):
+            probability = max(probability, QUESTION_MINIMUM_PROBABILITY)
         sentences.append(Sentence(text, is_courtesy, probability))
     return tuple(sentences)
 

@@ -2,33 +2,39 @@
 
 import re
 from collections.abc import Iterable
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from topcard.analysis.builtin.categories import BULK_CATEGORIES, Category
 from topcard.analysis.builtin.descriptions import (
     describe_attachments,
+    describe_forward,
     describe_login_code,
     describe_plan,
 )
 from topcard.analysis.builtin.findings import Findings
-from topcard.analysis.builtin.names import get_short_name
+from topcard.analysis.builtin.names import get_first_name, get_short_name
 from topcard.analysis.builtin.phrasing import (
     ELLIPSIS,
+    is_terminated,
     punctuate_sentence,
     remove_filler,
     shorten_text,
 )
 from topcard.analysis.builtin.rewriting import report_request, resolve_pronoun
 from topcard.analysis.builtin.selection import (
+    Excerpt,
+    add_context,
     depends_on_context,
     select_sentence_index,
     shares_words,
 )
 from topcard.analysis.builtin.signals import Sentence, Signals
-from topcard.analysis.builtin.subjects import get_topic
+from topcard.analysis.builtin.subjects import get_topic, is_forward_subject
 from topcard.analysis.language_model import MAX_PREVIEW_LENGTH, MAX_SUMMARY_LENGTH
 from topcard.analysis.types import AnalysisInput
+from topcard.mime.types import ParsedMessage
 
+ITEM_SEPARATOR = " ·"
 MAX_TOPIC_PREFIX_LENGTH = 50
 MAX_SHORT_SENTENCE_LENGTH = 30
 MIN_TRUNCATED_SNIPPET_LENGTH = 150
@@ -52,23 +58,40 @@ def summarize_message(
     if description := _describe_findings(analysis_input, signals, findings):
         return _create_summary(description, sentences)
     if all(sentence.is_courtesy for sentence in sentences):
-        if signals.category is Category.PERSONAL and sentences:
-            return _create_summary(_add_topic(sentences[0].text, topic), sentences[1:])
-        return _create_summary(describe_attachments(message) or topic, sentences)
+        return _summarize_without_content(message, signals, topic)
 
     is_bulk = signals.category in BULK_CATEGORIES
-    due_phrase = findings.due_date.phrase if findings.due_date and not is_bulk else None
-    index = select_sentence_index(sentences, topic, due_phrase)
-    text = remove_filler(sentences[index].text)
-    if sentences[index].is_request:
-        text = _phrase_request(analysis_input, signals, sentences, index, due_phrase)
+    deadline_phrase = None if is_bulk else findings.deadline_phrase
+    index = select_sentence_index(
+        sentences, topic, deadline_phrase, prefers_request=signals.is_addressee
+    )
+    excerpt = add_context(sentences, index, MAX_SUMMARY_LENGTH)
+    if sentences[index].is_request and signals.is_addressee:
+        excerpt = _report_request(analysis_input, sentences, index) or excerpt
+        excerpt = _append_deadline(excerpt, sentences, deadline_phrase)
+    text = excerpt.text
     is_short = len(text.encode()) <= MAX_SHORT_SENTENCE_LENGTH
-    if not is_bulk and (is_short or depends_on_context(text)):
+    if (
+        not is_bulk
+        and len(excerpt.sentence_indexes) == 1
+        and (is_short or depends_on_context(text))
+    ):
         text = _add_topic(text, topic)
-    # A sentence that the summary cuts short stays in the preview, unless it would open it.
-    if len(text) >= MAX_SUMMARY_LENGTH:
-        return _create_summary(text, sentences if index else sentences[1:])
-    return _create_summary(text, sentences[:index] + sentences[index + 1 :])
+    quoted_indexes = excerpt.sentence_indexes
+    return _create_summary(
+        text, (sentence for index, sentence in enumerate(sentences) if index not in quoted_indexes)
+    )
+
+
+def _summarize_without_content(message: ParsedMessage, signals: Signals, topic: str) -> Summary:
+    sentences = signals.sentences
+    if topic and is_forward_subject(message.subject):
+        return _create_summary(describe_forward(message.sender, topic), sentences)
+    if description := describe_attachments(message):
+        return _create_summary(description, sentences)
+    if sentences and (signals.category is Category.PERSONAL or not topic):
+        return _create_summary(_add_topic(sentences[0].text, topic), sentences[1:])
+    return _create_summary(topic, sentences)
 
 
 def _get_sentences(analysis_input: AnalysisInput, signals: Signals) -> tuple[Sentence, ...]:
@@ -97,23 +120,29 @@ def _describe_findings(
     return None
 
 
-def _phrase_request(
-    analysis_input: AnalysisInput,
-    signals: Signals,
-    sentences: tuple[Sentence, ...],
-    index: int,
-    due_phrase: str | None,
-) -> str:
+def _report_request(
+    analysis_input: AnalysisInput, sentences: tuple[Sentence, ...], index: int
+) -> Excerpt | None:
     text = remove_filler(sentences[index].text)
+    text = text.removeprefix(f"{get_first_name(analysis_input.user_name)}, ")
     if index > 0:
         text = resolve_pronoun(text, sentences[index - 1].text)
-    if signals.is_addressee:
-        text = report_request(text, get_short_name(analysis_input.message.sender)) or text
-    following = " ".join(sentence.text for sentence in sentences[index + 1 : index + 2])
-    is_deadline_next = due_phrase and due_phrase in following and _NEED_PATTERN.search(following)
-    if is_deadline_next and text.endswith((".", "?")):
-        return f"{text[:-1]} ({due_phrase}){text[-1]}"
-    return text
+    reported = report_request(text, get_short_name(analysis_input.message.sender))
+    return Excerpt(reported, (index,)) if reported else None
+
+
+def _append_deadline(
+    excerpt: Excerpt, sentences: tuple[Sentence, ...], deadline_phrase: str | None
+) -> Excerpt:
+    """Add the limit that a following "I need it by Friday" sets on the request."""
+    next_index = excerpt.sentence_indexes[-1] + 1
+    following = sentences[next_index].text if next_index < len(sentences) else ""
+    text = excerpt.text
+    if not deadline_phrase or deadline_phrase not in following or not text.endswith((".", "?")):
+        return excerpt
+    if not _NEED_PATTERN.search(following):
+        return excerpt
+    return replace(excerpt, text=f"{text[:-1]} ({deadline_phrase}){text[-1]}")
 
 
 def _add_topic(text: str, topic: str) -> str:
@@ -123,7 +152,13 @@ def _add_topic(text: str, topic: str) -> str:
 
 
 def _create_summary(text: str, other_sentences: Iterable[Sentence]) -> Summary:
-    preview = " ".join(sentence.text for sentence in other_sentences)
+    # Headings and list items have no punctuation of their own to separate them.
+    preview = " ".join(
+        sentence.text
+        if is_terminated(sentence.text) or sentence.text.endswith(":")
+        else f"{sentence.text}{ITEM_SEPARATOR}"
+        for sentence in other_sentences
+    ).removesuffix(ITEM_SEPARATOR)
     return Summary(
         text=shorten_text(punctuate_sentence(text), MAX_SUMMARY_LENGTH),
         preview=shorten_text(preview, MAX_PREVIEW_LENGTH),

@@ -9,6 +9,7 @@ from pydantic import Field, JsonValue
 
 from topcard.analysis.builtin.phrasing import shorten_text
 from topcard.analysis.chat.client import ChatClient, ModelOutput, truncate_text
+from topcard.analysis.due_dates import DEFAULT_DUE_TIME
 from topcard.analysis.language_model import MAX_SUMMARY_LENGTH, Analysis
 from topcard.analysis.plans import ExtractedPlan, PlanCategory
 from topcard.analysis.plans.types import normalize_field
@@ -20,7 +21,6 @@ MAX_BODY_BYTES = 6_000
 MAX_HEADER_BYTES = 300
 MAX_PLAN_COUNT = 4
 MAX_DATE_HORIZON = timedelta(days=2 * 365)
-DEFAULT_DUE_TIME = time(9)
 
 INSTRUCTIONS = """\
 You triage one email for its recipient.
