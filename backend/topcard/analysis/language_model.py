@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Protocol
 
+from topcard.analysis.drafting.types import DraftContext, Revision
 from topcard.analysis.plans import ExtractedPlan
 from topcard.analysis.types import AnalysisInput, DueDate, RankReason
 from topcard.mime.types import Address
@@ -46,3 +47,9 @@ class LanguageModel(Protocol):
 
     def summarize_thread(self, subject: str, messages: Sequence[ThreadMessage]) -> str:
         """Summarise `messages`, given oldest first, in up to three sentences."""
+
+    def draft_email(self, transcript: str, context: DraftContext) -> str:
+        """Write an email from dictation."""
+
+    def revise_draft(self, draft: str, instruction: str, context: DraftContext) -> Revision:
+        """Apply a spoken `instruction` to `draft`."""

@@ -11,14 +11,21 @@ _GREETING_WORDS = (
 _NAME = r"[^\W\d_][\w'’.-]{0,24}"
 _CAPITALISED_NAME = r"[A-ZÀ-ÞА-Я][\w'’.]{0,24}"
 _NAME_LIST = rf"{_CAPITALISED_NAME}(?:(?: and | & | ?/ ?|, | ){_CAPITALISED_NAME}){{0,3}}"
+_ANSWER_WORDS = (
+    r"(?:Yes|Yep|No|Nope|Sure|OK|Ok|Okay|Thanks|Great|Perfect|Fine|Done|Sorry|\w{4,12}ed)\b"
+)
+
+BARE_NAME_PATTERN = re.compile(rf"(?!{_ANSWER_WORDS})[A-Z][a-z]{{1,15}}")
 
 GREETING_PATTERN = re.compile(
     # "Hi Sam," and "Hello!", on their own line or before the first sentence.
     rf"¡?(?i:{_GREETING_WORDS})(?:,? (?:{_NAME_LIST}|{_NAME}(?: {_NAME})?(?=[,:!]|$)))?"
     r"(?: ?[,:;!.،]+| [-–—]+|$)\s*"
+    r"|(?:All|Team|Everyone|Folks|Guys|Ladies and Gentlemen)(?:[,:]| [-–—]+) ?(?=[A-Z]|$)"
     # A line that holds only names, such as "Sam and Lee:".
-    rf"|(?!(?:Yes|No|Sure|OK|Ok|Thanks|Done|Approved|Agreed)\b){_NAME_LIST} ?(?:[,:;]|[-–—]+)$"
-    r"|(?:مرحباً|مرحبا) \w{1,20}،$|.{1,12}(?:様|さま|さん|님)[,、]?$|.{0,12}(?:你好|您好|こんにちは|안녕하세요)[,，:：!！。.、]?\s*"
+    rf"|(?!{_ANSWER_WORDS}){_NAME_LIST} ?(?:[,:;]|[-–—]+)$"
+    r"|(?:مرحباً|مرحبا) \w{1,20}،$|.{1,12}(?:様|さま|さん|님)[,、]?$"
+    r"|.{0,12}(?:你好|您好|こんにちは|안녕하세요)[,，:：!！。.、]?\s*"
 )
 
 NAME_LINE_PATTERN = re.compile(
@@ -54,8 +61,9 @@ NAVIGATION_PATTERN = re.compile(
     r"|(?:can't|cannot|unable to) (?:see|view|read) (?:this|the|images)|not displaying"
     r"|web version|(?:address book|safe senders?)\b|^(?:advertisement|sponsored)\b"
     r"|^(?:caution|warning|external)\b.{0,60}(?:outside|external)|reply above this line"
-    r"|^(?:from|to|cc|bcc|sent|date|subject|reply-to|importance|url) ?:|\bwrote:$"
-    r"|(?:original|forwarded) message|forwarded by|pgp sign|^hash: | \| .{1,40} \| ",
+    r"|^(?:from|to|cc|bcc|sent|date|subject|reply-to|importance|url|message-id) ?:|\bwrote:$"
+    r"|(?:original|forwarded) message|forwarded by|pgp sign|^hash: | \| .{1,40} \| "
+    r"|</?(?:script|style|table|font|html|body|embedded)\b|\{ ?[\w-]{1,30}: ?[^;]{1,60};",
     re.IGNORECASE,
 )
 
@@ -66,6 +74,7 @@ COURTESY_PATTERN = re.compile(
     r"|\b(?:any|you have|with|further|other) (?:\w+ )?(?:questions?|concerns|queries)\b"
     r"|\bif you have (?:any )?(?:trouble|problems)|^for (?:more|further) (?:info|details)"
     r"|^no (?:action|reply|need to)\b|^nothing (?:is )?(?:needed|to do)\b|\bif\b.*anything else"
+    r"|be of (?:any |further )?(?:help|assistance)|^hope(?:fully)? (?:this|that)\b"
     r"|hesitate to|feel free to|(?:need|want) anything else|look(?:ing)? forward to"
     r"|^have an? (?:good|great|nice|lovely)|^happy (?:monday|friday|new year)\W*$"
     r"|^(?:just )?(?:a )?(?:quick (?:one|question|note|update)|fyi|good news|heads[ -]up)\W*$"

@@ -8,6 +8,9 @@ from topcard.analysis.builtin.ranking import rank_message
 from topcard.analysis.builtin.signals import extract_signals
 from topcard.analysis.builtin.summaries import summarize_message
 from topcard.analysis.builtin.threads import summarize_thread
+from topcard.analysis.drafting.dictation import draft_email
+from topcard.analysis.drafting.revision import revise_draft
+from topcard.analysis.drafting.types import DraftContext, Revision
 from topcard.analysis.language_model import Analysis, ThreadMessage
 from topcard.analysis.types import AnalysisInput
 
@@ -36,3 +39,9 @@ class BuiltinModel:
 
     def summarize_thread(self, subject: str, messages: Sequence[ThreadMessage]) -> str:
         return summarize_thread(subject, messages)
+
+    def draft_email(self, transcript: str, context: DraftContext) -> str:
+        return draft_email(transcript, context)
+
+    def revise_draft(self, draft: str, instruction: str, context: DraftContext) -> Revision:
+        return revise_draft(draft, instruction, context)

@@ -11,9 +11,9 @@ from topcard.analysis.builtin.signals import Signals
 from topcard.analysis.scoring import CORRESPONDENT_MINIMUM_MODEL_SCORE
 from topcard.analysis.types import AnalysisInput, RankReason
 
-SCORE_CURVE = ((-8.0, 0.3), (-3.3, 0.4), (-2.2, 0.6), (0.0, 0.78), (2.5, 0.95))
+SCORE_CURVE = ((-8.0, 0.3), (-3.5, 0.4), (-2.4, 0.6), (0.0, 0.78), (2.5, 0.95))
 """Points of (log odds of a reply, model score), interpolated linearly."""
-STRANGER_SCORE_CURVE = ((-8.0, 0.3), (-3.3, 0.4), (-1.0, 0.58), (2.5, 0.68))
+STRANGER_SCORE_CURVE = ((-8.0, 0.3), (-3.5, 0.4), (-2.0, 0.58), (2.5, 0.68))
 """Cold sales mail imitates a personal request, so a stranger's score rises more slowly."""
 
 # The training mail has neither Gmail's labels nor threading headers, so these two are not fitted.

@@ -5,6 +5,7 @@ from topcard.analysis.builtin.findings import Findings
 from topcard.analysis.builtin.linear_model import Weights
 from topcard.analysis.builtin.personal_ranking import Rank, rank_personal_message
 from topcard.analysis.builtin.signals import Signals
+from topcard.analysis.plans import PlanCategory
 from topcard.analysis.types import AnalysisInput, RankReason
 
 # At a new sender's score, a model score is Low under 0.17, Important from 0.59 and High from
@@ -47,7 +48,8 @@ def rank_message(
         if findings.due_date and category is Category.ACTION_REQUIRED:
             ranks.append(DEADLINE_RANK)
     if (plan := findings.confirmed_plan) and category is not Category.PROMOTION:
-        plan_rank = INVITE_RANK if plan.is_invite else BOOKING_RANK
+        is_invite = plan.is_invite or plan.category is PlanCategory.MEETING
+        plan_rank = INVITE_RANK if is_invite else BOOKING_RANK
         # The plan explains the rank even where the sender's standing raises it further.
         return Rank(max(rank.model_score for rank in [plan_rank, *ranks]), plan_rank.reason)
     return max(ranks, key=lambda rank: rank.model_score)

@@ -5,15 +5,13 @@ import re
 from topcard.analysis.builtin.sentences import normalize_apostrophes
 
 _ADVERBS = r"(?:(?:please|pls|kindly|also|just|possibly|maybe),? ){0,3}"
+_LET_ME_KNOW = rf"(?:(?:can|could|would) you )?{_ADVERBS}let (?:me|us) know"
 _TAIL = r"(?P<clause>[a-z].{3,300}?)(?:,? (?:please|for me|thanks|thank you))?[.?!]{0,3}"
 _TEMPLATES = tuple(
     (re.compile(opening + _TAIL, re.IGNORECASE), template)
     for opening, template in (
-        (
-            rf"(?:(?:can|could|would) you )?{_ADVERBS}let (?:me|us) know (?:whether|if(?= you (?:can|are|will))) ",
-            "asks whether",
-        ),
-        (rf"(?:(?:can|could) you )?{_ADVERBS}let (?:me|us) know (?=what |which |how )", "asks"),
+        (rf"{_LET_ME_KNOW} (?:whether|if(?= you (?:can|are|will))) ", "asks whether"),
+        (rf"{_LET_ME_KNOW} (?=what |which |how )", "asks"),
         (rf"(?:can|could|would|will) you (?:also )?(?:please|kindly) {_ADVERBS}", "asks you to"),
         (rf"could you {_ADVERBS}(?!be |have |make it|do )(?!.*\bor\b)", "asks you to"),
         (rf"(?:can|could) you {_ADVERBS}(?!believe|imagine)", "asks if you can"),

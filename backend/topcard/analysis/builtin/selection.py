@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from topcard.analysis.builtin.phrasing import is_terminated, join_sentences, remove_filler
+from topcard.analysis.builtin.sentences import is_field
 from topcard.analysis.builtin.signals import Sentence
 
 POSITION_PENALTY = 0.3
@@ -134,7 +135,7 @@ def _is_generic_request(text: str) -> bool:
 def _is_fragment(text: str) -> bool:
     # The length in bytes credits scripts that say more with each character.
     is_short = len(text.encode()) < MIN_INFORMATIVE_LENGTH
-    is_heading = len(text) < MIN_SELF_CONTAINED_LENGTH or text.istitle() or text.endswith(":")
+    is_heading = len(text) < MIN_SELF_CONTAINED_LENGTH or text.istitle() or is_field(text)
     return is_short or text.isupper() or (is_heading and not is_terminated(text))
 
 

@@ -4,6 +4,7 @@ import re
 from dataclasses import dataclass
 
 from topcard.analysis.builtin.boilerplate import (
+    BARE_NAME_PATTERN,
     FOOTER_PATTERN,
     GREETING_PATTERN,
     NAME_LINE_PATTERN,
@@ -31,17 +32,20 @@ _LINK_INTRODUCTION_PATTERN = re.compile(
     r" (?:at|on|here|via|from):? (?=https?://\S+(?:$| [A-Z]))"
     r"|\b(?:click|go to|visit) https?://\S+ (?:to|and) "
 )
+_QUOTED_LINE_PATTERN = re.compile(r"\s{0,10}\w{0,15}>")
 _RULE_PATTERN = re.compile(r"[-=_*~#+─━]{3,}")
 _BULLET_PATTERN = re.compile(r"(?:[-*•·–]|#{1,3}|\d{1,2}[.)]) ")
-_FIELD_PATTERN = re.compile(r"[A-Z][\w /-]{1,20}: ")
+_FIELD_PATTERN = re.compile(r"[A-Z][\w /#-]{1,24}: ")
 _EMPHASIS_PATTERN = re.compile(r"(?<!\w)\*{1,2}(\w[^*]{0,200})\*{1,2}(?!\w)")
 _SPACE_BEFORE_PUNCTUATION_PATTERN = re.compile(r":? (?=[.,](?: |$))")
 _BOUNDARY_PATTERN = re.compile(r"[.!?…؟।][\"'”’)]? |[。！？][」』]?")
 _ABBREVIATION_PATTERN = re.compile(
-    r"(?:\b(?:Mrs?|Ms|Dr|Prof|St|Jr|Sr|No|Inc|Corp|Co|Ltd|vs?|approx|ext|e\.g|i\.e|[A-Z]"
+    r"(?:\b(?:Mrs?|Ms|Dr|Prof|St|Jr|Sr|No|(?i:inc|corp|dept|mtg|pls)|Co|Ltd|vs?|approx|ext|e\.g|i\.e|[A-Z]"
     r"|Jan|Feb|Aug|Sept?|Oct|Nov|Dec|Mon|Tues?|Wed|Thur?s?|Fri))\. $"
 )
-_TIME_SUFFIX_PATTERN = re.compile(r"[ap]\.m\. (?:\(?[A-Z]{2,4}\b|[A-Z][a-z]{2,5}day\b)")
+_TIME_SUFFIX_PATTERN = re.compile(
+    r"[ap]\.m\. (?:\(?[A-Z]{2,4}\b|[A-Z][a-z]{2,5}day\b|\w+ [Tt]ime\b)"
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -88,13 +92,18 @@ def split_sentences(paragraph: str) -> list[str]:
     return [sentence for sentence in sentences if sentence]
 
 
+def is_field(line: str) -> bool:
+    """Return True for a labelled value, such as "Total: $40"."""
+    return bool(_FIELD_PATTERN.match(line))
+
+
 def normalize_apostrophes(text: str) -> str:
     """Return `text` with the ASCII apostrophe that the patterns expect; indexes are unchanged."""
     return text.replace("’", "'")
 
 
 def _clean_line(line: str) -> str:
-    if line.lstrip().startswith(">"):
+    if _QUOTED_LINE_PATTERN.match(line):
         return ""
     line = _RULE_PATTERN.sub(" ", _INVISIBLE_PATTERN.sub("", line))
     return " ".join(line.split())
@@ -113,7 +122,7 @@ def _unwrap_lines(lines: list[str]) -> list[str]:
 
 
 def _continues_line(previous_line: str, line: str) -> bool:
-    if _BULLET_PATTERN.match(line) or _FIELD_PATTERN.match(line):
+    if _BULLET_PATTERN.match(line) or is_field(line):
         return False
     if GREETING_PATTERN.fullmatch(previous_line) or SIGN_OFF_PATTERN.fullmatch(line):
         return False
@@ -133,8 +142,7 @@ def _remove_markup(paragraph: str) -> str:
 
 def _is_name_greeting(paragraphs: list[str], index: int) -> bool:
     """A lone capitalised word above the text, such as "Sam", addresses the reader."""
-    paragraph = paragraphs[index]
-    return paragraph.isalpha() and paragraph.istitle() and index + 1 < len(paragraphs)
+    return bool(BARE_NAME_PATTERN.fullmatch(paragraphs[index])) and index + 1 < len(paragraphs)
 
 
 def _starts_signature(paragraphs: list[str], index: int, sender_first_name: str) -> bool:

@@ -7,6 +7,8 @@ from topcard.analysis.builtin.model import BuiltinModel
 from topcard.analysis.chat.client import ChatClient, ModelError
 from topcard.analysis.chat.message_analysis import refine_analysis
 from topcard.analysis.chat.thread_summaries import request_thread_summary
+from topcard.analysis.drafting.prompts import request_draft, request_revision
+from topcard.analysis.drafting.types import DraftContext, Revision
 from topcard.analysis.language_model import Analysis, ThreadMessage
 from topcard.analysis.types import AnalysisInput
 from topcard.clock import Clock
@@ -41,6 +43,18 @@ class ChatCompletionsModel:
         except ModelError:
             summary = None
         return summary or self._builtin.summarize_thread(subject, messages)
+
+    def draft_email(self, transcript: str, context: DraftContext) -> str:
+        try:
+            return request_draft(self._client, transcript, context)
+        except ModelError:
+            return self._builtin.draft_email(transcript, context)
+
+    def revise_draft(self, draft: str, instruction: str, context: DraftContext) -> Revision:
+        try:
+            return request_revision(self._client, draft, instruction, context)
+        except ModelError:
+            return self._builtin.revise_draft(draft, instruction, context)
 
     def close(self) -> None:
         self._client.close()
