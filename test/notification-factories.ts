@@ -1,0 +1,31 @@
+import type { NotificationPayload } from '@/lib/services/notifications';
+
+import { WORK_ACCOUNT_ID } from './factories';
+
+export function buildMailPayload(overrides: Partial<NotificationPayload> = {}): NotificationPayload {
+  return {
+    id: 'mail:1',
+    revision: 1,
+    kind: 'mail',
+    title: 'Priya Nair',
+    body: 'Priya needs the budget by Thursday.',
+    target: {
+      type: 'thread',
+      account_id: WORK_ACCOUNT_ID,
+      thread_id: 'budget',
+      message_id: 'budget-1',
+    },
+    login_code: null,
+    ...overrides,
+  };
+}
+
+export function buildCodePayload(expiresAt: Date): NotificationPayload {
+  return buildMailPayload({
+    id: 'login_code:1',
+    kind: 'login_code',
+    title: 'Acme',
+    body: '482913 is your Acme verification code',
+    login_code: { code: '482913', expires_at: expiresAt.toISOString() },
+  });
+}
