@@ -2,8 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-export const APPEARANCES = ['system', 'light', 'dark'] as const;
-export type Appearance = (typeof APPEARANCES)[number];
+export type Appearance = 'system' | 'light' | 'dark';
 
 export const useAppearanceStore = create<{ appearance: Appearance }>()(
   persist(() => ({ appearance: 'system' as Appearance }), {

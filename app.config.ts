@@ -1,0 +1,83 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.topcard';
+const LIGHT_BACKGROUND = '#F8FAFF';
+const DARK_BACKGROUND = '#0B1220';
+const BRAND_COLOR = '#1A73E8';
+
+const androidFirebaseFile = process.env.FIREBASE_ANDROID_CONFIG_FILE;
+const iosFirebaseFile = process.env.FIREBASE_IOS_CONFIG_FILE;
+// The Firebase plugins fail prebuild without both files. react-native.config.js has the same test.
+const hasFirebase = Boolean(androidFirebaseFile && iosFirebaseFile);
+const firebasePlugins = ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
+
+const config: ExpoConfig = {
+  name: 'Topcard',
+  slug: 'topcard',
+  scheme: 'topcard',
+  version: '0.1.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  backgroundColor: LIGHT_BACKGROUND,
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    googleServicesFile: iosFirebaseFile,
+    config: { usesNonExemptEncryption: false },
+    // Lets Intl format dates in the phone's locale although the app has only English strings.
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: APPLICATION_ID,
+    googleServicesFile: androidFirebaseFile,
+    // Cached mail must not be copied into a cloud backup.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 128,
+        backgroundColor: LIGHT_BACKGROUND,
+        dark: { backgroundColor: DARK_BACKGROUND },
+      },
+    ],
+    [
+      'expo-speech-recognition',
+      {
+        microphonePermission: 'Topcard listens only while you dictate a reply or ask a question.',
+        speechRecognitionPermission: 'Topcard turns what you say into replies and searches.',
+      },
+    ],
+    [
+      'expo-build-properties',
+      {
+        // Notifee ships its Android core as a Maven repository inside its package.
+        android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] },
+        ios: hasFirebase ? { useFrameworks: 'dynamic' } : {},
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    '@react-native-community/datetimepicker',
+    'expo-background-task',
+    'expo-localization',
+    'expo-web-browser',
+    './plugins/with-notification-icon',
+    ...(hasFirebase ? firebasePlugins : []),
+  ],
+  extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL, hasFirebase },
+};
+
+export default config;

@@ -1,0 +1,74 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
+import { AppState } from 'react-native';
+
+import { queryClient } from '@/lib/query-client';
+import { useServices } from '@/lib/services/context';
+import type { Network, Unsubscribe } from '@/lib/services/types';
+import { useAppearanceStore } from '@/lib/stores/appearance-store';
+import { restoreAppData, startAppData } from '@/lib/stores/start';
+import { dismissAllToasts } from '@/lib/stores/toast-store';
+import { onSignOut } from '@/lib/stores/user-store';
+
+const FONT_ASSETS = {
+  Inter_400Regular,
+  Inter_500Medium,
+  Inter_600SemiBold,
+  Inter_700Bold,
+  ...MaterialIcons.font,
+};
+
+onSignOut(() => {
+  queryClient.clear();
+  dismissAllToasts();
+});
+
+/** Makes queries refetch on reconnecting and on returning to the foreground. */
+function startQueryRefetching(network: Network): Unsubscribe {
+  onlineManager.setOnline(network.isOnline());
+  const unsubscribeFromNetwork = network.subscribe((isOnline) => onlineManager.setOnline(isOnline));
+  const appStateSubscription = AppState.addEventListener('change', (state) =>
+    focusManager.setFocused(state === 'active'),
+  );
+  return () => {
+    unsubscribeFromNetwork();
+    appStateSubscription.remove();
+  };
+}
+
+/** Loads fonts and stored state behind the splash screen. Returns true once the app can render. */
+export function useAppStartup(): boolean {
+  const services = useServices();
+  const { showBoundary } = useErrorBoundary();
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const [isRestored, setIsRestored] = useState(false);
+  // The system font is an acceptable fallback.
+  const isReady = isRestored && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    Promise.all([restoreAppData(services), useAppearanceStore.persist.rehydrate()]).then(
+      () => setIsRestored(true),
+      showBoundary,
+    );
+  }, [services, showBoundary]);
+
+  useEffect(() => {
+    if (!isRestored) return;
+    const stopFunctions = [startAppData(services), startQueryRefetching(services.network)];
+    return () => stopFunctions.forEach((stop) => stop());
+  }, [isRestored, services]);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  return isReady;
+}

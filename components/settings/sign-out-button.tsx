@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/banner';
+import { useQueueStore } from '@/lib/stores/queue-store';
+import { signOut } from '@/lib/stores/session-store';
+
+import { DestructiveAction } from './destructive-action';
+
+export function SignOutButton() {
+  const { t } = useTranslation('settings');
+  const waitingCount = useQueueStore((state) => state.entries.length);
+
+  return (
+    <DestructiveAction
+      label={t('signOut.button')}
+      title={t('signOut.title')}
+      message={t('signOut.message')}
+      confirmLabel={t('signOut.confirm')}
+      onConfirm={signOut}
+    >
+      {waitingCount > 0 && (
+        <Banner icon="cloud-off" message={t('signOut.waiting', { count: waitingCount })} />
+      )}
+    </DestructiveAction>
+  );
+}

@@ -1,0 +1,8 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The server's virtual environment holds thousands of files that Metro need not watch.
+config.resolver.blockList = [config.resolver.blockList, /[\\/]backend[\\/]\.venv[\\/]/].flat();
+
+module.exports = config;

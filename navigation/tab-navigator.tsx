@@ -1,0 +1,16 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { InboxScreen } from '@/components/inbox/inbox-screen';
+
+import { TabBar } from './tab-bar';
+import type { TabParamList } from './types';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Inbox" component={InboxScreen} />
+    </Tab.Navigator>
+  );
+}
