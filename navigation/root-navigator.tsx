@@ -5,6 +5,8 @@ import { useMemo } from 'react';
 import { ConsentRefusedScreen } from '@/components/auth/consent-refused-screen';
 import { OnboardingScreen } from '@/components/auth/onboarding-screen';
 import { WelcomeScreen } from '@/components/auth/welcome-screen';
+import { BundleScreen } from '@/components/inbox/bundle-screen';
+import { CardSheets } from '@/components/mail/card-sheets';
 import { AccountScreen } from '@/components/settings/account-screen';
 import { PlanScreen } from '@/components/settings/plan-screen';
 import { PrivacyScreen } from '@/components/settings/privacy-screen';
@@ -54,6 +56,7 @@ export function RootNavigator() {
         {isSignedIn && isOnboarded && (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Bundle" component={BundleScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="AccountSettings" component={AccountScreen} />
             <Stack.Screen name="PrivacySettings" component={PrivacyScreen} />
@@ -61,6 +64,7 @@ export function RootNavigator() {
           </>
         )}
       </Stack.Navigator>
+      <CardSheets />
     </NavigationContainer>
   );
 }

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { InboxScreen } from '@/components/inbox/inbox-screen';
+import { TodosScreen } from '@/components/todos/todos-screen';
 
 import { TabBar } from './tab-bar';
 import type { TabParamList } from './types';
@@ -11,6 +12,7 @@ export function TabNavigator() {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Inbox" component={InboxScreen} />
+      <Tab.Screen name="Todos" component={TodosScreen} />
     </Tab.Navigator>
   );
 }

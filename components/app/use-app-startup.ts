@@ -46,7 +46,7 @@ function startQueryRefetching(network: Network): Unsubscribe {
 
 /** Loads fonts and stored state behind the splash screen. Returns true once the app can render. */
 export function useAppStartup(): boolean {
-  const services = useServices();
+  const { network } = useServices();
   const { showBoundary } = useErrorBoundary();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const [isRestored, setIsRestored] = useState(false);
@@ -54,17 +54,17 @@ export function useAppStartup(): boolean {
   const isReady = isRestored && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
-    Promise.all([restoreAppData(services), useAppearanceStore.persist.rehydrate()]).then(
+    Promise.all([restoreAppData(), useAppearanceStore.persist.rehydrate()]).then(
       () => setIsRestored(true),
       showBoundary,
     );
-  }, [services, showBoundary]);
+  }, [showBoundary]);
 
   useEffect(() => {
     if (!isRestored) return;
-    const stopFunctions = [startAppData(services), startQueryRefetching(services.network)];
+    const stopFunctions = [startAppData(), startQueryRefetching(network)];
     return () => stopFunctions.forEach((stop) => stop());
-  }, [isRestored, services]);
+  }, [isRestored, network]);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();

@@ -1,8 +1,7 @@
 import { createSignInAttempt } from '@/lib/api/auth';
 import { ApiError } from '@/lib/api/client';
 import { getServices } from '@/lib/services/registry';
-
-type Grant = { code: string; state: string; code_verifier: string };
+import type { SignInGrant } from '@/lib/stores/session-store';
 
 export type AuthorizationOutcome =
   'granted' | 'cancelled' | 'refused' | 'accountInUse' | 'unreachable' | 'failed';
@@ -19,7 +18,7 @@ function classifyError(error: unknown): AuthorizationOutcome {
 
 /** Asks for Google's consent and passes the resulting grant to `redeemGrant`. Never rejects. */
 export async function authorizeAccount(
-  redeemGrant: (grant: Grant) => Promise<unknown>,
+  redeemGrant: (grant: SignInGrant) => Promise<unknown>,
   loginHint?: string,
 ): Promise<AuthorizationOutcome> {
   try {

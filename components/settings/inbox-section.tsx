@@ -15,15 +15,10 @@ import { useAppearanceChoices, useDoneActionChoices, useNotifyLevelChoices } fro
 export function InboxSection({ preferences }: { preferences: Preferences }) {
   const { t } = useTranslation(['settings', 'common']);
   const appearance = useAppearanceStore((state) => state.appearance);
-  const {
-    mutate: savePreferences,
-    variables,
-    isPending,
-  } = useMutation({
-    mutationFn: (changes: Partial<Preferences>) => updatePreferences(changes),
+  const { mutate: savePreferences } = useMutation({
+    mutationFn: updatePreferences,
     onError: () => showErrorToast(t('common:error.notSaved')),
   });
-  const displayed = isPending ? { ...preferences, ...variables } : preferences;
 
   return (
     <>
@@ -33,9 +28,9 @@ export function InboxSection({ preferences }: { preferences: Preferences }) {
           icon="check"
           tone="success"
           title={t('doneAction.title')}
-          subtitle={t(`doneAction.${displayed.done_action}.summary`)}
+          subtitle={t(`doneAction.${preferences.done_action}.summary`)}
           choices={useDoneActionChoices()}
-          value={displayed.done_action}
+          value={preferences.done_action}
           onChange={(value) => savePreferences({ done_action: value })}
         />
         <ChoiceRow
@@ -43,13 +38,13 @@ export function InboxSection({ preferences }: { preferences: Preferences }) {
           tone="warning"
           title={t('notifyLevel.title')}
           choices={useNotifyLevelChoices()}
-          value={displayed.notify_level}
+          value={preferences.notify_level}
           onChange={(value) => savePreferences({ notify_level: value })}
         />
         <SwitchRow
           icon="event-available"
           title={t('autoCalendar')}
-          value={displayed.auto_calendar}
+          value={preferences.auto_calendar}
           onChange={(value) => savePreferences({ auto_calendar: value })}
         />
         <ChoiceRow

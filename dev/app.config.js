@@ -1,0 +1,17 @@
+const path = require('node:path');
+
+const { getConfig } = require('expo/config');
+
+const { name, slug, scheme, version, userInterfaceStyle } = getConfig(path.dirname(__dirname), {
+  skipPlugins: true,
+}).exp;
+
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  userInterfaceStyle,
+  platforms: ['ios', 'android', 'web'],
+  web: { favicon: '../assets/splash-icon.png' },
+};

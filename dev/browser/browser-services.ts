@@ -1,0 +1,54 @@
+import { deviceClipboard } from '@/lib/services/device/clipboard';
+import { deviceClock } from '@/lib/services/device/clock';
+import type { DeviceServices } from '@/lib/services/device/device-services';
+import type { Links, Network, SecureStorage, Timers } from '@/lib/services/types';
+import { showToast } from '@/lib/stores/toast-store';
+
+import { BrowserDateTimePicker } from './date-time-picker';
+import { browserSignInPrompt } from './sign-in-prompt';
+
+const timers: Timers = {
+  schedule(callback, delayMs) {
+    const timer = setTimeout(callback, delayMs);
+    return () => clearTimeout(timer);
+  },
+};
+
+const secureStorage: SecureStorage = {
+  getItem: async (key) => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async (key) => localStorage.removeItem(key),
+};
+
+const network: Network = {
+  isOnline: () => navigator.onLine,
+  subscribe(listener) {
+    const controller = new AbortController();
+    addEventListener('online', () => listener(true), { signal: controller.signal });
+    addEventListener('offline', () => listener(false), { signal: controller.signal });
+    return () => controller.abort();
+  },
+};
+
+const links: Links = {
+  async openUrl(url) {
+    window.open(url, '_blank', 'noopener');
+  },
+  async openSystemSettings() {
+    showToast({ message: 'On a phone, this opens the system settings.', icon: 'info' });
+  },
+};
+
+export function createBrowserServices(): DeviceServices {
+  return {
+    clock: deviceClock,
+    timers,
+    secureStorage,
+    signInPrompt: browserSignInPrompt,
+    network,
+    haptics: { play: () => undefined },
+    links,
+    clipboard: deviceClipboard,
+    DateTimePicker: BrowserDateTimePicker,
+  };
+}
