@@ -8,7 +8,10 @@ import { DestructiveAction } from './destructive-action';
 
 export function SignOutButton() {
   const { t } = useTranslation('settings');
-  const waitingCount = useQueueStore((state) => state.entries.length);
+  const waitingCount = useQueueStore(
+    (state) =>
+      state.actions.filter(({ status, isSilent }) => status !== 'sent' && !isSilent).length,
+  );
 
   return (
     <DestructiveAction

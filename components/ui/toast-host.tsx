@@ -29,7 +29,7 @@ export function ToastHost() {
 
   if (!toast) return null;
   return (
-    <View style={[styles.host, { bottom: inset + spacing.md }]}>
+    <View testID="toast-host" style={[styles.host, { bottom: inset + spacing.md }]}>
       <ToastView key={`${toast.id}:${toast.shownAt}`} toast={toast} />
     </View>
   );

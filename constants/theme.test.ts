@@ -1,0 +1,44 @@
+import { darkTheme, lightTheme, type ColorName } from './theme';
+
+const MIN_CONTRAST_RATIO = 4.5;
+
+const TEXT_ON_BACKGROUND: [ColorName, ColorName][] = [
+  ['text', 'background'],
+  ['text', 'surfaceRaised'],
+  ['textSecondary', 'background'],
+  ['textSecondary', 'primaryTint'],
+  ['link', 'surface'],
+  ['danger', 'surface'],
+  ['onPrimary', 'primary'],
+  ['onPrimary', 'dangerFill'],
+  ['toastAction', 'toast'],
+];
+
+/** Relative luminance of a `#RRGGBB` colour, as WCAG 2 defines it. */
+function computeLuminance(color: string): number {
+  return [0.2126, 0.7152, 0.0722].reduce((sum, weight, index) => {
+    const channel = parseInt(color.slice(1 + index * 2, 3 + index * 2), 16) / 255;
+    return (
+      sum + weight * (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4)
+    );
+  }, 0);
+}
+
+function computeContrast(...colors: [string, string]): number {
+  const luminances = colors.map(computeLuminance);
+  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+}
+
+describe.each([lightTheme, darkTheme])('the $scheme theme', ({ colors, tones }) => {
+  test.each(TEXT_ON_BACKGROUND)('%s is legible on %s', (text, background) => {
+    expect(computeContrast(colors[text], colors[background])).toBeGreaterThanOrEqual(
+      MIN_CONTRAST_RATIO,
+    );
+  });
+
+  test.each(Object.entries(tones))('%s is legible on its tint', (_name, tone) => {
+    expect(computeContrast(tone.foreground, tone.background)).toBeGreaterThanOrEqual(
+      MIN_CONTRAST_RATIO,
+    );
+  });
+});
