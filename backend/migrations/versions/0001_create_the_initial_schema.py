@@ -1,0 +1,445 @@
+"""Create the initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "credentials",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("encrypted_refresh_token", sa.LargeBinary(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_credentials")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+    )
+    op.create_table(
+        "accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("google_subject", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("alias_addresses", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column(
+            "color",
+            sa.Enum(
+                "violet",
+                "cyan",
+                "rose",
+                "green",
+                "amber",
+                "slate",
+                name="accountcolor",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("credential_id", sa.Uuid(), nullable=False),
+        sa.Column("scopes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("active", "reauth_needed", name="accountstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("added_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["credential_id"], ["credentials.id"], name=op.f("fk_accounts_credential_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_accounts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_accounts")),
+        sa.UniqueConstraint("google_subject", name=op.f("uq_accounts_google_subject")),
+    )
+    op.create_index(op.f("ix_accounts_credential_id"), "accounts", ["credential_id"], unique=False)
+    op.create_index(op.f("ix_accounts_user_id"), "accounts", ["user_id"], unique=False)
+    op.create_table(
+        "preferences",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "done_action",
+            sa.Enum("archive", "mark_read", name="doneaction", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "notify_level",
+            sa.Enum(
+                "top",
+                "important",
+                "codes_only",
+                "off",
+                name="notifylevel",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("auto_calendar", sa.Boolean(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("is_onboarded", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_preferences_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_preferences")),
+    )
+    op.create_table(
+        "sign_in_attempts",
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("code_challenge", sa.Text(), nullable=False),
+        sa.Column("nonce", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_sign_in_attempts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("state", name=op.f("pk_sign_in_attempts")),
+    )
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("push_token", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "actions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "started", "applied", "undone", name="actionstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=True),
+        sa.Column("thread_id", sa.Text(), nullable=True),
+        sa.Column("card_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "data", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_actions_account_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_actions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_actions")),
+    )
+    op.create_index(op.f("ix_actions_account_id"), "actions", ["account_id"], unique=False)
+    op.create_index(
+        op.f("ix_actions_user_id_created_at"), "actions", ["user_id", "created_at"], unique=False
+    )
+    op.create_table(
+        "messages",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("thread_id", sa.Text(), nullable=False),
+        sa.Column("labels", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("snippet", sa.Text(), nullable=False),
+        sa.Column("has_body", sa.Boolean(), nullable=False),
+        sa.Column("is_arrival", sa.Boolean(), nullable=False),
+        sa.Column("sender_address", sa.Text(), nullable=False),
+        sa.Column("sender_name", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("to", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("cc", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("reply_to", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("delivered_to", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_addressed_to_user", sa.Boolean(), nullable=False),
+        sa.Column("rfc_message_id", sa.Text(), nullable=True),
+        sa.Column("references", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("attachments", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("unsubscribe_url", sa.Text(), nullable=True),
+        sa.Column("unsubscribe_mailto", sa.Text(), nullable=True),
+        sa.Column("is_one_click_unsubscribe", sa.Boolean(), nullable=False),
+        sa.Column("is_authenticated", sa.Boolean(), nullable=False),
+        sa.Column("model_score", sa.Double(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "login_code",
+                "reply_to_you",
+                "asks_you",
+                "deadline",
+                "invite",
+                "booking",
+                "security_alert",
+                "frequent_correspondent",
+                "correspondent",
+                "starred",
+                "gmail_important",
+                "sent_to_you",
+                "copied",
+                "group_message",
+                "receipt",
+                "automated",
+                "mailing_list",
+                "promotion",
+                "social",
+                "unreadable",
+                "override",
+                "often_opened",
+                "often_skipped",
+                name="rankreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("summary", sa.Text(), nullable=False),
+        sa.Column("preview", sa.Text(), nullable=False),
+        sa.Column("login_code", sa.Text(), nullable=True),
+        sa.Column("proposed_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("proposed_due_phrase", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_messages_account_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("account_id", "id", name=op.f("pk_messages")),
+    )
+    op.create_index(
+        op.f("ix_messages_account_id_sender_address_received_at"),
+        "messages",
+        ["account_id", "sender_address", "received_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_messages_account_id_thread_id"),
+        "messages",
+        ["account_id", "thread_id"],
+        unique=False,
+    )
+    op.create_table(
+        "pending_fetches",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Text(), nullable=False),
+        sa.Column(
+            "format",
+            sa.Enum("metadata", "raw", name="messageformat", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("rank", sa.BigInteger(), nullable=False),
+        sa.Column("is_arrival", sa.Boolean(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("try_count", sa.Integer(), nullable=False),
+        sa.Column("is_stale", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_pending_fetches_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("account_id", "message_id", name=op.f("pk_pending_fetches")),
+    )
+    op.create_index(
+        op.f("ix_pending_fetches_account_id_rank"),
+        "pending_fetches",
+        ["account_id", "rank"],
+        unique=False,
+    )
+    op.create_table(
+        "senders",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("score", sa.Double(), nullable=False),
+        sa.Column("action_count", sa.Integer(), nullable=False),
+        sa.Column("muted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("score_before_mute", sa.Double(), nullable=True),
+        sa.Column("blocked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("filter_id", sa.Text(), nullable=True),
+        sa.Column("has_written_to", sa.Boolean(), nullable=True),
+        sa.Column("received_count", sa.Integer(), nullable=False),
+        sa.Column("sent_count", sa.Integer(), nullable=False),
+        sa.Column("last_sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_senders_account_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("account_id", "address", name=op.f("pk_senders")),
+    )
+    op.create_table(
+        "sync_states",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("history_id", sa.Text(), nullable=True),
+        sa.Column("next_poll_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_backfill_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("connected_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_listing_pending", sa.Boolean(), nullable=False),
+        sa.Column("listed_count", sa.Integer(), nullable=False),
+        sa.Column("inbox_horizon", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_sync_states_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("account_id", name=op.f("pk_sync_states")),
+    )
+    op.create_index(
+        op.f("ix_sync_states_next_backfill_at"), "sync_states", ["next_backfill_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_sync_states_next_poll_at"), "sync_states", ["next_poll_at"], unique=False
+    )
+    op.create_table(
+        "threads",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("is_complete", sa.Boolean(), nullable=False),
+        sa.Column("message_id", sa.Text(), nullable=False),
+        sa.Column("sender_address", sa.Text(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("model_score", sa.Double(), nullable=False),
+        sa.Column("message_count", sa.Integer(), nullable=False),
+        sa.Column("is_in_inbox", sa.Boolean(), nullable=False),
+        sa.Column("is_unread", sa.Boolean(), nullable=False),
+        sa.Column("is_starred", sa.Boolean(), nullable=False),
+        sa.Column("is_answered", sa.Boolean(), nullable=False),
+        sa.Column("is_discarded", sa.Boolean(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "new", "done", "later", "todo", name="threadstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("snoozed_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_reminder_pending", sa.Boolean(), nullable=False),
+        sa.Column(
+            "priority_override",
+            sa.Enum(
+                "high", "important", "normal", "low", name="priority", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_threads_account_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("account_id", "id", name=op.f("pk_threads")),
+    )
+    op.create_index(
+        op.f("ix_threads_account_id_snoozed_until"),
+        "threads",
+        ["account_id", "snoozed_until"],
+        unique=False,
+        postgresql_where=sa.text("snoozed_until NOTNULL"),
+    )
+    op.create_index(
+        "ix_threads_inbox",
+        "threads",
+        ["account_id", "received_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_in_inbox"),
+    )
+    op.create_index(
+        op.f("ix_threads_snoozed_until"),
+        "threads",
+        ["snoozed_until"],
+        unique=False,
+        postgresql_where=sa.text("is_reminder_pending"),
+    )
+    op.create_table(
+        "message_bodies",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("new_text", sa.Text(), nullable=False),
+        sa.Column("html", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["account_id", "message_id"],
+            ["messages.account_id", "messages.id"],
+            name=op.f("fk_message_bodies_account_id_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("account_id", "message_id", name=op.f("pk_message_bodies")),
+    )
+    op.create_table(
+        "todos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Text(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("source_text", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("open", "due", "done", name="todostatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id", "thread_id"],
+            ["threads.account_id", "threads.id"],
+            name=op.f("fk_todos_account_id_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_todos")),
+        sa.UniqueConstraint("account_id", "thread_id", name=op.f("uq_todos_account_id_thread_id")),
+    )
+    op.create_index(
+        op.f("ix_todos_due_at"),
+        "todos",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_todos_due_at"), table_name="todos", postgresql_where=sa.text("status = 'open'")
+    )
+    op.drop_table("todos")
+    op.drop_table("message_bodies")
+    op.drop_index(
+        op.f("ix_threads_snoozed_until"),
+        table_name="threads",
+        postgresql_where=sa.text("is_reminder_pending"),
+    )
+    op.drop_index("ix_threads_inbox", table_name="threads", postgresql_where=sa.text("is_in_inbox"))
+    op.drop_index(
+        op.f("ix_threads_account_id_snoozed_until"),
+        table_name="threads",
+        postgresql_where=sa.text("snoozed_until NOTNULL"),
+    )
+    op.drop_table("threads")
+    op.drop_index(op.f("ix_sync_states_next_poll_at"), table_name="sync_states")
+    op.drop_index(op.f("ix_sync_states_next_backfill_at"), table_name="sync_states")
+    op.drop_table("sync_states")
+    op.drop_table("senders")
+    op.drop_index(op.f("ix_pending_fetches_account_id_rank"), table_name="pending_fetches")
+    op.drop_table("pending_fetches")
+    op.drop_index(op.f("ix_messages_account_id_thread_id"), table_name="messages")
+    op.drop_index(op.f("ix_messages_account_id_sender_address_received_at"), table_name="messages")
+    op.drop_table("messages")
+    op.drop_index(op.f("ix_actions_user_id_created_at"), table_name="actions")
+    op.drop_index(op.f("ix_actions_account_id"), table_name="actions")
+    op.drop_table("actions")
+    op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
+    op.drop_table("user_sessions")
+    op.drop_table("sign_in_attempts")
+    op.drop_table("preferences")
+    op.drop_index(op.f("ix_accounts_user_id"), table_name="accounts")
+    op.drop_index(op.f("ix_accounts_credential_id"), table_name="accounts")
+    op.drop_table("accounts")
+    op.drop_table("users")
+    op.drop_table("credentials")

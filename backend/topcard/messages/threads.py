@@ -1,0 +1,123 @@
+"""Keeps a thread's row in step with its messages. Callers hold the account lock."""
+
+from collections.abc import Collection
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import update
+from sqlalchemy.orm import Session
+
+from topcard.messages.labels import STARRED, UNREAD
+from topcard.messages.models import Message, Thread, ThreadState
+from topcard.messages.queries import list_thread_messages
+from topcard.todos.service import complete_todo, find_open_todo
+
+
+def set_thread_state(
+    thread: Thread, state: ThreadState, snoozed_until: datetime | None = None
+) -> None:
+    thread.state = state
+    thread.snoozed_until = snoozed_until
+    thread.is_reminder_pending = snoozed_until is not None
+
+
+def touch_threads(session: Session, account_id: UUID, thread_ids: Collection[str]) -> None:
+    """Make the app refetch these cards, after a change outside the thread's own row."""
+    session.execute(
+        update(Thread)
+        .where(Thread.account_id == account_id, Thread.id.in_(thread_ids))
+        .values(revision=Thread.revision + 1)
+    )
+
+
+def refresh_thread(session: Session, account_id: UUID, thread_id: str) -> Thread | None:
+    """Create, update or delete the thread's row after its messages or their labels changed."""
+    messages = list_thread_messages(session, account_id, thread_id)
+    thread = session.get(Thread, (account_id, thread_id))
+    if not messages:
+        if thread is not None:
+            session.delete(thread)
+        return None
+
+    projection = _project_messages(messages)
+    if thread is None:
+        # Gmail gives a thread the id of its first message, and history reports every later one.
+        is_complete = messages[0].id == thread_id and messages[0].is_arrival
+        thread = Thread(account_id=account_id, id=thread_id, is_complete=is_complete)
+        _copy_projection(projection, thread)
+        session.add(thread)
+        session.flush()
+    else:
+        _follow_mailbox_change(session, thread, projection)
+        _copy_projection(projection, thread)
+        thread.revision += 1
+    return thread
+
+
+_PROJECTED_COLUMN_NAMES = (
+    "message_id",
+    "sender_address",
+    "received_at",
+    "model_score",
+    "message_count",
+    "is_in_inbox",
+    "is_unread",
+    "is_starred",
+    "is_answered",
+    "is_discarded",
+)
+
+
+def _copy_projection(projection: Thread, thread: Thread) -> None:
+    for name in _PROJECTED_COLUMN_NAMES:
+        setattr(thread, name, getattr(projection, name))
+
+
+def _project_messages(all_messages: list[Message]) -> Thread:
+    """Return an unsaved row with the columns that derive from `all_messages`."""
+    messages = [message for message in all_messages if not message.is_discarded] or all_messages
+    inbox_messages = [message for message in messages if message.is_in_inbox]
+    received_messages = [message for message in messages if not message.is_outgoing]
+    card_message = (inbox_messages or received_messages or messages)[-1]
+    later_messages = messages[messages.index(card_message) + 1 :]
+    return Thread(
+        message_id=card_message.id,
+        sender_address=card_message.sender_address,
+        received_at=card_message.received_at,
+        model_score=card_message.model_score,
+        message_count=len(messages),
+        is_in_inbox=bool(inbox_messages),
+        is_unread=any(UNREAD in message.labels for message in inbox_messages or messages),
+        is_starred=any(STARRED in message.labels for message in messages),
+        is_answered=any(message.is_outgoing for message in later_messages),
+        is_discarded=card_message.is_discarded,
+    )
+
+
+def _follow_mailbox_change(session: Session, thread: Thread, current: Thread) -> None:
+    """Apply what the step from `thread` to `current` means for the triage state."""
+    has_newer_message = current.is_in_inbox and (
+        (current.received_at, current.message_id) > (thread.received_at, thread.message_id)
+    )
+    has_returned = current.is_in_inbox and (
+        not thread.is_in_inbox or (current.is_unread and not thread.is_unread)
+    )
+    was_handled = (thread.is_in_inbox and not current.is_in_inbox) or (
+        current.is_answered and not thread.is_answered
+    )
+
+    if current.is_discarded:
+        complete_todo(session, thread)
+        set_thread_state(thread, ThreadState.DONE)
+    elif has_newer_message:
+        thread.opened_at = None
+        set_thread_state(thread, ThreadState.NEW)
+    elif has_returned and thread.state == ThreadState.DONE:
+        set_thread_state(thread, ThreadState.NEW)
+    elif was_handled:
+        # A Todo is the user's own commitment, so archiving or answering does not end it.
+        has_todo = find_open_todo(session, thread) is not None
+        if has_todo:
+            set_thread_state(thread, ThreadState.TODO)
+        elif thread.state == ThreadState.LATER:
+            set_thread_state(thread, ThreadState.NEW)

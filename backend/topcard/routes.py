@@ -1,0 +1,24 @@
+"""Every route of the API."""
+
+from fastapi import APIRouter
+
+from topcard import health
+from topcard.accounts import router as accounts
+from topcard.auth import router as auth
+from topcard.errors import ErrorResponse
+from topcard.events import router as events
+from topcard.preferences import router as preferences
+from topcard.sync import router as sync
+from topcard.triage import action_router as triage_actions
+from topcard.triage import router as triage
+
+router = APIRouter(responses={"4XX": {"model": ErrorResponse}, 503: {"model": ErrorResponse}})
+
+router.include_router(accounts.router)
+router.include_router(auth.router)
+router.include_router(events.router)
+router.include_router(health.router)
+router.include_router(preferences.router)
+router.include_router(sync.router)
+router.include_router(triage.router)
+router.include_router(triage_actions.router)

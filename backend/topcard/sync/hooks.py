@@ -1,0 +1,28 @@
+"""What the other domains do with a message, in the transaction that stores it."""
+
+from dataclasses import dataclass
+
+from sqlalchemy.orm import Session
+
+from topcard.accounts.models import Account
+from topcard.analysis.language_model import Analysis
+from topcard.context import AppContext
+from topcard.messages.models import Message, Thread
+from topcard.mime.types import ParsedMessage
+
+
+@dataclass(frozen=True)
+class StoredMessage:
+    """A message is stored once as headers, once with its body, or once in each form."""
+
+    account: Account
+    thread: Thread
+    message: Message
+    parsed: ParsedMessage
+    analysis: Analysis
+    is_new_arrival: bool
+    """True at most once for a message, and never for mail that predates a sync."""
+
+
+def run_ingest_hooks(context: AppContext, session: Session, stored: StoredMessage) -> None:
+    """The caller holds the account lock, so a hook must not call Google or a model."""

@@ -1,0 +1,31 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID, uuid4
+
+from sqlalchemy import Index, UniqueConstraint, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from topcard.database import Base
+from topcard.messages.models import build_thread_foreign_key
+
+
+class TodoStatus(StrEnum):
+    OPEN = "open"
+    DUE = "due"
+    DONE = "done"
+
+
+class Todo(Base):
+    __tablename__ = "todos"
+    __table_args__ = (
+        build_thread_foreign_key(),
+        UniqueConstraint("account_id", "thread_id"),
+        Index(None, "due_at", postgresql_where=text("status = 'open'")),
+    )
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    account_id: Mapped[UUID]
+    thread_id: Mapped[str]
+    due_at: Mapped[datetime]
+    source_text: Mapped[str | None]
+    status: Mapped[TodoStatus]

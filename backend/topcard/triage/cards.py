@@ -1,0 +1,121 @@
+"""Building cards from the cache."""
+
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import Text, Uuid, func, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Session
+
+from topcard.accounts.models import Account
+from topcard.analysis.scoring import Priority
+from topcard.messages.models import Message, Thread, ThreadState
+from topcard.senders.models import Sender
+from topcard.todos.models import Todo, TodoStatus
+from topcard.triage.priority import resolve_priority, resolve_reason
+from topcard.triage.schemas import Card, CardState, CardTodo, Contact, LoginCode, ProposedDue
+
+LOGIN_CODE_LIFETIME = timedelta(minutes=10)
+
+ThreadKey = tuple[UUID, str]
+"""An account id and a thread id."""
+
+THREAD_SENDER_JOIN = (Sender.account_id == Thread.account_id) & (
+    Sender.address == Thread.sender_address
+)
+THREAD_MESSAGE_JOIN = (Message.account_id == Thread.account_id) & (Message.id == Thread.message_id)
+THREAD_TODO_JOIN = (
+    (Todo.account_id == Thread.account_id)
+    & (Todo.thread_id == Thread.id)
+    & (Todo.status != TodoStatus.DONE)
+)
+
+
+def format_card_version(
+    revision: int, priority: Priority, has_written_to_sender: bool | None, is_muted: bool
+) -> str:
+    """Cover the card's parts that depend on the sender, whose changes leave `revision` alone."""
+    return f"{revision}.{priority[0]}{bool(has_written_to_sender):d}{is_muted:d}"
+
+
+def load_cards(
+    session: Session, user_id: UUID, keys: Sequence[ThreadKey], now: datetime
+) -> list[Card]:
+    """Return the cards in the order of `keys`, without those that the user does not have."""
+    key_table = (
+        func.unnest(
+            literal([account_id for account_id, _ in keys], ARRAY(Uuid)),
+            literal([thread_id for _, thread_id in keys], ARRAY(Text)),
+        )
+        .table_valued("account_id", "thread_id", with_ordinality="position")
+        .render_derived()
+    )
+    rows = session.execute(
+        select(Thread, Message, Sender, Todo)
+        .select_from(key_table)
+        .join(
+            Thread,
+            (Thread.account_id == key_table.c.account_id) & (Thread.id == key_table.c.thread_id),
+        )
+        .join(Account, (Account.id == Thread.account_id) & (Account.user_id == user_id))
+        .join(Message, THREAD_MESSAGE_JOIN)
+        .join(Sender, THREAD_SENDER_JOIN)
+        .outerjoin(Todo, THREAD_TODO_JOIN)
+        .order_by(key_table.c.position)
+    )
+    return [
+        _build_card(thread, message, sender, todo, now) for thread, message, sender, todo in rows
+    ]
+
+
+def _build_card(
+    thread: Thread, message: Message, sender: Sender, todo: Todo | None, now: datetime
+) -> Card:
+    priority = resolve_priority(thread.model_score, sender.score, thread.priority_override)
+    is_muted = sender.muted_at is not None
+    return Card(
+        account_id=thread.account_id,
+        thread_id=thread.id,
+        message_id=message.id,
+        version=format_card_version(thread.revision, priority, sender.has_written_to, is_muted),
+        sender=Contact(address=message.sender_address, name=message.sender_name),
+        subject=message.subject,
+        summary=message.summary,
+        preview=message.preview,
+        received_at=message.received_at,
+        priority=priority,
+        priority_override=thread.priority_override,
+        reason=resolve_reason(thread, message, sender),
+        state=(
+            CardState.MUTED
+            if is_muted and thread.state == ThreadState.NEW
+            else CardState(thread.state)
+        ),
+        snoozed_until=thread.snoozed_until,
+        todo=CardTodo.model_validate(todo) if todo else None,
+        proposed_due=_build_proposed_due(message),
+        login_code=_build_login_code(message, now),
+        is_unread=thread.is_unread,
+        is_starred=thread.is_starred,
+        is_in_inbox=thread.is_in_inbox,
+        is_addressed_to_user=message.is_addressed_to_user,
+        recipient_count=len(message.to) + len(message.cc),
+        message_count=thread.message_count,
+        attachment_names=[attachment["name"] for attachment in message.attachments],
+        has_written_to_sender=bool(sender.has_written_to),
+        can_unsubscribe=bool(message.unsubscribe_url or message.unsubscribe_mailto),
+    )
+
+
+def _build_proposed_due(message: Message) -> ProposedDue | None:
+    if message.proposed_due_at is None:
+        return None
+    return ProposedDue(due_at=message.proposed_due_at, phrase=message.proposed_due_phrase or "")
+
+
+def _build_login_code(message: Message, now: datetime) -> LoginCode | None:
+    expires_at = message.received_at + LOGIN_CODE_LIFETIME
+    if message.login_code is None or expires_at <= now:
+        return None
+    return LoginCode(code=message.login_code, expires_at=expires_at)
