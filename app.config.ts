@@ -74,7 +74,7 @@ const config: ExpoConfig = {
     'expo-background-task',
     'expo-localization',
     'expo-web-browser',
-    './plugins/with-notification-icon',
+    './plugins/with-notifications',
     ...(hasFirebase ? firebasePlugins : []),
   ],
   extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL, hasFirebase },

@@ -4,16 +4,29 @@ import { Platform } from 'react-native';
 import { createApp } from '@/components/app/create-app';
 import type { DeviceServices } from '@/lib/services/device/device-services';
 
-import { createBrowserServices } from './browser/browser-services';
 import { DemoControls } from './controls/demo-controls';
-import { devClock, syncDevClock } from './dev-clock';
 import { devApiUrl } from './dev-settings';
-import { devSubscriptions } from './dev-subscriptions';
+import { NotificationBanners } from './notification-banners';
+import { createBrowserServices } from './services/browser-services';
+import { devClock, syncDevClock } from './services/clock';
+import { createConsolePushService } from './services/push';
+import { devSubscriptions } from './services/subscriptions';
 
-function createPlatformServices(): DeviceServices {
-  if (Platform.OS === 'web') return createBrowserServices();
+function createPhoneServices(): DeviceServices {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- native modules throw on import in a browser
   return require('@/lib/services/device/device-services').createDeviceServices();
+}
+
+const browserServices = Platform.OS === 'web' ? createBrowserServices() : null;
+const platformServices = browserServices ?? createPhoneServices();
+
+function DevOverlay() {
+  return (
+    <>
+      <DemoControls />
+      {browserServices && <NotificationBanners notifier={browserServices.notifier} />}
+    </>
+  );
 }
 
 void syncDevClock();
@@ -21,12 +34,13 @@ void syncDevClock();
 registerRootComponent(
   createApp(
     {
-      ...createPlatformServices(),
+      ...platformServices,
       apiBaseUrl: devApiUrl,
       clock: devClock,
       crashReports: { recordError: (error) => console.error(error) },
+      push: createConsolePushService(platformServices.notifier),
       subscriptions: devSubscriptions,
     },
-    DemoControls,
+    DevOverlay,
   ),
 );

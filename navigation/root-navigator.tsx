@@ -1,12 +1,13 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { ConsentRefusedScreen } from '@/components/auth/consent-refused-screen';
 import { OnboardingScreen } from '@/components/auth/onboarding-screen';
 import { WelcomeScreen } from '@/components/auth/welcome-screen';
 import { BundleScreen } from '@/components/inbox/bundle-screen';
 import { CardSheets } from '@/components/mail/card-sheets';
+import { NotificationHost } from '@/components/notifications/notification-host';
 import { AccountScreen } from '@/components/settings/account-screen';
 import { PlanScreen } from '@/components/settings/plan-screen';
 import { PrivacyScreen } from '@/components/settings/privacy-screen';
@@ -32,6 +33,7 @@ function useNavigationTheme() {
 
 export function RootNavigator() {
   const theme = useNavigationTheme();
+  const [isReady, setIsReady] = useState(false);
   const isSignedIn = useSessionStore((state) => state.status === 'signed_in');
   const isOnboarded = useProfileStore((state) => state.profile?.preferences.is_onboarded === true);
 
@@ -40,6 +42,7 @@ export function RootNavigator() {
       ref={navigationRef}
       theme={theme}
       linking={linking}
+      onReady={() => setIsReady(true)}
       documentTitle={{ enabled: false }}
     >
       {/* No screen uses a modal presentation: on iOS it would cover toasts and block sheets. */}
@@ -65,6 +68,7 @@ export function RootNavigator() {
         )}
       </Stack.Navigator>
       <CardSheets />
+      {isReady && isSignedIn && isOnboarded && <NotificationHost />}
     </NavigationContainer>
   );
 }

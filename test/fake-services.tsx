@@ -10,6 +10,8 @@ import type {
 } from '@/lib/services/types';
 
 import { createFakeClock } from './fake-clock';
+import { createFakeFileCache, createFakeFiles, FakeHtmlView } from './fake-files';
+import { createFakeNotificationServices } from './fake-notifications';
 
 function createFakeNetwork() {
   let isOnline = true;
@@ -73,6 +75,10 @@ function createFakeServices() {
       purchase: jest.fn(async (_planId: string) => FREE_ENTITLEMENT),
       restore: jest.fn(async () => FREE_ENTITLEMENT),
     },
+    ...createFakeNotificationServices(clock),
+    files: createFakeFiles(),
+    fileCache: createFakeFileCache(),
+    HtmlView: FakeHtmlView,
     DateTimePicker: FakeDateTimePicker,
   } satisfies Services;
 }

@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastHost } from '@/components/ui/toast-host';
 import '@/lib/i18n';
+import { registerBackgroundHandlers } from '@/lib/notifications/start';
 import { queryClient } from '@/lib/query-client';
 import { ServicesContext } from '@/lib/services/context';
 import { registerServices } from '@/lib/services/registry';
@@ -23,6 +24,7 @@ import { useAppStartup } from './use-app-startup';
 export function createApp(services: Services, Overlay?: ComponentType): ComponentType {
   // Background tasks use the services without ever rendering a component.
   registerServices(services);
+  registerBackgroundHandlers();
   void SplashScreen.preventAutoHideAsync();
 
   function AppContent() {

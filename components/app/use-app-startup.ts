@@ -10,6 +10,7 @@ import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { AppState } from 'react-native';
 
+import { startNotifications } from '@/lib/notifications/start';
 import { queryClient } from '@/lib/query-client';
 import { useServices } from '@/lib/services/context';
 import type { Network, Unsubscribe } from '@/lib/services/types';
@@ -62,7 +63,7 @@ export function useAppStartup(): boolean {
 
   useEffect(() => {
     if (!isRestored) return;
-    const stopFunctions = [startAppData(), startQueryRefetching(network)];
+    const stopFunctions = [startAppData(), startNotifications(), startQueryRefetching(network)];
     return () => stopFunctions.forEach((stop) => stop());
   }, [isRestored, network]);
 

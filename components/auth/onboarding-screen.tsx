@@ -10,6 +10,7 @@ import { RadioGroup } from '@/components/ui/radio-group';
 import { Screen } from '@/components/ui/screen';
 import { spacing } from '@/constants/theme';
 import type { Account, Preferences } from '@/lib/api/types';
+import { requestNotificationPermission } from '@/lib/notifications/permission';
 import { refreshProfile, updatePreferences, useProfileStore } from '@/lib/stores/profile-store';
 import { signOut } from '@/lib/stores/session-store';
 import { showErrorToast } from '@/lib/stores/toast-store';
@@ -62,6 +63,7 @@ function DoneActionStep({ accounts, initialChoice }: DoneActionStepProps) {
   const [doneAction, setDoneAction] = useState(initialChoice);
   const { mutate: finishOnboarding, isPending } = useMutation({
     mutationFn: () => updatePreferences({ done_action: doneAction, is_onboarded: true }),
+    onSuccess: () => void requestNotificationPermission(),
     onError: () => showErrorToast(t('common:error.notSaved')),
   });
 

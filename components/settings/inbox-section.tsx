@@ -1,10 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import {
+  InstantNotificationsRow,
+  useHasInstantNotifications,
+} from '@/components/notifications/instant-notifications';
+import { NotificationPermissionBanner } from '@/components/notifications/permission-banner';
 import { Group } from '@/components/ui/panel';
 import { SectionLabel } from '@/components/ui/section-label';
 import { SwitchRow } from '@/components/ui/switch-row';
+import { spacing } from '@/constants/theme';
 import type { Preferences } from '@/lib/api/types';
+import { requestNotificationPermission } from '@/lib/notifications/permission';
 import { setAppearance, useAppearanceStore } from '@/lib/stores/appearance-store';
 import { updatePreferences } from '@/lib/stores/profile-store';
 import { showErrorToast } from '@/lib/stores/toast-store';
@@ -14,15 +22,22 @@ import { useAppearanceChoices, useDoneActionChoices, useNotifyLevelChoices } fro
 
 export function InboxSection({ preferences }: { preferences: Preferences }) {
   const { t } = useTranslation(['settings', 'common']);
+  const hasInstantNotifications = useHasInstantNotifications();
   const appearance = useAppearanceStore((state) => state.appearance);
   const { mutate: savePreferences } = useMutation({
     mutationFn: updatePreferences,
     onError: () => showErrorToast(t('common:error.notSaved')),
   });
 
+  function saveNotifyLevel(level: Preferences['notify_level']) {
+    savePreferences({ notify_level: level });
+    if (level !== 'off') void requestNotificationPermission();
+  }
+
   return (
     <>
       <SectionLabel>{t('sections.inbox')}</SectionLabel>
+      <NotificationPermissionBanner style={styles.banner} />
       <Group>
         <ChoiceRow
           icon="check"
@@ -39,8 +54,9 @@ export function InboxSection({ preferences }: { preferences: Preferences }) {
           title={t('notifyLevel.title')}
           choices={useNotifyLevelChoices()}
           value={preferences.notify_level}
-          onChange={(value) => savePreferences({ notify_level: value })}
+          onChange={saveNotifyLevel}
         />
+        {hasInstantNotifications && <InstantNotificationsRow />}
         <SwitchRow
           icon="event-available"
           title={t('autoCalendar')}
@@ -59,3 +75,5 @@ export function InboxSection({ preferences }: { preferences: Preferences }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ banner: { marginBottom: spacing.md } });

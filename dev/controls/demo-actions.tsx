@@ -8,8 +8,8 @@ import { useNow } from '@/hooks/use-now';
 import { formatTime, formatWeekdayDate } from '@/lib/format/dates';
 
 import { deliverSample, fetchSampleKinds, revokeTokens } from '../dev-api';
-import { advanceDevClock } from '../dev-clock';
-import { useSubscriptionScenario } from '../dev-subscriptions';
+import { advanceDevClock } from '../services/clock';
+import { useSubscriptionScenario } from '../services/subscriptions';
 import { ChipOptions } from './chip-options';
 
 const SUBSCRIPTION_SCENARIOS = [

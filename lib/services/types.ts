@@ -1,5 +1,8 @@
 import type { ComponentType } from 'react';
 
+import type { FileCache, Files } from './files';
+import type { HtmlViewProps } from './html-view';
+import type { BackgroundService, Notifier, PushService } from './notifications';
 import type { SubscriptionService } from './subscriptions';
 
 export type Unsubscribe = () => void;
@@ -76,6 +79,12 @@ export type Services = {
   clipboard: Clipboard;
   crashReports: CrashReports;
   subscriptions: SubscriptionService;
+  notifier: Notifier;
+  push: PushService;
+  background: BackgroundService;
+  files: Files;
+  fileCache: FileCache;
+  HtmlView: ComponentType<HtmlViewProps>;
   /** An inline control that edits a date and a time. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
 };

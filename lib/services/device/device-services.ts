@@ -1,10 +1,15 @@
 import type { Services } from '../types';
+import { createDeviceBackgroundService } from './background';
 import { deviceClipboard } from './clipboard';
 import { deviceClock } from './clock';
 import { DeviceDateTimePicker } from './date-time-picker';
+import { deviceFileCache, deviceFiles } from './files';
 import { deviceHaptics } from './haptics';
+import { DeviceHtmlView } from './html-view';
 import { deviceLinks } from './links';
 import { createDeviceNetwork } from './network';
+import { createNotifeeNotifier } from './notifee';
+import { createPushService } from './push';
 import { deviceSecureStorage } from './secure-storage';
 import { deviceSignInPrompt } from './sign-in-prompt';
 import { deviceTimers } from './timers';
@@ -13,6 +18,7 @@ import { deviceTimers } from './timers';
 export type DeviceServices = Omit<Services, 'apiBaseUrl' | 'crashReports' | 'subscriptions'>;
 
 export function createDeviceServices(): DeviceServices {
+  const notifier = createNotifeeNotifier();
   return {
     clock: deviceClock,
     timers: deviceTimers,
@@ -22,6 +28,12 @@ export function createDeviceServices(): DeviceServices {
     haptics: deviceHaptics,
     links: deviceLinks,
     clipboard: deviceClipboard,
+    notifier,
+    push: createPushService(notifier),
+    background: createDeviceBackgroundService(),
+    files: deviceFiles,
+    fileCache: deviceFileCache,
+    HtmlView: DeviceHtmlView,
     DateTimePicker: DeviceDateTimePicker,
   };
 }

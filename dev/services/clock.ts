@@ -7,7 +7,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { deviceClock } from '@/lib/services/device/clock';
 import type { Clock } from '@/lib/services/types';
 
-import { advanceServerClock, fetchServerClock } from './dev-api';
+import { advanceServerClock, fetchServerClock } from '../dev-api';
 
 // Persisted, so that a restart while offline keeps the server's time.
 const useOffsetStore = create<{ offsetSeconds: number }>()(

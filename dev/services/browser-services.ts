@@ -1,10 +1,13 @@
 import { deviceClipboard } from '@/lib/services/device/clipboard';
-import { deviceClock } from '@/lib/services/device/clock';
-import type { DeviceServices } from '@/lib/services/device/device-services';
 import type { Links, Network, SecureStorage, Timers } from '@/lib/services/types';
 import { showToast } from '@/lib/stores/toast-store';
 
+import { createBrowserBackgroundService } from './background';
+import { devClock } from './clock';
 import { BrowserDateTimePicker } from './date-time-picker';
+import { browserFileCache, browserFiles } from './files';
+import { BrowserHtmlView } from './html-view';
+import { createMemoryNotifier, createStoredPermissionPrompt } from './memory-notifier';
 import { browserSignInPrompt } from './sign-in-prompt';
 
 const timers: Timers = {
@@ -39,9 +42,8 @@ const links: Links = {
   },
 };
 
-export function createBrowserServices(): DeviceServices {
+export function createBrowserServices() {
   return {
-    clock: deviceClock,
     timers,
     secureStorage,
     signInPrompt: browserSignInPrompt,
@@ -49,6 +51,11 @@ export function createBrowserServices(): DeviceServices {
     haptics: { play: () => undefined },
     links,
     clipboard: deviceClipboard,
+    notifier: createMemoryNotifier(devClock, timers, createStoredPermissionPrompt(localStorage)),
+    background: createBrowserBackgroundService(),
+    files: browserFiles,
+    fileCache: browserFileCache,
+    HtmlView: BrowserHtmlView,
     DateTimePicker: BrowserDateTimePicker,
   };
 }
