@@ -69,8 +69,8 @@ const lightAccountTones: Record<AccountColor, ToneColors> = {
   violet: { foreground: '#6D28D9', background: '#EDE9FE' },
   cyan: { foreground: '#0E7490', background: '#E0F7FB' },
   rose: { foreground: '#BE185D', background: '#FCE7F3' },
-  green: { foreground: '#3F6212', background: '#ECFCCB' },
-  amber: { foreground: '#9A3412', background: '#FFEDD5' },
+  green: { foreground: '#4D7C0F', background: '#F1FCDA' },
+  amber: { foreground: '#C2410C', background: '#FFF1E3' },
   slate: { foreground: '#475569', background: '#E2E8F0' },
 };
 

@@ -106,5 +106,5 @@ function SyncProgress({ accounts }: { accounts: Account[] }) {
 
 const styles = StyleSheet.create({
   loading: { justifyContent: 'center' },
-  content: { paddingTop: spacing.xxxl + spacing.md, paddingHorizontal: spacing.xl },
+  content: { paddingTop: spacing.xxxl + spacing.md },
 });

@@ -41,6 +41,6 @@ export function WelcomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.xxl, paddingBottom: spacing.md },
-  footer: { gap: spacing.lg, paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+  content: { gap: spacing.md, paddingBottom: spacing.md },
+  footer: { gap: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -8,7 +8,7 @@ import { TextField } from '@/components/ui/text-field';
 import type { Account } from '@/lib/api/types';
 import { updateAccount } from '@/lib/stores/profile-store';
 
-const MAX_LABEL_LENGTH = 24;
+const MAX_LABEL_LENGTH = 40;
 
 export function AccountNameRow({ account }: { account: Account }) {
   const { t } = useTranslation(['settings', 'common']);
