@@ -11,7 +11,7 @@ from topcard.analysis.builtin.signals import Signals
 from topcard.analysis.scoring import CORRESPONDENT_MINIMUM_MODEL_SCORE
 from topcard.analysis.types import AnalysisInput, RankReason
 
-SCORE_CURVE = ((-8.0, 0.3), (-3.5, 0.4), (-2.4, 0.6), (0.0, 0.78), (2.5, 0.95))
+SCORE_CURVE = ((-8.0, 0.3), (-3.5, 0.4), (-2.4, 0.6), (0.0, 0.78), (2.5, 1.0))
 """Points of (log odds of a reply, model score), interpolated linearly."""
 STRANGER_SCORE_CURVE = ((-8.0, 0.3), (-3.5, 0.4), (-2.0, 0.58), (2.5, 0.68))
 """Cold sales mail imitates a personal request, so a stranger's score rises more slowly."""
@@ -21,6 +21,8 @@ GMAIL_IMPORTANT_LOG_ODDS = 0.5
 REPLY_TO_USER_LOG_ODDS = 0.4
 
 PRESSING_REQUEST_MINIMUM_SCORE = 0.87
+CORRESPONDENT_OFFSET = 0.06
+"""The log odds and the initial sender score both credit a correspondent; this counts it once."""
 TIE_BREAK_WEIGHT = 0.02
 MAX_DIRECT_RECIPIENT_COUNT = 4
 FREQUENT_SENT_COUNT = 5
@@ -52,7 +54,7 @@ def rank_personal_message(
         is_urgent = reason is RankReason.ASKS_YOU and _is_urgent(analysis_input, signals)
         is_pressing = is_urgent or reason is RankReason.DEADLINE
         floor = PRESSING_REQUEST_MINIMUM_SCORE if is_pressing else CORRESPONDENT_MINIMUM_MODEL_SCORE
-        score = max(score, floor + TIE_BREAK_WEIGHT * score)
+        score = max(score - CORRESPONDENT_OFFSET, floor + TIE_BREAK_WEIGHT * score)
     return Rank(score, reason)
 
 

@@ -47,9 +47,11 @@ def rank_message(
             ranks.append(GMAIL_IMPORTANT_RANK)
         if findings.due_date and category is Category.ACTION_REQUIRED:
             ranks.append(DEADLINE_RANK)
-    if (plan := findings.confirmed_plan) and category is not Category.PROMOTION:
-        is_invite = plan.is_invite or plan.category is PlanCategory.MEETING
-        plan_rank = INVITE_RANK if is_invite else BOOKING_RANK
+    plan = findings.confirmed_plan
+    # A meeting that a person mentions is neither an invite nor a booking.
+    is_mention = plan and not plan.is_invite and plan.category is PlanCategory.MEETING
+    if plan and not is_mention and category is not Category.PROMOTION:
+        plan_rank = INVITE_RANK if plan.is_invite else BOOKING_RANK
         # The plan explains the rank even where the sender's standing raises it further.
         return Rank(max(rank.model_score for rank in [plan_rank, *ranks]), plan_rank.reason)
     return max(ranks, key=lambda rank: rank.model_score)

@@ -12,7 +12,7 @@ from topcard.analysis.types import AnalysisInput
 
 MAX_SCORED_SENTENCE_COUNT = 15
 MAX_OPENING_WORD_COUNT = 6
-QUESTION_MINIMUM_PROBABILITY = 0.6
+EXPLICIT_REQUEST_MINIMUM_PROBABILITY = 0.6
 
 # The request model counts these as requests, but they only point at information.
 _POINTER_PATTERN = re.compile(
@@ -20,6 +20,8 @@ _POINTER_PATTERN = re.compile(
     r"|\bno (?:need|action|reply)\b|\bnothing (?:needed|to do)\b",
     re.IGNORECASE,
 )
+# Questions in any script and reminders are requests even where the request model doubts it.
+_EXPLICIT_REQUEST_PATTERN = re.compile(r"[?？؟]$|^(?:don.t forget|remember) to ", re.IGNORECASE)
 _NEED_PATTERN = re.compile(r"\b(?:need(?:s|ed)?|due|deadline|must)\b", re.IGNORECASE)
 
 
@@ -91,8 +93,8 @@ def score_sentences(texts: tuple[str, ...], *, detects_requests: bool) -> tuple[
             and not _POINTER_PATTERN.search(text)
         )
         probability = compute_request_probability(text) if is_candidate else 0.0
-        if is_candidate and text.endswith(("?", "？", "؟")):
-            probability = max(probability, QUESTION_MINIMUM_PROBABILITY)
+        if is_candidate and _EXPLICIT_REQUEST_PATTERN.search(text):
+            probability = max(probability, EXPLICIT_REQUEST_MINIMUM_PROBABILITY)
         sentences.append(Sentence(text, is_courtesy, probability))
     return tuple(sentences)
 
