@@ -16,7 +16,7 @@ export function buildCard(overrides: Partial<Card> = {}): Card {
     account_id: WORK_ACCOUNT_ID,
     thread_id: `thread-${cardCount}`,
     message_id: `message-${cardCount}`,
-    version: 1,
+    version: '1',
     sender: { address: `sender${cardCount}@example.com`, name: `Sender ${cardCount}` },
     subject: `Subject ${cardCount}`,
     summary: `Summary ${cardCount}.`,

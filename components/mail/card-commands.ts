@@ -93,7 +93,9 @@ export function markUnread(card: Card): void {
 
 export function setPriority(card: Card, priority: ActionPayload<'set_priority'>['priority']): void {
   const title = getShortTitle(card);
-  const label = t('change.priority', { title, priority: t(`priority.${priority}`) });
+  const label = priority
+    ? t('change.priority', { title, priority: t(`priority.${priority}`) })
+    : t('change.automaticPriority', { title });
   const payload = { card: getCardRef(card), priority };
   enqueueOneWithUndo({ kind: 'set_priority', payload, card, label }, 'label-important');
 }

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Divider, PANEL_PADDING } from '@/components/ui/panel';
 import { SectionLabel } from '@/components/ui/section-label';
@@ -19,11 +19,13 @@ type Cell<Item> =
 
 type SectionedListProps<Item> = Pick<
   FlashListProps<unknown>,
-  'ListFooterComponent' | 'ListEmptyComponent' | 'onEndReached' | 'refreshControl' | 'testID'
+  'ListFooterComponent' | 'onEndReached' | 'refreshControl' | 'testID'
 > & {
   sections: readonly Section<Item>[];
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
+  /** Shown instead of the list when no section has an item. It can fill the height. */
+  emptyState?: ReactElement;
   /** Space under the last row, to clear a floating button. */
   bottomPadding?: number;
 };
@@ -51,6 +53,7 @@ export function SectionedList<Item>({
   sections,
   getKey,
   renderItem,
+  emptyState,
   bottomPadding = spacing.xxxl,
   ...props
 }: SectionedListProps<Item>) {
@@ -69,6 +72,13 @@ export function SectionedList<Item>({
     );
   }
 
+  if (cells.length === 0 && emptyState) {
+    return (
+      <ScrollView refreshControl={props.refreshControl} contentContainerStyle={styles.empty}>
+        {emptyState}
+      </ScrollView>
+    );
+  }
   return (
     <FlashList
       data={cells}
@@ -76,6 +86,8 @@ export function SectionedList<Item>({
       getItemType={(cell) => cell.type}
       renderItem={renderCell}
       onEndReachedThreshold={2}
+      // At the top, a new first row must show rather than be inserted above the viewport.
+      maintainVisibleContentPosition={{ autoscrollToTopThreshold: spacing.xxxl }}
       contentContainerStyle={{
         paddingHorizontal: sizes.screenMargin,
         paddingBottom: bottomPadding,
@@ -86,6 +98,7 @@ export function SectionedList<Item>({
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  empty: { flexGrow: 1, paddingHorizontal: sizes.screenMargin },
   cell: {
     borderLeftWidth: 1,
     borderRightWidth: 1,

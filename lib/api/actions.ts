@@ -1,7 +1,7 @@
 import { apiClient } from './client';
-import type { ActionKind, ActionPayload, ActionResponse, ResponseBody } from './types';
+import type { ActionKind, ActionPayload, ActionResponse, Schemas } from './types';
 
-export type RecentActions = ResponseBody<'/actions', 'get'>;
+export type RecentAction = Schemas['RecentAction'];
 
 /** The server applies each `id` at most once, so the request is safe to repeat. */
 export async function postAction<Kind extends ActionKind>(
@@ -12,6 +12,6 @@ export async function postAction<Kind extends ActionKind>(
   return (await apiClient.post<ActionResponse<Kind>>(`/actions/${kind}`, { ...payload, id })).data;
 }
 
-export async function fetchRecentActions(): Promise<RecentActions> {
-  return (await apiClient.get<RecentActions>('/actions')).data;
+export async function fetchRecentActions(): Promise<RecentAction[]> {
+  return (await apiClient.get<Schemas['RecentActionList']>('/actions')).data.actions;
 }

@@ -4,10 +4,10 @@ export type Schemas = components['schemas'];
 
 export type Account = Schemas['Account'];
 export type Card = Schemas['Card'];
-export type CardRef = Schemas['CardRef'];
+export type CardRef = Schemas['CardReference'];
 export type Preferences = Schemas['Preferences'];
 export type Priority = Card['priority'];
-export type ThreadRef = Pick<CardRef, 'account_id' | 'thread_id'>;
+export type ThreadRef = Schemas['ThreadReference'];
 
 type Method = 'get' | 'post' | 'patch';
 

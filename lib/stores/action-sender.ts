@@ -2,6 +2,7 @@ import { postAction } from '@/lib/api/actions';
 import { ApiError, ignoreApiError } from '@/lib/api/client';
 import type { ActionKind } from '@/lib/api/types';
 import { getServices } from '@/lib/services/registry';
+import { getUndoneActionIds } from '@/lib/triage/overlay';
 import {
   buildQueueConditions,
   computeFailureChanges,
@@ -18,10 +19,13 @@ import { refreshProfile, selectAccounts, useProfileStore } from './profile-store
 import { findAction, getActions, removeActions, updateAction, updateActions } from './queue-store';
 import { onSignOut } from './user-store';
 
-/** The server answers 404 to these when the thread or action is gone, which leaves nothing to do. */
+/** The server answers 404 to these when the account has been removed, which leaves nothing to do. */
 const KINDS_COMPLETE_WHEN_NOT_FOUND: readonly ActionKind[] = [
   'done',
+  'clear_bundle',
   'later',
+  'todo',
+  'restore',
   'mute',
   'unmute',
   'set_priority',
@@ -76,11 +80,8 @@ async function sendAction(action: QueuedAction): Promise<void> {
     },
     async (error: unknown) => {
       if (!findAction(action.id)) return;
-      const isUndone = getActions().some(
-        (other) => other.kind === 'undo' && other.payload.action_id === action.id,
-      );
       // The queued `undo` covers the case that the server applied it after all.
-      if (isUndone) return removeActions([action.id]);
+      if (getUndoneActionIds(getActions()).has(action.id)) return removeActions([action.id]);
       await recordFailure(
         action,
         error instanceof ApiError ? error : new ApiError('prepare_failed', 400, String(error)),

@@ -8,6 +8,7 @@ import {
 import { ApiError } from '@/lib/api/client';
 import type { Card } from '@/lib/api/types';
 import { getThreadKey } from '@/lib/triage/cards';
+import { NO_DAY_COUNTS } from '@/lib/triage/day-counts';
 import type { QueuedAction } from '@/lib/triage/queued-action';
 import { compareByRank } from '@/lib/triage/stack-order';
 
@@ -26,8 +27,6 @@ interface CardsState {
   refreshedAt: number | null;
   hasRefreshFailed: boolean;
 }
-
-export const NO_DAY_COUNTS: DayCounts = { done_count: 0, replied_count: 0, later_count: 0 };
 
 /** Holds server state only. Screens read `displayed-cards.ts`, which adds the pending actions. */
 export const useCardsStore = createUserStore<CardsState>(

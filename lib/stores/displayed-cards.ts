@@ -44,11 +44,11 @@ export function useStoredCard(accountId: string, threadId: string): Card | undef
   );
 }
 
-/** Returns `card`, or the working set's copy if that is newer, with the pending actions applied. */
+/** Returns `card`, or the working set's live copy of it, with the pending actions applied. */
 export function useDisplayedCard<Input extends Card | undefined>(card: Input): Card | Input {
   const overlay = useDisplayStore((state) => state.overlay);
   const storedCard = useCardsStore((state) => card && state.cards.get(getThreadKey(card)));
-  const newestCard = card && storedCard && storedCard.version >= card.version ? storedCard : card;
+  const newestCard = storedCard ?? card;
   return useMemo(() => (newestCard ? overlay(newestCard) : newestCard), [newestCard, overlay]);
 }
 

@@ -20,6 +20,14 @@ function markDone(card: Card, doneAction: DoneAction): Card {
   return { ...card, ...UNSCHEDULED, ...gmailChanges, state: 'done' };
 }
 
+/** Putting off a due Todo moves its due time, so that it returns only once. */
+function postpone(card: Card, until: string): Card {
+  if (card.todo && Date.parse(card.todo.due_at) <= Date.parse(until)) {
+    return { ...card, state: 'todo', snoozed_until: null, todo: { ...card.todo, due_at: until } };
+  }
+  return { ...card, state: 'later', snoozed_until: until };
+}
+
 function revertTo(card: Card, previous: Card): Card {
   const { state, snoozed_until, todo, is_in_inbox, is_unread, is_starred } = previous;
   return { ...card, state, snoozed_until, todo, is_in_inbox, is_unread, is_starred };
@@ -35,21 +43,20 @@ function applyAction(card: Card, action: QueuedAction, doneAction: DoneAction): 
         ? markDone(card, doneAction)
         : card;
     case 'later':
-      return isTarget
-        ? { ...card, ...UNSCHEDULED, state: 'later', snoozed_until: action.payload.until }
-        : card;
+      return isTarget ? postpone(card, action.payload.until) : card;
     case 'todo': {
       const { due_at, source_text = null } = action.payload;
       return isTarget
         ? { ...card, ...UNSCHEDULED, state: 'todo', todo: { due_at, source_text } }
         : card;
     }
-    case 'restore':
-      return isTarget ? { ...card, ...UNSCHEDULED, state: 'new', is_in_inbox: true } : card;
+    case 'restore': {
+      // As on the server: a Later that has ended is in the Stack whatever its age or priority.
+      const snoozed_until = new Date(action.createdAt).toISOString();
+      return isTarget ? { ...card, ...UNSCHEDULED, state: 'later', snoozed_until } : card;
+    }
     case 'mute':
-      return isTarget || card.state === 'new' || card.state === 'later'
-        ? { ...card, ...UNSCHEDULED, state: 'muted' }
-        : card;
+      return isTarget || card.state === 'new' ? { ...card, ...UNSCHEDULED, state: 'muted' } : card;
     case 'unmute':
       return card.state === 'muted' ? { ...card, state: 'new' } : card;
     case 'set_priority': {
@@ -70,11 +77,15 @@ function applyAction(card: Card, action: QueuedAction, doneAction: DoneAction): 
   }
 }
 
-/** Returns `actions` without those that a queued `undo` reverts. */
-export function omitUndoneActions(actions: readonly QueuedAction[]): QueuedAction[] {
-  const undoneIds = new Set(
+/** Returns the ids of the actions that a queued `undo` reverts. */
+export function getUndoneActionIds(actions: readonly QueuedAction[]): Set<string> {
+  return new Set(
     actions.flatMap((action) => (action.kind === 'undo' ? [action.payload.action_id] : [])),
   );
+}
+
+export function omitUndoneActions(actions: readonly QueuedAction[]): QueuedAction[] {
+  const undoneIds = getUndoneActionIds(actions);
   return actions.filter((action) => !undoneIds.has(action.id));
 }
 
