@@ -21,6 +21,7 @@ export function DeviceHtmlView({
   const { fontScale } = useWindowDimensions();
   const [restartCount, setRestartCount] = useState(0);
   const restartView = () => setRestartCount((count) => count + 1);
+  const [isScrollable, setIsScrollable] = useState(false);
 
   function handleNavigation({ url }: ShouldStartLoadRequest): boolean {
     if (url === 'about:blank') return true;
@@ -32,6 +33,8 @@ export function DeviceHtmlView({
     // A pinch enlarges the content in both directions; the view keeps its unzoomed height.
     const zoom = Math.max(contentSize.width / layoutMeasurement.width, 1);
     onContentHeight(contentSize.height / zoom);
+    // On Android the flag takes every drag from the parent, so it is set only while needed.
+    setIsScrollable(contentSize.height > layoutMeasurement.height + 1);
   }
 
   return (
@@ -50,6 +53,7 @@ export function DeviceHtmlView({
         onScroll={handleScroll}
         onContentProcessDidTerminate={restartView}
         onRenderProcessGone={restartView}
+        nestedScrollEnabled={isScrollable}
         bounces={false}
         overScrollMode="never"
         automaticallyAdjustContentInsets={false}

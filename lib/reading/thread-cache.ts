@@ -1,0 +1,82 @@
+/** Threads stored on the phone, one file each, so that they open at once and offline. */
+import type { Thread } from '@/lib/api/threads';
+import type { Card, ThreadRef } from '@/lib/api/types';
+import type { CacheEntry } from '@/lib/services/files';
+import { getServices } from '@/lib/services/registry';
+import { onSignOut } from '@/lib/stores/user-store';
+
+export const MAX_CACHED_THREAD_COUNT = 100;
+export const MAX_CACHE_BYTES = 30_000_000;
+
+const KEY_PREFIX = 'thread-v1';
+
+/** Changes when the thread's messages do, unlike `version`, which every action increments. */
+export function getThreadRevision(card: Card): string {
+  return `${card.message_id}-${card.message_count}`;
+}
+
+const getAccountPrefix = (accountId: string) => `${KEY_PREFIX}.${accountId}.`;
+const getThreadPrefix = (thread: ThreadRef) =>
+  `${getAccountPrefix(thread.account_id)}${thread.thread_id}.`;
+const getKey = (card: Card) => getThreadPrefix(card) + getThreadRevision(card);
+
+/** The cache is optional, so a full disk or a damaged file is reported and treated as a miss. */
+function reportFailure(error: unknown): null {
+  getServices().crashReports.recordError(error);
+  return null;
+}
+
+async function listEntries(): Promise<CacheEntry[]> {
+  return (await getServices().fileCache.listEntries().catch(reportFailure)) ?? [];
+}
+
+async function removeEntries(entries: readonly CacheEntry[]): Promise<void> {
+  const { fileCache } = getServices();
+  await Promise.all(entries.map(({ key }) => fileCache.removeEntry(key).catch(reportFailure)));
+}
+
+/** Returns the stored thread, which may be of an older revision. */
+export async function readCachedThread(thread: ThreadRef): Promise<Thread | null> {
+  const entry = (await listEntries()).find(({ key }) => key.startsWith(getThreadPrefix(thread)));
+  if (!entry) return null;
+  return getServices()
+    .fileCache.readText(entry.key)
+    .then((text) => (text === null ? null : (JSON.parse(text) as Thread)))
+    .catch(reportFailure);
+}
+
+/** Stores `thread` in place of its other revisions. One with a login code is never stored. */
+export async function writeCachedThread(thread: Thread): Promise<void> {
+  const prefix = getThreadPrefix(thread.card);
+  await removeEntries((await listEntries()).filter(({ key }) => key.startsWith(prefix)));
+  if (thread.has_login_code) return;
+  const { fileCache } = getServices();
+  await fileCache.writeText(getKey(thread.card), JSON.stringify(thread)).catch(reportFailure);
+  await evictOldestEntries();
+}
+
+async function evictOldestEntries(): Promise<void> {
+  const entries = (await listEntries()).sort((left, right) => right.modifiedAt - left.modifiedAt);
+  let totalBytes = 0;
+  await removeEntries(
+    entries.filter(({ byteCount }, index) => {
+      totalBytes += byteCount;
+      return index >= MAX_CACHED_THREAD_COUNT || totalBytes > MAX_CACHE_BYTES;
+    }),
+  );
+}
+
+export async function selectUncachedCards(cards: readonly Card[]): Promise<Card[]> {
+  const keys = new Set((await listEntries()).map(({ key }) => key));
+  return cards.filter((card) => !keys.has(getKey(card)));
+}
+
+/** Removes the threads of every account outside `accountIds`, and all downloaded attachments. */
+export async function retainCachedAccounts(accountIds: readonly string[]): Promise<void> {
+  const prefixes = accountIds.map(getAccountPrefix);
+  const entries = await listEntries();
+  await removeEntries(entries.filter(({ key }) => !prefixes.some((each) => key.startsWith(each))));
+  await getServices().files.removeDownloads().catch(reportFailure);
+}
+
+onSignOut(() => retainCachedAccounts([]));
