@@ -66,7 +66,7 @@ export function AttachmentRow({ messageRef, attachment }: AttachmentRowProps) {
       <Row
         isFlush
         title={name}
-        subtitle={formatFileSize(attachment.byte_count)}
+        subtitle={formatFileSize(attachment.size_bytes)}
         numberOfLines={1}
         aria-label={t('attachment.open', { name })}
         aria-busy={isDownloading}

@@ -14,7 +14,8 @@ const MAX_NAMED_RECIPIENT_COUNT = 3;
 export function describeRecipients(t: TFunction<'detail'>, body: MessageBody): string {
   const recipients = [...body.to, ...body.cc];
   const otherNames = recipients.filter(({ is_user }) => !is_user).map(getShortName);
-  const names = otherNames.length < recipients.length ? [t('recipients.you'), ...otherNames] : otherNames;
+  const names =
+    otherNames.length < recipients.length ? [t('recipients.you'), ...otherNames] : otherNames;
   if (names.length === 0) return t('recipients.undisclosed');
   const shownNames = names.slice(0, MAX_NAMED_RECIPIENT_COUNT).join(', ');
   const count = names.length - MAX_NAMED_RECIPIENT_COUNT;
@@ -43,7 +44,10 @@ export function MessageDetails({ message, body }: MessageDetailsProps) {
     [t('details.replyTo'), formatAddresses(body.reply_to)],
     [t('details.to'), formatAddresses(body.to)],
     [t('details.cc'), formatAddresses(body.cc)],
-    [t('details.date'), t('common:dates.dayAndTime', { day, time: formatTime(message.received_at) })],
+    [
+      t('details.date'),
+      t('common:dates.dayAndTime', { day, time: formatTime(message.received_at) }),
+    ],
   ].filter(([, value]) => value);
 
   return (

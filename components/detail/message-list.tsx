@@ -17,18 +17,20 @@ type MessageListProps = { accountId: string; messages: ThreadMessage[] };
 
 export function MessageList({ accountId, messages }: MessageListProps) {
   const { t } = useTranslation('detail');
-  const [hiddenCount, setHiddenCount] = useState(() => {
-    const firstBodyIndex = messages.findIndex(({ body }) => body !== null);
-    // A single earlier message takes no more room than the button that would hide it.
-    return firstBodyIndex > 1 ? firstBodyIndex : 0;
-  });
+  // An id, not an index, because a refresh can add messages at either end.
+  const [firstShownId, setFirstShownId] = useState(messages.find(({ body }) => body)?.id);
+  const firstShownIndex = messages.findIndex(({ id }) => id === firstShownId);
+  // A single earlier message takes no more room than the button that would hide it.
+  const hiddenCount = firstShownIndex > 1 ? firstShownIndex : 0;
 
   return (
     <View style={styles.list}>
       {hiddenCount > 0 && (
         <Touchable
           style={styles.earlier}
-          onPress={() => setHiddenCount(Math.max(hiddenCount - REVEALED_PAGE_SIZE, 0))}
+          onPress={() =>
+            setFirstShownId(messages[Math.max(hiddenCount - REVEALED_PAGE_SIZE, 0)]?.id)
+          }
         >
           <Icon name="unfold-more" size={18} />
           <Text variant="secondary" color="textSecondary">
@@ -36,7 +38,7 @@ export function MessageList({ accountId, messages }: MessageListProps) {
           </Text>
         </Touchable>
       )}
-      {messages.slice(Math.min(hiddenCount, messages.length - 1)).map((message) => (
+      {messages.slice(hiddenCount).map((message) => (
         <MessagePanel key={message.id} accountId={accountId} message={message} />
       ))}
     </View>

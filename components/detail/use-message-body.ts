@@ -1,7 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { fetchMessageBody, type MessageRef, type ThreadMessage } from '@/lib/api/threads';
+
+type ImageStatus = 'blocked' | 'loading' | 'failed' | 'shown';
 
 function useBodyQuery(messageRef: MessageRef, allowsRemoteImages: boolean, isEnabled: boolean) {
   return useQuery({
@@ -29,7 +31,7 @@ export function useMessageBody(messageRef: MessageRef, initialBody: ThreadMessag
   };
 }
 
-function getImageStatus({ isSuccess, isFetching, isError }: ReturnType<typeof useBodyQuery>) {
+function getImageStatus({ isSuccess, isFetching, isError }: UseQueryResult): ImageStatus {
   if (isSuccess) return 'shown';
   if (isFetching) return 'loading';
   return isError ? 'failed' : 'blocked';

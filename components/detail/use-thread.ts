@@ -26,6 +26,7 @@ async function revalidateThread(threadRef: ThreadRef): Promise<void> {
   const thread = queryClient.getQueryData<Thread>(queryKey);
   if (!thread || !card) return;
   const isCurrent =
+    thread.is_complete &&
     getThreadRevision(card) === getThreadRevision(thread.card) &&
     card.login_code?.code === thread.card.login_code?.code;
   const nextThread = isCurrent ? { ...thread, card } : await downloadThread(threadRef);

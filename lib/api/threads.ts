@@ -18,14 +18,18 @@ function getMessagePath({ account_id, message_id }: MessageRef): string {
   return `/accounts/${encodeURIComponent(account_id)}/messages/${encodeURIComponent(message_id)}`;
 }
 
-/** With `isPrefetch`, the server answers 429 instead of spending Gmail quota that is not spare. */
+/** With `isPrefetch`, the server spends only spare Gmail quota. */
 export async function fetchThread(thread: ThreadRef, isPrefetch = false): Promise<Thread> {
   const params = { is_prefetch: isPrefetch };
   return (await apiClient.get<Thread>(getThreadPath(thread), { params })).data;
 }
 
-export async function fetchThreadSummary(thread: ThreadRef): Promise<string> {
-  const response = await apiClient.get<Schemas['ThreadSummary']>(`${getThreadPath(thread)}/summary`);
+export async function fetchThreadSummary(thread: ThreadRef, isPrefetch = false): Promise<string> {
+  const params = { is_prefetch: isPrefetch };
+  const response = await apiClient.get<Schemas['ThreadSummary']>(
+    `${getThreadPath(thread)}/summary`,
+    { params },
+  );
   return response.data.text;
 }
 

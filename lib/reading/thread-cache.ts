@@ -3,6 +3,7 @@ import type { Thread } from '@/lib/api/threads';
 import type { Card, ThreadRef } from '@/lib/api/types';
 import type { CacheEntry } from '@/lib/services/files';
 import { getServices } from '@/lib/services/registry';
+import { selectAccounts, useProfileStore } from '@/lib/stores/profile-store';
 import { onSignOut } from '@/lib/stores/user-store';
 
 export const MAX_CACHED_THREAD_COUNT = 100;
@@ -49,7 +50,11 @@ export async function readCachedThread(thread: ThreadRef): Promise<Thread | null
 export async function writeCachedThread(thread: Thread): Promise<void> {
   const prefix = getThreadPrefix(thread.card);
   await removeEntries((await listEntries()).filter(({ key }) => key.startsWith(prefix)));
-  if (thread.has_login_code) return;
+  // The account can be removed, or the user signed out, while the thread is on its way.
+  const isLinked = selectAccounts(useProfileStore.getState()).some(
+    ({ id }) => id === thread.card.account_id,
+  );
+  if (thread.has_login_code || !isLinked) return;
   const { fileCache } = getServices();
   await fileCache.writeText(getKey(thread.card), JSON.stringify(thread)).catch(reportFailure);
   await evictOldestEntries();

@@ -1,5 +1,5 @@
-import { ApiError } from '@/lib/api/client';
-import { fetchThread } from '@/lib/api/threads';
+import { ApiError, ignoreApiError } from '@/lib/api/client';
+import { fetchThread, fetchThreadSummary, type Thread } from '@/lib/api/threads';
 import type { Card } from '@/lib/api/types';
 import { getServices } from '@/lib/services/registry';
 import { coalesceCalls } from '@/lib/stores/coalesce-calls';
@@ -10,7 +10,12 @@ import { onSignOut } from '@/lib/stores/user-store';
 import { useViewStore } from '@/lib/stores/view-store';
 import { buildStack } from '@/lib/triage/stack-order';
 
-import { getThreadRevision, retainCachedAccounts, selectUncachedCards, writeCachedThread } from './thread-cache';
+import {
+  getThreadRevision,
+  retainCachedAccounts,
+  selectUncachedCards,
+  writeCachedThread,
+} from './thread-cache';
 
 export const PREFETCH_CARD_COUNT = 15;
 /** Keeps the work away from the frames of a swipe. */
@@ -25,6 +30,13 @@ function selectNextCards(): Card[] {
   return buildStack(useDisplayStore.getState().cards, getCurrentTime())
     .cards.filter((card) => activeIds.includes(card.account_id) && !card.login_code)
     .slice(0, PREFETCH_CARD_COUNT);
+}
+
+async function fetchThreadWithSummary(card: Card): Promise<Thread> {
+  const thread = await fetchThread(card, true);
+  if (!thread.has_summary || thread.summary !== null) return thread;
+  const summary = await fetchThreadSummary(card, true).catch(ignoreApiError);
+  return { ...thread, summary: summary ?? null };
 }
 
 function watchAccountRemoval(): () => void {
@@ -53,7 +65,7 @@ export function startThreadPrefetch(): () => void {
     const revision = `${card.account_id}/${getThreadRevision(card)}`;
     if (isStopped || !network.isOnline() || settledRevisions.has(revision)) return;
     try {
-      await writeCachedThread(await fetchThread(card, true));
+      await writeCachedThread(await fetchThreadWithSummary(card));
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       if (error.isTransient) return scheduleRun(PREFETCH_RETRY_DELAY_MS);

@@ -375,6 +375,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("account_id", "message_id", name=op.f("pk_message_bodies")),
     )
     op.create_table(
+        "thread_summaries",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Text(), nullable=False),
+        sa.Column("message_ids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id", "thread_id"],
+            ["threads.account_id", "threads.id"],
+            name=op.f("fk_thread_summaries_account_id_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("account_id", "thread_id", name=op.f("pk_thread_summaries")),
+    )
+    op.create_table(
         "todos",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("account_id", sa.Uuid(), nullable=False),
@@ -409,6 +423,7 @@ def downgrade() -> None:
         op.f("ix_todos_due_at"), table_name="todos", postgresql_where=sa.text("status = 'open'")
     )
     op.drop_table("todos")
+    op.drop_table("thread_summaries")
     op.drop_table("message_bodies")
     op.drop_index(
         op.f("ix_threads_snoozed_until"),

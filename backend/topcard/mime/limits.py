@@ -9,6 +9,8 @@ MAX_PARAMETERIZED_HEADER_CHARACTERS = 8_000
 """Applies to `Content-*` headers, whose parameters `email` parses in quadratic time."""
 MAX_HTML_CHARACTERS = 3_000_000
 MAX_HTML_TAG_COUNT = 100_000
+MAX_HTML_ATTRIBUTE_COUNT = 500
+"""Per element."""
 MAX_HTML_DEPTH = 1_000
 """HTML parsers search the stack of open elements, so deep nesting takes quadratic time."""
 MAX_TEXT_CHARACTERS = 1_000_000

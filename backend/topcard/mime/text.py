@@ -6,7 +6,12 @@ from typing import NamedTuple
 
 from lxml import etree
 
-from topcard.mime.limits import MAX_HTML_CHARACTERS, MAX_HTML_DEPTH, MAX_HTML_TAG_COUNT
+from topcard.mime.limits import (
+    MAX_HTML_ATTRIBUTE_COUNT,
+    MAX_HTML_CHARACTERS,
+    MAX_HTML_DEPTH,
+    MAX_HTML_TAG_COUNT,
+)
 from topcard.mime.visibility import Visibility, compute_visibility, find_hidden_selectors
 
 _UNSTORABLE_CHARACTERS = re.compile("[\0\ud800-\udfff]")
@@ -92,8 +97,11 @@ class _TextCollector:
 
     def start(self, tag: str, attributes: Mapping[str, str]) -> None:
         self._tag_count += 1
-        if self._tag_count > MAX_HTML_TAG_COUNT or len(self._visibilities) > MAX_HTML_DEPTH:
-            self.exceeds_limits = True
+        self.exceeds_limits |= (
+            self._tag_count > MAX_HTML_TAG_COUNT
+            or len(self._visibilities) > MAX_HTML_DEPTH
+            or len(attributes) > MAX_HTML_ATTRIBUTE_COUNT
+        )
         parent = self._visibilities[-1]
         self._visibilities.append(
             compute_visibility(parent, tag, attributes, self._hidden_selectors)

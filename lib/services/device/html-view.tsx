@@ -1,12 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { WebView } from 'react-native-webview';
-import type {
-  ShouldStartLoadRequest,
-  WebViewScrollEvent,
-} from 'react-native-webview/lib/WebViewTypes';
+import { StyleSheet, useWindowDimensions, View, type NativeScrollEvent } from 'react-native';
+import { WebView, type WebViewNavigation } from 'react-native-webview';
 
 import type { HtmlViewProps } from '../html-view';
+
+type ScrollSizes = Pick<NativeScrollEvent, 'contentSize' | 'layoutMeasurement'>;
 
 /** Without this, the library would hand every URL outside its own list to `Linking`. */
 const ALL_ORIGINS = ['*'];
@@ -23,13 +21,13 @@ export function DeviceHtmlView({
   const restartView = () => setRestartCount((count) => count + 1);
   const [isScrollable, setIsScrollable] = useState(false);
 
-  function handleNavigation({ url }: ShouldStartLoadRequest): boolean {
+  function handleNavigation({ url }: WebViewNavigation): boolean {
     if (url === 'about:blank') return true;
     onLinkPress(url);
     return false;
   }
 
-  function handleScroll({ nativeEvent: { contentSize, layoutMeasurement } }: WebViewScrollEvent) {
+  function handleScroll({ contentSize, layoutMeasurement }: ScrollSizes) {
     // A pinch enlarges the content in both directions; the view keeps its unzoomed height.
     const zoom = Math.max(contentSize.width / layoutMeasurement.width, 1);
     onContentHeight(contentSize.height / zoom);
@@ -50,7 +48,7 @@ export function DeviceHtmlView({
         setSupportMultipleWindows={false}
         originWhitelist={ALL_ORIGINS}
         onShouldStartLoadWithRequest={handleNavigation}
-        onScroll={handleScroll}
+        onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
         onContentProcessDidTerminate={restartView}
         onRenderProcessGone={restartView}
         nestedScrollEnabled={isScrollable}

@@ -1,6 +1,7 @@
 """Splits the quoted history off an HTML body, where the plain-text rules find it."""
 
-from bs4 import BeautifulSoup, NavigableString, PageElement, Tag
+from bs4 import BeautifulSoup, Tag
+from bs4.element import NavigableString, PageElement
 
 from topcard.mime.quotes import split_quoted_text
 
@@ -38,9 +39,7 @@ def _extract_from(document: BeautifulSoup, start: PageElement) -> Tag:
     """Move `start` and everything after it into copies of its ancestors."""
     moved_nodes = [start, *start.next_siblings]
     for ancestor in list(start.parents):
-        ancestor_copy = document.new_tag(
-            "div" if ancestor is document else ancestor.name, attrs=dict(ancestor.attrs)
-        )
+        ancestor_copy = document.new_tag("div") if ancestor is document else ancestor.copy_self()
         ancestor_copy.extend(moved_nodes)
         moved_nodes = [ancestor_copy, *ancestor.next_siblings]
     return ancestor_copy

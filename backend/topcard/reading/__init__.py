@@ -1,0 +1,1 @@
+"""Reading a thread: bodies, the summary and attachments."""
