@@ -1,0 +1,61 @@
+"""Removing an expired login code from everything that the server stores."""
+
+from datetime import datetime
+
+from sqlalchemy import delete, select
+from sqlalchemy.orm import Session
+
+from topcard.accounts.models import Account
+from topcard.analysis.login_codes import redact_login_code
+from topcard.analysis.types import RankReason
+from topcard.events.publish import EventType, publish_event
+from topcard.messages.models import Message, MessageBody
+from topcard.messages.queries import list_thread_messages
+from topcard.messages.threads import refresh_thread
+from topcard.notifications.models import Notification
+from topcard.todos.models import Todo
+from topcard.triage.cards import LOGIN_CODE_LIFETIME
+
+EXPIRED_CODE_MODEL_SCORE = 0.2
+
+_MESSAGE_COLUMN_NAMES = ("subject", "snippet", "summary", "preview", "proposed_due_phrase")
+_BODY_COLUMN_NAMES = ("text", "new_text", "html")
+
+
+def purge_code_if_expired(
+    session: Session, account: Account, message: Message, now: datetime
+) -> None:
+    """The caller holds the account lock. Any table that copies mail text is added here."""
+    code = message.login_code
+    if code is None or now < message.received_at + LOGIN_CODE_LIFETIME:
+        return
+    message.login_code = None
+    message.model_score = min(message.model_score, EXPIRED_CODE_MODEL_SCORE)
+    message.reason = RankReason.AUTOMATED
+
+    # Other messages of the thread can quote the code.
+    for thread_message in list_thread_messages(session, account.id, message.thread_id):
+        _redact_columns(thread_message, _MESSAGE_COLUMN_NAMES, code)
+        if body := session.get(MessageBody, (account.id, thread_message.id)):
+            _redact_columns(body, _BODY_COLUMN_NAMES, code)
+    for todo in session.scalars(
+        select(Todo).filter_by(account_id=account.id, thread_id=message.thread_id)
+    ):
+        _redact_columns(todo, ("source_text",), code)
+    _purge_notifications(session, account, message.thread_id, code)
+
+    refresh_thread(session, account.id, message.thread_id)
+    publish_event(session, account.user_id, EventType.MAIL_CHANGED)
+
+
+def _purge_notifications(session: Session, account: Account, thread_id: str, code: str) -> None:
+    is_in_thread = (Notification.account_id == account.id) & (Notification.thread_id == thread_id)
+    session.execute(delete(Notification).where(is_in_thread, Notification.login_code == code))
+    for notification in session.scalars(select(Notification).where(is_in_thread)):
+        _redact_columns(notification, ("title", "body"), code)
+
+
+def _redact_columns(row: object, column_names: tuple[str, ...], code: str) -> None:
+    for name in column_names:
+        if value := getattr(row, name):
+            setattr(row, name, redact_login_code(value, code))
