@@ -229,6 +229,65 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "notifications",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=True),
+        sa.Column("thread_id", sa.Text(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "mail",
+                "login_code",
+                "todo",
+                "later",
+                "plan",
+                "search",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("target", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("login_code", sa.Text(), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_try_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("try_count", sa.Integer(), nullable=False),
+        sa.Column("is_sent", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_notifications_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_account_id_thread_id"),
+        "notifications",
+        ["account_id", "thread_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_expires_at"), "notifications", ["expires_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notifications_next_try_at"),
+        "notifications",
+        ["next_try_at"],
+        unique=False,
+        postgresql_where=sa.text("next_try_at NOTNULL"),
+    )
+    op.create_table(
         "pending_fetches",
         sa.Column("account_id", sa.Uuid(), nullable=False),
         sa.Column("message_id", sa.Text(), nullable=False),
@@ -443,6 +502,14 @@ def downgrade() -> None:
     op.drop_table("senders")
     op.drop_index(op.f("ix_pending_fetches_account_id_rank"), table_name="pending_fetches")
     op.drop_table("pending_fetches")
+    op.drop_index(
+        op.f("ix_notifications_next_try_at"),
+        table_name="notifications",
+        postgresql_where=sa.text("next_try_at NOTNULL"),
+    )
+    op.drop_index(op.f("ix_notifications_expires_at"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_account_id_thread_id"), table_name="notifications")
+    op.drop_table("notifications")
     op.drop_index(op.f("ix_messages_account_id_thread_id"), table_name="messages")
     op.drop_index(op.f("ix_messages_account_id_sender_address_received_at"), table_name="messages")
     op.drop_table("messages")

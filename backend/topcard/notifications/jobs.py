@@ -30,7 +30,7 @@ def push_next_notification(context: AppContext) -> bool:
     next_try_at = None
     try:
         context.push.send(notification.user_id, notification.build_payload())
-    except Exception as error:  # Whatever the transport raises, the card is still in the Stack.
+    except Exception as error:  # noqa: BLE001 (any failure of the transport uses up a try)
         # The error's message is left out, because it could quote the payload.
         logger.warning("Push try %d failed with %s.", try_count, type(error).__name__)
         next_try_at = now + RETRY_DELAY if try_count < MAX_TRY_COUNT else None
