@@ -106,6 +106,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("state", name=op.f("pk_sign_in_attempts")),
     )
     op.create_table(
+        "uploads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_uploads_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_uploads")),
+    )
+    op.create_index(op.f("ix_uploads_user_id"), "uploads", ["user_id"], unique=False)
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -316,6 +330,25 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "send_attempts",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("sending", "unknown", "sent", name="sendstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("message_id", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_send_attempts_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("account_id", "id", name=op.f("pk_send_attempts")),
+    )
+    op.create_table(
         "senders",
         sa.Column("account_id", sa.Uuid(), nullable=False),
         sa.Column("address", sa.Text(), nullable=False),
@@ -500,6 +533,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sync_states_next_backfill_at"), table_name="sync_states")
     op.drop_table("sync_states")
     op.drop_table("senders")
+    op.drop_table("send_attempts")
     op.drop_index(op.f("ix_pending_fetches_account_id_rank"), table_name="pending_fetches")
     op.drop_table("pending_fetches")
     op.drop_index(
@@ -518,6 +552,8 @@ def downgrade() -> None:
     op.drop_table("actions")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_index(op.f("ix_uploads_user_id"), table_name="uploads")
+    op.drop_table("uploads")
     op.drop_table("sign_in_attempts")
     op.drop_table("preferences")
     op.drop_index(op.f("ix_accounts_user_id"), table_name="accounts")
