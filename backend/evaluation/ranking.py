@@ -16,9 +16,9 @@ from topcard.analysis.scoring import (
     compute_priority,
     get_initial_sender_score,
 )
+from topcard.senders.learning import REPLY_STEP
 
 L2_PENALTY = 4.0
-REPLY_STEP = 0.1
 MAX_BUNDLED_REPLY_PERCENT = 1.0
 # Scored mailbox: (training mailbox, baseline ROC AUC, target ROC AUC).
 MAILBOXES = {"presto-k": ("buy-r", 0.86, 0.88), "buy-r": ("presto-k", 0.70, 0.75)}

@@ -98,6 +98,21 @@ CASES = {
         Priority.NORMAL,
         RankReason.RECEIPT,
     ),
+    "order_without_headers": (
+        build_input("It arrives on Thursday.", subject="Your Acme order 1042"),
+        Priority.NORMAL,
+        RankReason.RECEIPT,
+    ),
+    "failed_payment": (
+        build_input("We could not charge you.", subject="Payment failed", sender=SERVICE),
+        Priority.IMPORTANT,
+        RankReason.ASKS_YOU,
+    ),
+    "offer_without_headers": (
+        build_input("Our sale is here!", subject="50% off everything"),
+        Priority.LOW,
+        RankReason.PROMOTION,
+    ),
     "notification": (
         build_input("Your export has finished.", sender=SERVICE),
         Priority.NORMAL,

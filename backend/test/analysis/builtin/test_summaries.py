@@ -137,6 +137,12 @@ def test_newsletter_summary_ignores_call_to_action():
     assert summary == "The city has approved the new tram line to the airport."
 
 
+def test_receipt_summary_gives_total():
+    text = "Thanks for riding\n\nFare $15.00\nTotal $18.40"
+    summary = get_summary(text, subject="Your ride", sender="Cabs <no-reply@cabs.example>")
+    assert summary == "Your ride: Total $18.40."
+
+
 def test_login_code_is_described():
     summary = get_summary("Your verification code is 048291.", sender="Acme <no-reply@a.example>")
     assert summary == "Your code from Acme is 048291."

@@ -31,7 +31,13 @@ BULK_CATEGORIES = frozenset({Category.MAILING_LIST, Category.SOCIAL, Category.PR
 _ROLE_SENDER_PATTERN = re.compile(
     r"(?:^|[._+-])(?:no[._-]?reply|notifications?|notify|alerts?|news(?:letters?)?|digest|updates"
     r"|receipts?|orders?|billing|statements?|shipping|tracking|marketing|offers|deals|promo"
-    r"|mailer|postmaster|security|bookings?|reservations?|announcements?)(?:[._+-][^@]{0,40})?@"
+    r"|mailer|postmaster|security|bookings?|reservations?|announcements?|auto|confirm(?:ation)?)"
+    r"(?:[._+-][^@]{0,40})?@"
+)
+_TEMPLATE_SUBJECT_PATTERN = re.compile(
+    r"\d ?% off|shop now|(?:promo|discount) code|^your (?:\S+ ){0,2}(?:order|receipt|statement)\b"
+    r"|^(?:order|payment|shipping) confirm",
+    re.IGNORECASE,
 )
 _BULK_FOOTER_PATTERN = re.compile(
     r"unsubscribe|\bopt[ -]out\b|to be removed from|(?:manage|update) your (?:e-?mail )?preferences"
@@ -51,6 +57,7 @@ _ACTION_PATTERN = re.compile(
     r"|\b(?:bill|invoice|payment|rent|premium|balance|return|books?)\b[^\n]{0,50}\bdue\b"
     r"|(?:payment|card|charge|delivery) (?:\w+ ){0,2}(?:failed|declined|unsuccessful)"
     r"|(?:signature|approval) (?:is )?(?:requested|required|needed)|please (?:sign|pay)\b"
+    r"|review and (?:sign|approve)|(?:awaiting|pending|waiting for) your (?:approval|signature)"
     r"|(?:verify|confirm) your (?:e-?mail|account|identity|appointment)|undeliverable"
     r"|(?:could not|couldn.t|wasn.t) (?:be )?delivered|delivery status notification"
     r"|your (?:\S+ ){1,3}(?:expires|will expire|is expiring)|check-in (?:is )?(?:now )?open"
@@ -66,7 +73,8 @@ _RECEIPT_PATTERN = re.compile(
     r"\b(?:(?:receipt|invoice)\b|refund(?:ed)?|order (?:confirm\w+|number|#)|has shipped|dispatched"
     r"|your (?:\S+ ){0,2}(?:order|package|parcel|statement|bill|payment|payslip|purchase)"
     r"|payment (?:received|confirm\w+)|out for delivery|you (?:paid|sent|received) \W?\d"
-    r"|rechnung|bestellung|facture|commande|factura|pedido|recibo|заказ)|領収|注文|订单|주문",
+    r"|total:? [$£€]\d|rechnung|bestellung|facture|commande|factura|pedido|recibo|заказ)"
+    r"|領収|注文|订单|주문",
     re.IGNORECASE,
 )
 _OFFER_PATTERN = re.compile(
@@ -127,6 +135,7 @@ def _is_personal(analysis_input: AnalysisInput) -> bool:
         message.is_mailing_list
         or analysis_input.labels & {UPDATES_LABEL, FORUMS_LABEL}
         or _has_bulk_footer(message.new_text)
+        or _TEMPLATE_SUBJECT_PATTERN.search(message.subject[:LEAD_LENGTH])
     )
 
 

@@ -13,7 +13,7 @@ from topcard.analysis.types import AnalysisInput, RankReason
 
 SCORE_CURVE = ((-8.0, 0.3), (-3.5, 0.4), (-2.4, 0.6), (0.0, 0.78), (2.5, 1.0))
 """Points of (log odds of a reply, model score), interpolated linearly."""
-STRANGER_SCORE_CURVE = ((-8.0, 0.3), (-3.5, 0.4), (-2.0, 0.58), (2.5, 0.68))
+STRANGER_SCORE_CURVE = ((-8.0, 0.3), (-3.5, 0.4), (-1.5, 0.58), (2.5, 0.68))
 """Cold sales mail imitates a personal request, so a stranger's score rises more slowly."""
 
 # The training mail has neither Gmail's labels nor threading headers, so these two are not fitted.
@@ -107,5 +107,5 @@ def _has_deadline(signals: Signals, findings: Findings) -> bool:
 
 
 def _is_urgent(analysis_input: AnalysisInput, signals: Signals) -> bool:
-    requests = [sentence.text for sentence in signals.sentences if sentence.is_request]
-    return any(map(_URGENCY_PATTERN.search, [analysis_input.message.subject, *requests]))
+    texts = [sentence.text for sentence in signals.sentences if not sentence.is_courtesy]
+    return any(map(_URGENCY_PATTERN.search, [analysis_input.message.subject, *texts]))

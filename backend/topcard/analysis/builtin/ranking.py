@@ -18,7 +18,7 @@ DEADLINE_RANK = Rank(0.65, RankReason.DEADLINE)
 GMAIL_IMPORTANT_RANK = Rank(0.35, RankReason.GMAIL_IMPORTANT)
 CATEGORY_RANKS = {
     Category.SECURITY_ALERT: Rank(0.75, RankReason.SECURITY_ALERT),
-    Category.ACTION_REQUIRED: Rank(0.5, RankReason.ASKS_YOU),
+    Category.ACTION_REQUIRED: Rank(0.6, RankReason.ASKS_YOU),
     Category.MENTION: Rank(0.42, RankReason.SENT_TO_YOU),
     Category.RECEIPT: Rank(0.28, RankReason.RECEIPT),
     Category.NOTIFICATION: Rank(0.2, RankReason.AUTOMATED),

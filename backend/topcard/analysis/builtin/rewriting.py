@@ -6,6 +6,8 @@ from topcard.analysis.builtin.sentences import normalize_apostrophes
 
 _ADVERBS = r"(?:(?:please|pls|kindly|also|just|possibly|maybe),? ){0,3}"
 _LET_ME_KNOW = rf"(?:(?:can|could|would) you )?{_ADVERBS}let (?:me|us) know"
+# After "can you", other verbs may ask about ability: "Can you make Friday?"
+_TASK_VERBS = "send|forward|share|review|sign|approve|confirm|check|update|write|bring|book|order"
 _TAIL = r"(?P<clause>[a-z].{3,300}?)(?:,? (?:please|for me|thanks|thank you))?[.?!]{0,3}"
 _TEMPLATES = tuple(
     (re.compile(opening + _TAIL, re.IGNORECASE), template)
@@ -14,6 +16,7 @@ _TEMPLATES = tuple(
         (rf"{_LET_ME_KNOW} (?=what |which |how )", "asks"),
         (rf"(?:can|could|would|will) you (?:also )?(?:please|kindly) {_ADVERBS}", "asks you to"),
         (rf"could you {_ADVERBS}(?!be |have |make it|do )(?!.*\bor\b)", "asks you to"),
+        (rf"can you {_ADVERBS}(?=(?:{_TASK_VERBS}) )(?!.*\bor\b)", "asks you to"),
         (rf"(?:can|could) you {_ADVERBS}(?!believe|imagine)", "asks if you can"),
         (rf"would you be able to {_ADVERBS}", "asks if you can"),
         (r"would you like to ", "asks if you would like to"),

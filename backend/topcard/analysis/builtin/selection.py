@@ -16,6 +16,7 @@ DEADLINE_BONUS = 0.8
 TOPIC_WORD_BONUS = 0.28
 MAX_TOPIC_WORD_COUNT = 2
 AMOUNT_BONUS = 0.5
+OBLIGATION_BONUS = 0.4
 TIME_BONUS = 0.25
 ASIDE_FACTOR = 0.4
 DEPENDENCE_PENALTY = 0.6
@@ -28,6 +29,7 @@ MIN_SELF_CONTAINED_LENGTH = 45
 _WORD_PATTERN = re.compile(r"\w{4,}")
 _STOP_WORDS = frozenset({"your", "with", "from", "this", "that", "have", "about", "what", "will"})
 _AMOUNT_PATTERN = re.compile(r"[$£€¥₹] ?\d|\d ?[€%]")
+_TOTAL_PATTERN = re.compile(r"\btotal:? [$£€¥₹]", re.IGNORECASE)
 _CONDITION_PATTERN = re.compile(r"(?:if|should|in case|in the event) ", re.IGNORECASE)
 _TIME_PATTERN = re.compile(
     r"\d ?[ap]m\b|\d:\d\d|\b(?:today|tomorrow|tonight)\b"
@@ -115,6 +117,8 @@ def _score_content(sentence: Sentence, topic_words: set[str], deadline_phrase: s
         score += DEADLINE_BONUS
     if _AMOUNT_PATTERN.search(text):
         score += AMOUNT_BONUS
+    if _TOTAL_PATTERN.search(text) or sentence.states_need:
+        score += OBLIGATION_BONUS
     if _TIME_PATTERN.search(text):
         score += TIME_BONUS
     if depends_on_context(text):
@@ -133,6 +137,8 @@ def _is_generic_request(text: str) -> bool:
 
 
 def _is_fragment(text: str) -> bool:
+    if _TOTAL_PATTERN.search(text):
+        return False
     # The length in bytes credits scripts that say more with each character.
     is_short = len(text.encode()) < MIN_INFORMATIVE_LENGTH
     is_heading = len(text) < MIN_SELF_CONTAINED_LENGTH or text.istitle() or is_field(text)

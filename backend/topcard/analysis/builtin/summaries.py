@@ -28,6 +28,7 @@ from topcard.analysis.builtin.selection import (
     select_sentence_index,
     shares_words,
 )
+from topcard.analysis.builtin.sentences import is_field
 from topcard.analysis.builtin.signals import Sentence, Signals
 from topcard.analysis.builtin.subjects import get_topic, is_forward_subject
 from topcard.analysis.language_model import MAX_PREVIEW_LENGTH, MAX_SUMMARY_LENGTH
@@ -148,7 +149,8 @@ def _append_deadline(
 def _add_topic(text: str, topic: str) -> str:
     if not topic or len(topic) > MAX_TOPIC_PREFIX_LENGTH or shares_words(text, topic):
         return text
-    return f"{topic.rstrip('.!?: ')}: {punctuate_sentence(text)}"
+    separator = " – " if is_field(text) else ": "
+    return f"{topic.rstrip('.!?: ')}{separator}{punctuate_sentence(text)}"
 
 
 def _create_summary(text: str, other_sentences: Iterable[Sentence]) -> Summary:
