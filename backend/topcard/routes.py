@@ -8,6 +8,7 @@ from topcard.auth import router as auth
 from topcard.errors import ErrorResponse
 from topcard.events import router as events
 from topcard.preferences import router as preferences
+from topcard.reading import router as reading
 from topcard.sync import router as sync
 from topcard.triage import action_router as triage_actions
 from topcard.triage import router as triage
@@ -19,6 +20,7 @@ router.include_router(auth.router)
 router.include_router(events.router)
 router.include_router(health.router)
 router.include_router(preferences.router)
+router.include_router(reading.router)
 router.include_router(sync.router)
 router.include_router(triage.router)
 router.include_router(triage_actions.router)
