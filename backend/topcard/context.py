@@ -1,9 +1,10 @@
 """What an entry point hands in, and what every service function receives."""
 
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import datetime
+from functools import cached_property
 from typing import Annotated
 
 from fastapi import Depends
@@ -15,6 +16,7 @@ from topcard.analysis.language_model import LanguageModel
 from topcard.clock import Clock
 from topcard.config import Config
 from topcard.google.interfaces import GoogleProvider
+from topcard.notifications.push import PushService, SocketPushService
 
 
 @dataclass(frozen=True)
@@ -22,6 +24,7 @@ class Services:
     clock: Clock
     google: GoogleProvider
     language_model: LanguageModel
+    create_push_service: Callable[[Engine], PushService] = SocketPushService
 
 
 @dataclass(frozen=True)
@@ -29,6 +32,10 @@ class AppContext:
     config: Config
     services: Services
     engine: Engine
+
+    @cached_property
+    def push(self) -> PushService:
+        return self.services.create_push_service(self.engine)
 
     def get_now(self) -> datetime:
         return self.services.clock.get_now()

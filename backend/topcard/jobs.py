@@ -11,7 +11,9 @@ from apscheduler.schedulers.background import BackgroundScheduler
 
 from topcard.auth.jobs import delete_expired_sign_ins
 from topcard.context import AppContext
+from topcard.notifications.jobs import purge_expired_codes, push_next_notification
 from topcard.sync.jobs import run_next_backfill, run_next_poll
+from topcard.todos.jobs import send_later_reminders, send_todo_reminders
 
 
 @dataclass(frozen=True)
@@ -26,6 +28,10 @@ class Job:
 JOBS = (
     Job(run_next_poll, interval_seconds=0.25, max_thread_count=16),
     Job(run_next_backfill, interval_seconds=0.25, max_thread_count=4),
+    Job(push_next_notification, interval_seconds=0.1, max_thread_count=2),
+    Job(send_todo_reminders, interval_seconds=1),
+    Job(send_later_reminders, interval_seconds=1),
+    Job(purge_expired_codes, interval_seconds=1),
     Job(delete_expired_sign_ins, interval_seconds=600),
 )
 

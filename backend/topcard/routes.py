@@ -7,6 +7,7 @@ from topcard.accounts import router as accounts
 from topcard.auth import router as auth
 from topcard.errors import ErrorResponse
 from topcard.events import router as events
+from topcard.notifications import router as notifications
 from topcard.preferences import router as preferences
 from topcard.reading import router as reading
 from topcard.sync import router as sync
@@ -19,6 +20,7 @@ router.include_router(accounts.router)
 router.include_router(auth.router)
 router.include_router(events.router)
 router.include_router(health.router)
+router.include_router(notifications.router)
 router.include_router(preferences.router)
 router.include_router(reading.router)
 router.include_router(sync.router)

@@ -242,6 +242,13 @@ def upgrade() -> None:
         ["account_id", "thread_id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_messages_received_at"),
+        "messages",
+        ["received_at"],
+        unique=False,
+        postgresql_where=sa.text("login_code NOTNULL"),
+    )
     op.create_table(
         "notifications",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -544,6 +551,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_expires_at"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_account_id_thread_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(
+        op.f("ix_messages_received_at"),
+        table_name="messages",
+        postgresql_where=sa.text("login_code NOTNULL"),
+    )
     op.drop_index(op.f("ix_messages_account_id_thread_id"), table_name="messages")
     op.drop_index(op.f("ix_messages_account_id_sender_address_received_at"), table_name="messages")
     op.drop_table("messages")

@@ -47,6 +47,7 @@ class Message(Base):
     __table_args__ = (
         Index(None, "account_id", "thread_id"),
         Index(None, "account_id", "sender_address", "received_at"),
+        Index(None, "received_at", postgresql_where=text("login_code NOTNULL")),
     )
 
     account_id: Mapped[AccountForeignKey] = mapped_column(primary_key=True)

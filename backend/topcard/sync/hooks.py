@@ -9,6 +9,8 @@ from topcard.analysis.language_model import Analysis
 from topcard.context import AppContext
 from topcard.messages.models import Message, Thread
 from topcard.mime.types import ParsedMessage
+from topcard.notifications.arrivals import notify_of_arrival
+from topcard.notifications.purge import purge_code_if_expired
 
 
 @dataclass(frozen=True)
@@ -26,3 +28,8 @@ class StoredMessage:
 
 def run_ingest_hooks(context: AppContext, session: Session, stored: StoredMessage) -> None:
     """The caller holds the account lock, so a hook must not call Google or a model."""
+    now = context.get_now()
+    if stored.is_new_arrival:
+        notify_of_arrival(session, stored.account.user_id, stored.thread, stored.message, now)
+    # Last, so that it also covers the text that earlier hooks have copied.
+    purge_code_if_expired(session, stored.account, stored.message, now)

@@ -95,7 +95,7 @@ def _build_card(
         snoozed_until=thread.snoozed_until,
         todo=CardTodo.model_validate(todo) if todo else None,
         proposed_due=_build_proposed_due(message),
-        login_code=_build_login_code(message, now),
+        login_code=build_login_code(message, now),
         is_unread=thread.is_unread,
         is_starred=thread.is_starred,
         is_in_inbox=thread.is_in_inbox,
@@ -114,7 +114,7 @@ def _build_proposed_due(message: Message) -> ProposedDue | None:
     return ProposedDue(due_at=message.proposed_due_at, phrase=message.proposed_due_phrase or "")
 
 
-def _build_login_code(message: Message, now: datetime) -> LoginCode | None:
+def build_login_code(message: Message, now: datetime) -> LoginCode | None:
     expires_at = message.received_at + LOGIN_CODE_LIFETIME
     if message.login_code is None or expires_at <= now:
         return None
