@@ -1,5 +1,7 @@
 """Settings, read from environment variables of the same name in upper case."""
 
+from pathlib import Path
+from tempfile import gettempdir
 from typing import Annotated
 
 from cryptography.fernet import Fernet
@@ -15,6 +17,8 @@ class Config(BaseSettings):
     token_encryption_keys: Annotated[list[SecretStr], NoDecode] = Field(min_length=1)
     """Comma-separated Fernet keys. The first one encrypts, and any of them decrypts."""
     app_redirect_url: str = "topcard://auth"
+    upload_directory: Path = Path(gettempdir()) / "topcard-uploads"
+    """Holds attachments until they are sent. Every server process must see the same one."""
     is_scheduler_enabled: bool = True
     user_requests_per_minute: int = Field(default=1200, gt=0)
     sign_in_requests_per_minute: int = Field(default=60, gt=0)

@@ -12,6 +12,7 @@ from apscheduler.schedulers.background import BackgroundScheduler
 from topcard.auth.jobs import delete_expired_sign_ins
 from topcard.context import AppContext
 from topcard.notifications.jobs import purge_expired_codes, push_next_notification
+from topcard.replies.uploads import delete_abandoned_uploads
 from topcard.sync.jobs import run_next_backfill, run_next_poll
 from topcard.todos.jobs import send_later_reminders, send_todo_reminders
 
@@ -33,6 +34,7 @@ JOBS = (
     Job(send_later_reminders, interval_seconds=1),
     Job(purge_expired_codes, interval_seconds=1),
     Job(delete_expired_sign_ins, interval_seconds=600),
+    Job(delete_abandoned_uploads, interval_seconds=600),
 )
 
 

@@ -10,6 +10,7 @@ from topcard.events import router as events
 from topcard.notifications import router as notifications
 from topcard.preferences import router as preferences
 from topcard.reading import router as reading
+from topcard.replies import router as replies
 from topcard.sync import router as sync
 from topcard.triage import action_router as triage_actions
 from topcard.triage import router as triage
@@ -23,6 +24,7 @@ router.include_router(health.router)
 router.include_router(notifications.router)
 router.include_router(preferences.router)
 router.include_router(reading.router)
+router.include_router(replies.router)
 router.include_router(sync.router)
 router.include_router(triage.router)
 router.include_router(triage_actions.router)

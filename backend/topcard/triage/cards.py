@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session
 from topcard.accounts.models import Account
 from topcard.analysis.scoring import Priority
 from topcard.messages.models import Message, Thread, ThreadState
+from topcard.replies.recipients import compute_reply_defaults
 from topcard.senders.models import Sender
 from topcard.todos.models import Todo, TodoStatus
 from topcard.triage.priority import resolve_priority, resolve_reason
@@ -52,7 +53,7 @@ def load_cards(
         .render_derived()
     )
     rows = session.execute(
-        select(Thread, Message, Sender, Todo)
+        select(Account, Thread, Message, Sender, Todo)
         .select_from(key_table)
         .join(
             Thread,
@@ -65,12 +66,18 @@ def load_cards(
         .order_by(key_table.c.position)
     )
     return [
-        _build_card(thread, message, sender, todo, now) for thread, message, sender, todo in rows
+        _build_card(account, thread, message, sender, todo, now)
+        for account, thread, message, sender, todo in rows
     ]
 
 
 def _build_card(
-    thread: Thread, message: Message, sender: Sender, todo: Todo | None, now: datetime
+    account: Account,
+    thread: Thread,
+    message: Message,
+    sender: Sender,
+    todo: Todo | None,
+    now: datetime,
 ) -> Card:
     priority = resolve_priority(thread.model_score, sender.score, thread.priority_override)
     is_muted = sender.muted_at is not None
@@ -105,6 +112,7 @@ def _build_card(
         attachment_names=[attachment["name"] for attachment in message.attachments],
         has_written_to_sender=bool(sender.has_written_to),
         can_unsubscribe=bool(message.unsubscribe_url or message.unsubscribe_mailto),
+        reply=compute_reply_defaults(message, account),
     )
 
 

@@ -8,6 +8,7 @@ from pydantic import Field
 
 from topcard.analysis.scoring import Priority
 from topcard.analysis.types import RankReason
+from topcard.replies.recipients import ReplyDefaults
 from topcard.schemas import GmailId, Schema
 
 MAX_LOOKUP_COUNT = 100
@@ -70,6 +71,7 @@ class Card(Schema):
     attachment_names: list[str]
     has_written_to_sender: bool
     can_unsubscribe: bool
+    reply: ReplyDefaults
 
 
 class StackEntry(Schema):
