@@ -14,6 +14,7 @@ from topcard.events.hub import EventHub
 from topcard.jobs import run_scheduler
 from topcard.limits.rate import RateLimiter
 from topcard.limits.size import RequestSizeMiddleware
+from topcard.logs import RequestLogMiddleware
 from topcard.routes import router
 
 
@@ -40,6 +41,7 @@ def create_api() -> FastAPI:
     app.include_router(router)
     app.add_middleware(GZipMiddleware, compresslevel=1)
     app.add_middleware(RequestSizeMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     add_error_handlers(app)
     return app
 

@@ -1,0 +1,73 @@
+"""Changes that the user makes in another mail client."""
+
+import pytest
+
+from test.factories.mail import build_email
+
+
+@pytest.mark.parametrize(
+    "change", [{"remove": ["INBOX"]}, {"add": ["TRASH"]}, {"add": ["SPAM"]}], ids=str
+)
+def test_mail_removed_from_the_inbox_leaves_the_stack(user, change):
+    message = user.receive_email()
+
+    user.mailbox.modify_labels(message.id, **change)
+    user.sync_mail()
+
+    assert user.get_stack_cards() == []
+
+
+def test_deleted_mail_leaves_the_stack(user):
+    message = user.receive_email()
+
+    user.mailbox.delete_message(message.id)
+    user.sync_mail()
+
+    assert user.get_stack_cards() == []
+
+
+def test_answered_mail_leaves_the_stack(user):
+    message = user.receive_email()
+
+    user.receive_email(sender=user.mailbox.address, labels={"SENT"}, thread_id=message.thread_id)
+
+    assert user.get_stack_cards() == []
+
+
+def test_read_mail_stays_in_the_stack_as_read(user):
+    message = user.receive_email()
+
+    user.mailbox.modify_labels(message.id, remove=["UNREAD"])
+    user.sync_mail()
+
+    assert [card["is_unread"] for card in user.get_stack_cards()] == [False]
+
+
+def test_read_mail_leaves_the_stack_when_done_marks_as_read(user):
+    user.update_preferences(done_action="mark_read")
+    message = user.receive_email()
+
+    user.mailbox.modify_labels(message.id, remove=["UNREAD"])
+    user.sync_mail()
+
+    assert user.get_stack_cards() == []
+
+
+def test_done_mail_moved_back_to_the_inbox_returns(user):
+    message = user.receive_email()
+    user.apply_action("done", user.get_card(message))
+
+    user.mailbox.modify_labels(message.id, add=["INBOX"])
+    user.sync_mail()
+
+    assert len(user.get_stack_cards()) == 1
+
+
+def test_uncached_mail_moved_out_of_spam_enters_the_stack(user):
+    message = user.mailbox.deliver(build_email(subject="Not spam"), {"SPAM"})
+    user.sync_mail()
+
+    user.mailbox.modify_labels(message.id, add=["INBOX"], remove=["SPAM"])
+    user.sync_mail()
+
+    assert user.get_stack_subjects() == ["Not spam"]
