@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.topcard';
+// Copies of values in constants/theme.ts: Expo's config loader cannot import TypeScript modules.
 const LIGHT_BACKGROUND = '#F8FAFF';
 const DARK_BACKGROUND = '#0B1220';
 const BRAND_COLOR = '#1A73E8';
