@@ -5,6 +5,7 @@ import { useMemo, useState } from 'react';
 import { ConsentRefusedScreen } from '@/components/auth/consent-refused-screen';
 import { OnboardingScreen } from '@/components/auth/onboarding-screen';
 import { WelcomeScreen } from '@/components/auth/welcome-screen';
+import { ThreadScreen } from '@/components/detail/thread-screen';
 import { BundleScreen } from '@/components/inbox/bundle-screen';
 import { CardSheets } from '@/components/mail/card-sheets';
 import { NotificationHost } from '@/components/notifications/notification-host';
@@ -59,6 +60,7 @@ export function RootNavigator() {
         {isSignedIn && isOnboarded && (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Thread" component={ThreadScreen} />
             <Stack.Screen name="Bundle" component={BundleScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="AccountSettings" component={AccountScreen} />

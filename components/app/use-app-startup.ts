@@ -12,6 +12,7 @@ import { AppState } from 'react-native';
 
 import { startNotifications } from '@/lib/notifications/start';
 import { queryClient } from '@/lib/query-client';
+import { startThreadPrefetch } from '@/lib/reading/thread-prefetch';
 import { useServices } from '@/lib/services/context';
 import type { Network, Unsubscribe } from '@/lib/services/types';
 import { useAppearanceStore } from '@/lib/stores/appearance-store';
@@ -63,7 +64,12 @@ export function useAppStartup(): boolean {
 
   useEffect(() => {
     if (!isRestored) return;
-    const stopFunctions = [startAppData(), startNotifications(), startQueryRefetching(network)];
+    const stopFunctions = [
+      startAppData(),
+      startNotifications(),
+      startThreadPrefetch(),
+      startQueryRefetching(network),
+    ];
     return () => stopFunctions.forEach((stop) => stop());
   }, [isRestored, network]);
 
