@@ -8,7 +8,7 @@ from google.auth.exceptions import RefreshError
 from google.oauth2.credentials import Credentials
 
 from topcard.google.errors import GoogleError, ReauthRequiredError, TransientError
-from topcard.google.transport import HttpResponse, Transport
+from topcard.google.transport import HttpResponse, OAuthRequest, Transport
 
 # Other OAuth errors, such as `invalid_client`, are the operator's to fix and not the user's.
 REJECTED_GRANT_ERRORS = frozenset(
@@ -22,21 +22,22 @@ class AccountCredentials(Credentials):
 
     def __init__(
         self,
-        transport: Transport,
+        send_request: OAuthRequest,
         *,
         refresh_token: str,
         token_url: str,
         client_id: str,
         client_secret: str,
     ) -> None:
-        super().__init__(
+        # google-auth does not annotate the two methods that this class calls.
+        super().__init__(  # type: ignore[no-untyped-call]
             token=None,
             refresh_token=refresh_token,
             token_uri=token_url,
             client_id=client_id,
             client_secret=client_secret,
         )
-        self._transport = transport
+        self._send_request = send_request
         self._refresh_lock = threading.Lock()
 
     def refresh(self, request: object) -> None:
@@ -54,7 +55,7 @@ class AccountCredentials(Credentials):
         with self._refresh_lock:
             if self.token == stale_token:
                 try:
-                    super().refresh(self._transport.send_oauth_request)
+                    super().refresh(self._send_request)  # type: ignore[no-untyped-call]
                 except RefreshError as error:
                     raise _classify_refresh_error(error) from None
             return str(self.token)

@@ -18,7 +18,7 @@ from topcard.google.interfaces import (
     GMAIL_SETTINGS_SCOPE,
     Grant,
 )
-from topcard.google.transport import Transport
+from topcard.google.transport import OAuthRequest
 
 SCOPES = ["openid", "email", "profile", GMAIL_MODIFY_SCOPE, GMAIL_SETTINGS_SCOPE, CALENDAR_SCOPE]
 ISSUERS = ("https://accounts.google.com", "accounts.google.com")
@@ -32,7 +32,7 @@ class OAuthClient:
     client_secret: str = field(repr=False)
     redirect_uri: str
     endpoints: GoogleEndpoints
-    transport: Transport
+    send_request: OAuthRequest
 
     def build_authorization_url(
         self, *, state: str, code_challenge: str, nonce: str, login_hint: str | None
@@ -76,7 +76,7 @@ class OAuthClient:
 
     def revoke_grant(self, refresh_token: str) -> None:
         # Status 400 means that the token is already revoked or expired.
-        self.transport.send_oauth_request(
+        self.send_request(
             self.endpoints.revocation_url,
             "POST",
             urlencode({"token": refresh_token}),
@@ -101,7 +101,7 @@ class OAuthClient:
         try:
             claims = id_token.verify_token(
                 encoded_token,
-                self.transport.send_oauth_request,
+                self.send_request,
                 audience=self.client_id,
                 certs_url=self.endpoints.certificates_url,
                 clock_skew_in_seconds=CLOCK_SKEW_SECONDS,

@@ -15,7 +15,7 @@ from topcard.google.gmail import GmailApiClient, GmailResources
 from topcard.google.interfaces import GmailClient, Grant
 from topcard.google.oauth import OAuthClient
 from topcard.google.quota import DEFAULT_UNITS_PER_MINUTE, QuotaBudget
-from topcard.google.transport import Transport
+from topcard.google.transport import OAuthRequest, Transport
 
 MAX_CACHED_ACCOUNTS = 10_000
 
@@ -37,7 +37,7 @@ class GoogleApiProvider:
         self._sleep = sleep
         self._transport = Transport()
         self._oauth = OAuthClient(
-            client_id, client_secret, redirect_uri, endpoints, self._transport
+            client_id, client_secret, redirect_uri, endpoints, OAuthRequest(self._transport)
         )
         self._gmail_resources = GmailResources(endpoints)
         self._calendar_events = build_api_service("calendar", "v3", endpoints).events()
@@ -83,7 +83,7 @@ class GoogleApiProvider:
 
     def _create_executor(self, refresh_token: str, access_token: str | None) -> ApiExecutor:
         credentials = AccountCredentials(
-            self._transport,
+            self._oauth.send_request,
             refresh_token=refresh_token,
             token_url=self._oauth.endpoints.token_url,
             client_id=self._oauth.client_id,

@@ -7,6 +7,7 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 
 import certifi
+import google.auth.transport
 import urllib3
 
 from topcard.google.errors import TransientError, UnconfirmedRequestError
@@ -49,20 +50,24 @@ class Transport:
             raise UnconfirmedRequestError(message) from None
         return HttpResponse(response.status, response.headers, response.data)
 
-    def send_oauth_request(
+
+class OAuthRequest(google.auth.transport.Request):
+    """Raises `TransientError` in an outage, when google-auth would sleep and retry."""
+
+    def __init__(self, transport: Transport) -> None:
+        self._transport = transport
+
+    def __call__(
         self,
         url: str,
         method: str = "GET",
         body: bytes | str | None = None,
         headers: Mapping[str, str] | None = None,
+        timeout: float | None = None,
         **_options: object,
     ) -> HttpResponse:
-        """Act as a `google.auth.transport.Request` that raises `TransientError` in an outage.
-
-        google-auth would otherwise sleep and retry inside the caller's request.
-        """
         try:
-            response = self.send_request(url, method, body, headers)
+            response = self._transport.send_request(url, method, body, headers)
         except UnconfirmedRequestError as error:
             # The API call that needed the token was not sent, so its outcome is not in doubt.
             raise TransientError(str(error)) from None

@@ -45,7 +45,7 @@ def list_aliases(call: ApiCall) -> JsonObject:
     mailbox = call.mailbox
     identity = {"displayName": mailbox.name, "signature": mailbox.signature_html}
     primary = {"sendAsEmail": mailbox.address, "isPrimary": True, "isDefault": True}
-    aliases = [
+    aliases: list[JsonObject] = [
         {"sendAsEmail": address, "verificationStatus": "accepted"} for address in mailbox.aliases
     ]
     return {"sendAs": [{**identity, **alias} for alias in (primary, *aliases)]}
