@@ -9,6 +9,7 @@ from urllib.parse import urlsplit
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from dev.console_push import ConsolePushService
 from dev.environment import DevEnvironment
 from dev.routers import router
 from test.fakes.clock import OffsetClock
@@ -49,7 +50,8 @@ def run_dev_app(
     provider = google.create_provider(
         f"{public_url}/auth/callback", authorization_url=f"{public_url}/dev/sign-in/consent"
     )
-    app = create_app(config, Services(clock, provider, BuiltinModel()))
+    services = Services(clock, provider, BuiltinModel(), create_push_service=ConsolePushService)
+    app = create_app(config, services)
     app.include_router(router)
     public_host = re.escape(urlsplit(public_url).hostname or "")
     app.add_middleware(

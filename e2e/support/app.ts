@@ -32,6 +32,8 @@ export class App {
 
   /** Serves the build and the clock from the test, as a phone has both while it is offline. */
   async install({ showDemoControls }: { showDemoControls: boolean }): Promise<void> {
+    // Chromium does not count a routed page as local, so it asks before reaching the server.
+    await this.page.context().grantPermissions(['local-network-access'], { origin: this.url });
     await this.page.route(`${this.url}/**`, (route) => {
       const { pathname } = new URL(route.request().url());
       const filePath = path.join(WEB_BUILD_DIRECTORY, decodeURIComponent(pathname));

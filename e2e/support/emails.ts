@@ -31,6 +31,17 @@ export function buildRequestEmail(overrides: Email = {}): Email {
   };
 }
 
+/** Automated mail that asks for nothing. */
+export function buildReceiptEmail(overrides: Email = {}): Email {
+  return {
+    sender: 'Corner Books <no-reply@books.example>',
+    subject: 'Your receipt',
+    text: 'Thank you for your order. We charged £18.50 to your card.',
+    labels: ['INBOX', 'UNREAD', 'CATEGORY_UPDATES'],
+    ...overrides,
+  };
+}
+
 /** Bulk mail with a one-click unsubscribe header. */
 export function buildNewsletterEmail(overrides: Email = {}): Email {
   return {
