@@ -1,8 +1,11 @@
 import type { NotificationPayload } from '@/lib/services/notifications';
 
 import { WORK_ACCOUNT_ID } from './factories';
+import { TEST_NOW } from './fake-clock';
 
-export function buildMailPayload(overrides: Partial<NotificationPayload> = {}): NotificationPayload {
+export function buildMailPayload(
+  overrides: Partial<NotificationPayload> = {},
+): NotificationPayload {
   return {
     id: 'mail:1',
     revision: 1,
@@ -16,6 +19,7 @@ export function buildMailPayload(overrides: Partial<NotificationPayload> = {}): 
       message_id: 'budget-1',
     },
     login_code: null,
+    updated_at: TEST_NOW.toISOString(),
     ...overrides,
   };
 }

@@ -1,8 +1,15 @@
-import type { BackgroundService } from '@/lib/services/notifications';
+import type { BackgroundService, ForegroundService } from '@/lib/services/notifications';
 
 const PERIODIC_TASK_INTERVAL_MS = 15 * 60_000;
 
-/** A hidden tab keeps running, so holding the socket is all that instant notifications need. */
+/** Set in localStorage to preview the screens of Android's instant notifications. */
+const FOREGROUND_SERVICE_KEY = 'topcard.dev.foregroundService';
+
+const consoleForegroundService: ForegroundService = {
+  start: async () => console.info('[foreground service] started'),
+  stop: async () => console.info('[foreground service] stopped'),
+};
+
 export function createBrowserBackgroundService(): BackgroundService {
   let periodicTask = async () => {};
   let interval: ReturnType<typeof setInterval> | undefined;
@@ -16,9 +23,8 @@ export function createBrowserBackgroundService(): BackgroundService {
       if (!isEnabled) return;
       interval = setInterval(() => periodicTask().catch(console.warn), PERIODIC_TASK_INTERVAL_MS);
     },
-    foregroundService: {
-      start: async () => console.info('[foreground service] started'),
-      stop: async () => console.info('[foreground service] stopped'),
-    },
+    foregroundService: localStorage.getItem(FOREGROUND_SERVICE_KEY)
+      ? consoleForegroundService
+      : null,
   };
 }

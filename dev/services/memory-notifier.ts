@@ -16,7 +16,7 @@ export type MemoryNotifier = ReturnType<typeof createMemoryNotifier>;
 export function createStoredPermissionPrompt(
   storage: Pick<Storage, 'getItem' | 'setItem'>,
 ): PermissionPrompt {
-  const key = 'preview-notification-permission';
+  const key = 'topcard.dev.notificationPermission';
   const getPermission = async (): Promise<NotificationPermission> =>
     storage.getItem(key) === 'granted' ? 'granted' : 'denied';
   return {

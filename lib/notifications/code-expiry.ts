@@ -3,6 +3,7 @@ import type { Card } from '@/lib/api/types';
 import { getServices } from '@/lib/services/registry';
 import { useCardsStore } from '@/lib/stores/cards-store';
 import { getCurrentTime } from '@/lib/stores/current-time';
+import { useListStore } from '@/lib/stores/list-store';
 
 import { useNotificationStore } from './notification-store';
 import { cancelNotifications } from './presenter';
@@ -29,15 +30,30 @@ function maskCard(card: Card): Card {
   };
 }
 
+function listHeldCards(): Card[] {
+  const listPages = Object.values(useListStore.getState().pagesByFilter);
+  return [
+    ...useCardsStore.getState().cards.values(),
+    ...listPages.flatMap((pages) => pages?.cards ?? []),
+  ];
+}
+
 export function removeExpiredCodes(): Promise<void> {
   const now = getCurrentTime();
-  const entries = [...useCardsStore.getState().cards];
-  if (entries.some(([, card]) => getCardExpiry(card) <= now)) {
-    useCardsStore.setState({
-      cards: new Map(
-        entries.map(([key, card]) => [key, getCardExpiry(card) <= now ? maskCard(card) : card]),
+  const isExpired = (card: Card) => getCardExpiry(card) <= now;
+  const maskIfExpired = (card: Card) => (isExpired(card) ? maskCard(card) : card);
+  if (listHeldCards().some(isExpired)) {
+    useCardsStore.setState(({ cards }) => ({
+      cards: new Map([...cards].map(([key, card]) => [key, maskIfExpired(card)])),
+    }));
+    useListStore.setState(({ pagesByFilter }) => ({
+      pagesByFilter: Object.fromEntries(
+        Object.entries(pagesByFilter).map(([key, pages]) => [
+          key,
+          pages && { ...pages, cards: pages.cards.map(maskIfExpired) },
+        ]),
       ),
-    });
+    }));
   }
   return cancelNotifications(({ expiresAt }) => expiresAt !== null && expiresAt <= now);
 }
@@ -45,7 +61,7 @@ export function removeExpiredCodes(): Promise<void> {
 function findNextExpiry(): number {
   const records = Object.values(useNotificationStore.getState().records);
   return [
-    ...[...useCardsStore.getState().cards.values()].map(getCardExpiry),
+    ...listHeldCards().map(getCardExpiry),
     ...records.map(({ status, expiresAt }) => (status === 'shown' && expiresAt) || Infinity),
   ].reduce((earliest, expiry) => Math.min(earliest, expiry), Infinity);
 }
@@ -70,6 +86,7 @@ export function watchCodeExpiry(onExpiry: () => void): () => void {
 
   const unsubscribers = [
     useCardsStore.subscribe(scheduleNextExpiry),
+    useListStore.subscribe(scheduleNextExpiry),
     useNotificationStore.subscribe(scheduleNextExpiry),
     clock.subscribe(scheduleNextExpiry),
   ];

@@ -53,6 +53,10 @@ export function getRecord(id: string): NotificationRecord | undefined {
   return useNotificationStore.getState().records[id];
 }
 
+export function isDisplayed({ status, showAt }: NotificationRecord): boolean {
+  return status !== 'cancelled' && showAt <= getCurrentTime();
+}
+
 export function findRecordIds(
   isSelected: (record: NotificationRecord, id: string) => boolean,
 ): string[] {

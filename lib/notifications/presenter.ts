@@ -12,33 +12,14 @@ import {
   cancelRecords,
   findRecordIds,
   getRecord,
+  isDisplayed,
   saveRecord,
   useNotificationStore,
   type NotificationRecord,
 } from './notification-store';
 
-export async function presentNotification(payload: NotificationPayload): Promise<void> {
-  const { notifier, push } = getServices();
-  const userId = useProfileStore.getState().profile?.user_id;
-  if (!userId || useNotificationStore.getState().permission !== 'granted') return;
-  if (payload.login_code && Date.parse(payload.login_code.expires_at) <= getCurrentTime()) return;
-  if (isAlreadyHandled(payload)) return;
-
-  const wasScheduled = getRecord(payload.id)?.status === 'scheduled';
-  // Saved before any await, because the socket and a fetch can deliver one payload concurrently.
-  saveRecord(payload, 'shown');
-  if (wasScheduled) {
-    const hasTriggerFired = !(await notifier.getScheduledIds()).includes(payload.id);
-    if (hasTriggerFired) return;
-    await notifier.cancel([payload.id]);
-  }
-  await push.send(userId, payload);
-}
-
-function isAlreadyHandled({ id, revision }: NotificationPayload): boolean {
-  const record = getRecord(id);
-  return record !== undefined && record.status !== 'scheduled' && record.revision >= revision;
-}
+/** With the app open, older mail is already in the Stack, and a burst of banners adds nothing. */
+const MAX_FOREGROUND_MAIL_AGE_MS = 60_000;
 
 export async function cancelNotifications(
   isSelected: (record: NotificationRecord, id: string) => boolean,
@@ -53,20 +34,41 @@ export async function cancelNotifications(
 
 /** Removes a thread's displayed notifications. Its future reminder stays scheduled. */
 export function dismissThreadNotifications(threadKey: string): Promise<void> {
-  const now = getCurrentTime();
-  return cancelNotifications((record) => record.threadKey === threadKey && record.showAt <= now);
+  return cancelNotifications((record) => record.threadKey === threadKey && isDisplayed(record));
 }
 
-/** Applies what the server sent or withdrew while the socket was closed. */
+/** Makes the notification centre match the server's list. */
 export const synchronizeNotifications = coalesceCalls(async () => {
   const { notifications, withdrawn_ids: withdrawnIds } = await fetchNotifications();
-  await cancelNotifications((_record, id) => withdrawnIds.includes(id));
-  for (const payload of notifications) {
-    // With the app open, missed mail is already in the Stack, and a burst of banners adds nothing.
-    if (payload.kind !== 'mail' || AppState.currentState !== 'active') {
-      await presentNotification(payload);
-    } else if (!isAlreadyHandled(payload)) {
-      saveRecord(payload, 'shown');
-    }
-  }
+  const currentIds = notifications.map(({ id }) => id);
+  // A local trigger can fire before the server lists it, so only a withdrawal cancels that one.
+  await cancelNotifications(({ status }, id) =>
+    status === 'shown' ? !currentIds.includes(id) : withdrawnIds.includes(id),
+  );
+  for (const payload of notifications) await presentNotification(payload);
 });
+
+async function presentNotification(payload: NotificationPayload): Promise<void> {
+  const { notifier, push } = getServices();
+  const userId = useProfileStore.getState().profile?.user_id;
+  if (!userId || useNotificationStore.getState().permission !== 'granted') return;
+  const record = getRecord(payload.id);
+  if (record && record.status !== 'scheduled' && record.revision >= payload.revision) return;
+
+  if (isOutdated(payload)) return saveRecord(payload, 'shown');
+  if (record?.status === 'scheduled') {
+    const hasTriggerFired = !(await notifier.getScheduledIds()).includes(payload.id);
+    if (hasTriggerFired) return saveRecord(payload, 'shown');
+    await notifier.cancel([payload.id]);
+  }
+  // A later revision is silent only when it replaces one that this phone has shown.
+  await push.send(userId, record?.status === 'shown' ? payload : { ...payload, revision: 1 });
+  saveRecord(payload, 'shown');
+}
+
+function isOutdated({ kind, login_code: loginCode, updated_at }: NotificationPayload): boolean {
+  const now = getCurrentTime();
+  if (loginCode) return Date.parse(loginCode.expires_at) <= now;
+  const isOld = now - Date.parse(updated_at) > MAX_FOREGROUND_MAIL_AGE_MS;
+  return kind === 'mail' && isOld && AppState.currentState === 'active';
+}

@@ -41,6 +41,7 @@ function buildPayload(reminder: Reminder): NotificationPayload {
     body: card.summary,
     target: { type: 'thread', ...getCardRef(card) },
     login_code: null,
+    updated_at: new Date(reminder.dueAt).toISOString(),
   };
 }
 

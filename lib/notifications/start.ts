@@ -3,7 +3,6 @@ import { AppState } from 'react-native';
 
 import { ApiError } from '@/lib/api/client';
 import { subscribeToEvent } from '@/lib/realtime/events';
-import type { NotificationPayload } from '@/lib/services/notifications';
 import { getServices } from '@/lib/services/registry';
 import { flushActions } from '@/lib/stores/action-queue';
 import { refreshCards } from '@/lib/stores/cards-store';
@@ -17,13 +16,9 @@ import { getThreadKey } from '@/lib/triage/cards';
 
 import { holdConnectionForGracePeriod, runInstantNotifications } from './background-connection';
 import { removeExpiredCodes, watchCodeExpiry } from './code-expiry';
-import { useNotificationStore } from './notification-store';
+import { findRecordIds, isDisplayed, useNotificationStore } from './notification-store';
 import { refreshNotificationPermission } from './permission';
-import {
-  dismissThreadNotifications,
-  presentNotification,
-  synchronizeNotifications,
-} from './presenter';
+import { dismissThreadNotifications, synchronizeNotifications } from './presenter';
 import { synchronizeReminderTriggers } from './reminder-triggers';
 import { handleNotificationResponse } from './responses';
 
@@ -82,9 +77,10 @@ function startDelivery(): () => void {
   const stopFunctions = [
     subscribeToEvent('ready', synchronize),
     subscribeToEvent('notifications_changed', () => runTask(synchronizeNotifications)),
-    subscribeToEvent('notification', (data) =>
-      runTask(() => presentNotification(data as NotificationPayload)),
-    ),
+    subscribeToEvent('mail_changed', () => {
+      // Only a displayed notification can be withdrawn.
+      if (findRecordIds(isDisplayed).length > 0) runTask(synchronizeNotifications);
+    }),
     holdConnectionForGracePeriod(),
     runInstantNotifications(),
     () => runTask(() => background.setPeriodicTaskEnabled(false)),

@@ -1,24 +1,11 @@
+import type { Schemas } from '@/lib/api/types';
+
 export type NotificationPermission = 'granted' | 'denied';
 
-export type NotificationKind = 'mail' | 'login_code' | 'todo' | 'later' | 'plan' | 'search';
-
-/** What a tap on the notification opens. */
-export type NotificationTarget =
-  | { type: 'thread'; account_id: string; thread_id: string; message_id: string }
-  | { type: 'plans' }
-  | { type: 'search'; query_id: string };
-
-export type NotificationPayload = {
-  /** Showing a second payload with the same id replaces the first. */
-  id: string;
-  /** Increases when newer mail is merged in. A revision above 1 makes no sound. */
-  revision: number;
-  kind: NotificationKind;
-  title: string;
-  body: string;
-  target: NotificationTarget;
-  login_code: { code: string; expires_at: string } | null;
-};
+/** Showing a payload replaces an earlier one with its id. A revision above 1 makes no sound. */
+export type NotificationPayload = Schemas['PushPayload'];
+export type NotificationKind = NotificationPayload['kind'];
+export type NotificationTarget = NotificationPayload['target'];
 
 export type NotificationAction = 'done' | 'later' | 'copy';
 

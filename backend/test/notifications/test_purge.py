@@ -124,6 +124,14 @@ def test_purged_card_is_masked_and_gets_a_new_version(user, server):
     assert card["version"] != live_card["version"]
 
 
+def test_card_has_no_expired_code_before_the_purge_job_runs(user, clock):
+    message = receive_code_email(user)
+
+    clock.advance_time(CODE_LIFETIME)
+
+    assert not CODE_PATTERN.search(str(user.get_card(message)))
+
+
 def test_purged_card_leaves_the_top_of_the_stack(user, server):
     message = receive_code_email(user)
 

@@ -3,6 +3,7 @@
 import re
 from datetime import datetime
 
+from topcard.analysis.login_codes import redact_login_code
 from topcard.messages.models import Message, Thread
 from topcard.notifications.schemas import NotificationContent, NotificationKind, ThreadTarget
 
@@ -40,8 +41,11 @@ def build_reminder_content(
     kind: NotificationKind, thread: Thread, message: Message, due_at: datetime
 ) -> NotificationContent:
     title = _REMINDER_TITLES[kind].format(subject=message.subject or _get_sender_name(message))
-    notification_id = format_reminder_id(kind, thread, due_at)
-    return _build_content(notification_id, kind, title, message.summary, message)
+    body = message.summary
+    # A displayed reminder outlasts the message's login code.
+    if code := message.login_code:
+        title, body = redact_login_code(title, code), redact_login_code(body, code)
+    return _build_content(format_reminder_id(kind, thread, due_at), kind, title, body, message)
 
 
 def format_reminder_id(kind: NotificationKind, thread: Thread, due_at: datetime) -> str:

@@ -30,14 +30,15 @@ function buildLiveCodePayload() {
   return buildCodePayload(new Date(Date.now() + 60_000));
 }
 
-test.each([buildMailPayload(), buildMailPayload({ body: '', revision: 2 }), buildLiveCodePayload()])(
-  'builds a $kind notification that notifee accepts',
-  async (payload) => {
-    const notification = await showNotification(payload);
+test.each([
+  buildMailPayload(),
+  buildMailPayload({ body: '', revision: 2 }),
+  buildLiveCodePayload(),
+])('builds a $kind notification that notifee accepts', async (payload) => {
+  const notification = await showNotification(payload);
 
-    expect(validateNotification(notification).id).toBe(payload.id);
-  },
-);
+  expect(validateNotification(notification).id).toBe(payload.id);
+});
 
 test('creates the channel and the category that a notification uses', async () => {
   const { android, ios } = await showNotification(buildMailPayload());

@@ -2,7 +2,7 @@ import { registerPushToken } from '@/lib/api/notifications';
 
 import type { Notifier, PushService } from '../notifications';
 
-/** Uses no push vendor: payloads arrive on the app's own socket, and `notifier` presents them. */
+/** Uses no push vendor: the app's own socket announces payloads, and `notifier` shows them. */
 export function createPushService(notifier: Notifier): PushService {
   return {
     register: registerPushToken,
