@@ -81,10 +81,11 @@ class CalendarApiClient:
         request = self._events.import_(calendarId=CALENDAR_ID, body=resources.format_invite(invite))
         return resources.parse_active_event(self._executor.execute_request(request))
 
-    def set_response(self, event_id: str, own_attendee: Attendee) -> None:
+    def set_response(self, event_id: str, own_attendee: Attendee, *, sends_updates: bool) -> None:
         # Without `attendeesOmitted`, a patch replaces the whole attendee list.
         body = {"attendeesOmitted": True, "attendees": [resources.format_attendee(own_attendee)]}
-        self._executor.execute_request(self._build_patch(event_id, body, send_updates="all"))
+        request = self._build_patch(event_id, body, "all" if sends_updates else "none")
+        self._executor.execute_request(request)
 
     def _build_patch(
         self, event_id: str, body: JsonObject, send_updates: str = "none"

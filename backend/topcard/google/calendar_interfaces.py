@@ -94,5 +94,5 @@ class CalendarClient(Protocol):
     def import_invite(self, invite: InviteCopy) -> CalendarEvent:
         """Add or replace the private copy. The organiser is not notified."""
 
-    def set_response(self, event_id: str, own_attendee: Attendee) -> None:
-        """Change only the owner's response, and notify the organiser."""
+    def set_response(self, event_id: str, own_attendee: Attendee, *, sends_updates: bool) -> None:
+        """Change only the owner's response; with `sends_updates`, Google tells the organiser."""

@@ -153,6 +153,7 @@ def _read_event(event: Component, method: str, resolver: _ZoneResolver) -> Extra
         is_all_day=is_all_day,
         is_cancelled=method == "CANCEL" or status == "CANCELLED",
         is_certain=status != "TENTATIVE",
+        is_structured=True,
         calendar_entry=entry,
     )
 

@@ -1,7 +1,6 @@
 """Chooses the most reliable source of plans in an email."""
 
 import re
-from collections import Counter
 from dataclasses import replace
 
 from topcard.analysis.plans.calendar_parts import read_calendar_parts
@@ -37,7 +36,9 @@ def extract_plans(analysis_input: AnalysisInput) -> tuple[ExtractedPlan, ...]:
         )
         for plan in plans
     ]
-    return _assign_unique_legs(titled_plans)[:MAX_PLANS_PER_MESSAGE]
+    # Markup repeats a leg for each passenger.
+    unique_plans = {(plan.title, plan.start, plan.calendar_entry): plan for plan in titled_plans}
+    return tuple(sorted(unique_plans.values(), key=lambda plan: plan.start)[:MAX_PLANS_PER_MESSAGE])
 
 
 def _read_prose(analysis_input: AnalysisInput) -> list[ExtractedPlan]:
@@ -62,15 +63,3 @@ def _is_personal_booking(document: Document) -> bool:
 def _has_ended(plan: ExtractedPlan, analysis_input: AnalysisInput) -> bool:
     is_recurring = plan.calendar_entry is not None and bool(plan.calendar_entry.recurrence)
     return not is_recurring and (plan.end or plan.start) < analysis_input.received_at
-
-
-def _assign_unique_legs(plans: list[ExtractedPlan]) -> tuple[ExtractedPlan, ...]:
-    """Merge one booking's per-passenger copies, and number the plans that share a `leg`."""
-    unique_plans = {(plan.title, plan.start, plan.calendar_entry): plan for plan in plans}
-    counts: Counter[tuple[str | None, str]] = Counter()
-    numbered_plans = []
-    for plan in sorted(unique_plans.values(), key=lambda plan: plan.start):
-        index = counts[plan.reference, plan.leg]
-        counts[plan.reference, plan.leg] += 1
-        numbered_plans.append(replace(plan, leg=f"{plan.leg}#{index}") if index else plan)
-    return tuple(numbered_plans)

@@ -79,6 +79,7 @@ def _build_plan(reservation: Item, user_zone: ZoneInfo) -> ExtractedPlan | None:
         party_size=int(party_size) if re.fullmatch(r"[0-9]{1,3}", party_size) else None,
         is_cancelled="Cancel" in status,
         is_certain=not status.endswith(_UNCONFIRMED_STATUSES),
+        is_structured=True,
     )
     if _CLOCK_TIME.search(details.start_text):
         return plan

@@ -85,6 +85,8 @@ class ExtractedPlan:
     is_cancelled: bool = False
     is_certain: bool = False
     """True for a confirmed plan with an explicit date and time; false for a proposal."""
+    is_structured: bool = False
+    """True when read from a calendar part or from markup, rather than from prose."""
     calendar_entry: CalendarEntry | None = None
 
     @property
