@@ -337,6 +337,108 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "plans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "added", "dismissed", name="planstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("thread_id", sa.Text(), nullable=False),
+        sa.Column("sender_address", sa.Text(), nullable=False),
+        sa.Column("is_authenticated", sa.Boolean(), nullable=False),
+        sa.Column("stated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_certain", sa.Boolean(), nullable=False),
+        sa.Column("is_structured", sa.Boolean(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "meeting",
+                "meal",
+                "appointment",
+                "flight",
+                "hotel",
+                "restaurant",
+                "train",
+                "bus",
+                "car",
+                "ticket",
+                "other",
+                name="plancategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reference", sa.Text(), nullable=True),
+        sa.Column("leg", sa.Text(), nullable=False),
+        sa.Column("flight_number", sa.Text(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("start_time_zone", sa.Text(), nullable=False),
+        sa.Column("end_time_zone", sa.Text(), nullable=False),
+        sa.Column("start_city", sa.Text(), nullable=True),
+        sa.Column("end_city", sa.Text(), nullable=True),
+        sa.Column("is_all_day", sa.Boolean(), nullable=False),
+        sa.Column("location", sa.Text(), nullable=True),
+        sa.Column("party_size", sa.Integer(), nullable=True),
+        sa.Column("is_cancelled", sa.Boolean(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("previous_starts_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("previous_location", sa.Text(), nullable=True),
+        sa.Column("uid", sa.Text(), nullable=True),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("original_starts_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("recurrence", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("organizer_address", sa.Text(), nullable=True),
+        sa.Column("organizer_name", sa.Text(), nullable=True),
+        sa.Column("attendee_address", sa.Text(), nullable=True),
+        sa.Column(
+            "response",
+            sa.Enum(
+                "needs_action",
+                "accepted",
+                "tentative",
+                "declined",
+                name="inviteresponse",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("calendar_event_id", sa.Text(), nullable=True),
+        sa.Column("owns_event", sa.Boolean(), nullable=False),
+        sa.Column(
+            "written_fields",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("synced_version", sa.Integer(), nullable=False),
+        sa.Column("has_kept_event", sa.Boolean(), nullable=False),
+        sa.Column("sync_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_announcement_pending", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_plans_account_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_plans")),
+    )
+    op.create_index(
+        op.f("ix_plans_account_id_expires_at"), "plans", ["account_id", "expires_at"], unique=False
+    )
+    op.create_index(op.f("ix_plans_expires_at"), "plans", ["expires_at"], unique=False)
+    op.create_index(
+        op.f("ix_plans_sync_due_at"),
+        "plans",
+        ["sync_due_at"],
+        unique=False,
+        postgresql_where=sa.text("sync_due_at NOTNULL"),
+    )
+    op.create_table(
         "send_attempts",
         sa.Column("account_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -459,6 +561,18 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_reminder_pending"),
     )
     op.create_table(
+        "malformed_invites",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id", "message_id"],
+            ["messages.account_id", "messages.id"],
+            name=op.f("fk_malformed_invites_account_id_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("account_id", "message_id", name=op.f("pk_malformed_invites")),
+    )
+    op.create_table(
         "message_bodies",
         sa.Column("account_id", sa.Uuid(), nullable=False),
         sa.Column("message_id", sa.Text(), nullable=False),
@@ -473,6 +587,59 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("account_id", "message_id", name=op.f("pk_message_bodies")),
     )
+    op.create_table(
+        "plan_amendments",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Text(), nullable=False),
+        sa.Column("thread_id", sa.Text(), nullable=False),
+        sa.Column("sender_address", sa.Text(), nullable=False),
+        sa.Column("stated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=True),
+        sa.Column("flight_number", sa.Text(), nullable=True),
+        sa.Column("is_cancelled", sa.Boolean(), nullable=False),
+        sa.Column("new_date", sa.Date(), nullable=True),
+        sa.Column("new_time", sa.Time(), nullable=True),
+        sa.Column("is_certain", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id", "message_id"],
+            ["messages.account_id", "messages.id"],
+            name=op.f("fk_plan_amendments_account_id_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("account_id", "message_id", name=op.f("pk_plan_amendments")),
+    )
+    op.create_index(
+        op.f("ix_plan_amendments_account_id_stated_at"),
+        "plan_amendments",
+        ["account_id", "stated_at"],
+        unique=False,
+    )
+    op.create_table(
+        "plan_sources",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Text(), nullable=False),
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id", "message_id"],
+            ["messages.account_id", "messages.id"],
+            name=op.f("fk_plan_sources_account_id_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["plan_id"], ["plans.id"], name=op.f("fk_plan_sources_plan_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint(
+            "account_id", "message_id", "plan_id", name=op.f("pk_plan_sources")
+        ),
+    )
+    op.create_index(
+        op.f("ix_plan_sources_account_id_thread_id"),
+        "plan_sources",
+        ["account_id", "thread_id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_plan_sources_plan_id"), "plan_sources", ["plan_id"], unique=False)
     op.create_table(
         "thread_summaries",
         sa.Column("account_id", sa.Uuid(), nullable=False),
@@ -523,7 +690,13 @@ def downgrade() -> None:
     )
     op.drop_table("todos")
     op.drop_table("thread_summaries")
+    op.drop_index(op.f("ix_plan_sources_plan_id"), table_name="plan_sources")
+    op.drop_index(op.f("ix_plan_sources_account_id_thread_id"), table_name="plan_sources")
+    op.drop_table("plan_sources")
+    op.drop_index(op.f("ix_plan_amendments_account_id_stated_at"), table_name="plan_amendments")
+    op.drop_table("plan_amendments")
     op.drop_table("message_bodies")
+    op.drop_table("malformed_invites")
     op.drop_index(
         op.f("ix_threads_snoozed_until"),
         table_name="threads",
@@ -541,6 +714,14 @@ def downgrade() -> None:
     op.drop_table("sync_states")
     op.drop_table("senders")
     op.drop_table("send_attempts")
+    op.drop_index(
+        op.f("ix_plans_sync_due_at"),
+        table_name="plans",
+        postgresql_where=sa.text("sync_due_at NOTNULL"),
+    )
+    op.drop_index(op.f("ix_plans_expires_at"), table_name="plans")
+    op.drop_index(op.f("ix_plans_account_id_expires_at"), table_name="plans")
+    op.drop_table("plans")
     op.drop_index(op.f("ix_pending_fetches_account_id_rank"), table_name="pending_fetches")
     op.drop_table("pending_fetches")
     op.drop_index(

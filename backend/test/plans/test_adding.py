@@ -87,7 +87,9 @@ def test_all_day_stay_that_google_made_is_not_duplicated(user, receive_booking, 
         "checkoutTime": "2027-01-26T11:00:00Z",
     }
     [plan] = user.get_card(receive_booking(stay))["plans"]
-    calendar.add_event("Stay: Casa Azul", date(2027, 1, 23), date(2027, 1, 27), eventType="fromGmail")
+    calendar.add_event(
+        "Stay: Casa Azul", date(2027, 1, 23), date(2027, 1, 27), eventType="fromGmail"
+    )
 
     user.apply_action("add_plan", plan_id=plan["id"])
 

@@ -150,7 +150,9 @@ def test_cancelled_invite_takes_no_rsvp(user, plan_id, receive_invite):
     assert response.json()["code"] == "plan_cancelled"
 
 
-def test_invite_cannot_answer_the_event_of_another_organizer(user, plan_id, invited_event, calendar):
+def test_invite_cannot_answer_the_event_of_another_organizer(
+    user, plan_id, invited_event, calendar
+):
     calendar.edit_event(invited_event["id"], organizer={"email": "tom@example.com"})
 
     response = user.post_action("rsvp", plan_id=plan_id, response="declined")

@@ -48,7 +48,9 @@ def test_change_in_another_thread_refreshes_the_first_card(user, receive_booking
     assert user.get_card(message)["version"] != card_version
 
 
-def test_reminder_in_prose_makes_no_new_version(receive_booking, receive_verified_email, list_plans):
+def test_reminder_in_prose_makes_no_new_version(
+    receive_booking, receive_verified_email, list_plans
+):
     receive_booking(RETURN_FLIGHT)
 
     receive_verified_email(text="Booking K7Q2LM: flight NW 483 leaves on 28 January at 11:20.")
@@ -69,7 +71,9 @@ def test_older_version_arriving_late_changes_nothing(receive_booking, list_plans
     [{"sender": "trips@other.example"}, {"is_authenticated": False}],
     ids=["another sender", "unauthenticated"],
 )
-def test_other_mail_quoting_the_reference_changes_nothing(receive_booking, list_plans, email_fields):
+def test_other_mail_quoting_the_reference_changes_nothing(
+    receive_booking, list_plans, email_fields
+):
     receive_booking()
     [plan] = list_plans()
 

@@ -43,7 +43,9 @@ def match_plans(stated_plans: Sequence[Plan], stored_plans: Sequence[Plan]) -> d
         and _has_same_identity(stated, stored)
     ]
     matches: dict[Plan, Plan] = {}
-    for stated, stored in sorted(pairs, key=lambda pair: abs(pair[0].starts_at - pair[1].starts_at)):
+    for stated, stored in sorted(
+        pairs, key=lambda pair: abs(pair[0].starts_at - pair[1].starts_at)
+    ):
         if stated not in matches and stored not in matches.values():
             matches[stated] = stored
     return matches

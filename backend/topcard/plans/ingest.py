@@ -45,7 +45,8 @@ def store_plans(
     stated_plans = [_build_plan(account, message, parsed, plan) for plan in extracted_plans]
     is_structured = any(plan.is_structured for plan in stated_plans)
     amendment = None if is_structured else _build_amendment(message, parsed, user_zone)
-    if not stated_plans and amendment is None:
+    # Prose could copy a login code into a title or a reference, out of the purge's reach.
+    if (not stated_plans and amendment is None) or (message.login_code and not is_structured):
         return
 
     stored_plans = session.scalars(
@@ -148,7 +149,9 @@ def _build_plan(
     """Return an unsaved row."""
     entry = extracted.calendar_entry or CalendarEntry(uid="")
     is_trusted = message.is_authenticated and PROMOTIONS_LABEL not in message.labels
-    own_addresses = (address for address in entry.attendee_addresses if address in account.own_addresses)
+    own_addresses = (
+        address for address in entry.attendee_addresses if address in account.own_addresses
+    )
     plan = Plan(
         id=uuid4(),
         account_id=account.id,

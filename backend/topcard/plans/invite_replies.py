@@ -57,4 +57,4 @@ def _build_calendar_reply(
     calendar.add("VERSION", "2.0")
     calendar.add("METHOD", "REPLY")
     calendar.add_component(event)
-    return calendar.to_ical().decode()
+    return str(calendar.to_ical(), "utf-8")

@@ -3,9 +3,8 @@
 import logging
 from contextlib import suppress
 from datetime import datetime, timedelta
-from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, update
 from sqlalchemy.orm import Session
 
 from topcard.accounts.models import Account
@@ -27,16 +26,6 @@ MIN_RETRY_DELAY = timedelta(seconds=30)
 EXPIRED_PLAN_RETENTION = timedelta(days=30)
 
 logger = logging.getLogger(__name__)
-
-
-def schedule_user_plans(session: Session, user_id: UUID, now: datetime) -> None:
-    """Make the job reconsider the user's upcoming plans, after automatic adding was enabled."""
-    account_ids = select(Account.id).where(Account.user_id == user_id)
-    session.execute(
-        update(Plan)
-        .where(Plan.account_id.in_(account_ids), Plan.expires_at > now)
-        .values(sync_due_at=now)
-    )
 
 
 def sync_next_plan(context: AppContext) -> bool:

@@ -2,10 +2,11 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
+from dataclasses import dataclass
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from topcard.accounts.models import Account
@@ -21,6 +22,12 @@ from topcard.plans.timing import find_upcoming_start
 
 MAX_LISTED_PLAN_COUNT = 200
 MAX_CARD_PLAN_COUNT = 10
+
+
+@dataclass(frozen=True, slots=True)
+class ThreadPlans:
+    plans: list[PlanSuggestion]
+    has_malformed_invite: bool
 
 
 def get_user_plan(session: Session, user_id: UUID, plan_id: UUID) -> tuple[Account, Plan]:
@@ -48,6 +55,16 @@ def publish_plan_change(session: Session, account: Account, plan: Plan) -> None:
     publish_event(session, account.user_id, EventType.MAIL_CHANGED)
 
 
+def schedule_user_plans(session: Session, user_id: UUID, now: datetime) -> None:
+    """Make the job reconsider the user's upcoming plans, after automatic adding was enabled."""
+    account_ids = select(Account.id).where(Account.user_id == user_id)
+    session.execute(
+        update(Plan)
+        .where(Plan.account_id.in_(account_ids), Plan.expires_at > now)
+        .values(sync_due_at=now)
+    )
+
+
 def list_upcoming_plans(session: Session, user_id: UUID, now: datetime) -> list[PlanSuggestion]:
     """Return the added plans, and the open suggestions whose mail is not in Trash or Spam."""
     is_suggested = (Plan.status == PlanStatus.PENDING) & ~Plan.is_cancelled & ~Thread.is_discarded
@@ -68,26 +85,38 @@ def list_upcoming_plans(session: Session, user_id: UUID, now: datetime) -> list[
 
 
 def load_thread_plans(
-    session: Session, thread_keys: Sequence[tuple[UUID, str]], now: datetime
-) -> dict[tuple[UUID, str], list[PlanSuggestion]]:
-    """Return each thread's plans by start. Keys are (account id, thread id)."""
-    sources = (
-        select(PlanSource.plan_id, PlanSource.thread_id)
-        .where(tuple_(PlanSource.account_id, PlanSource.thread_id).in_(thread_keys))
+    session: Session, threads: Sequence[Thread], now: datetime
+) -> dict[Thread, ThreadPlans]:
+    account_ids = {thread.account_id for thread in threads}
+    source_rows = session.execute(
+        select(Plan, PlanSource.thread_id)
+        .join(PlanSource)
+        .where(
+            PlanSource.account_id.in_(account_ids),
+            PlanSource.thread_id.in_([thread.id for thread in threads]),
+        )
         .distinct()
-        .subquery()
-    )
-    rows = session.execute(
-        select(Plan, sources.c.thread_id)
-        .join(sources, sources.c.plan_id == Plan.id)
         .order_by(Plan.starts_at, Plan.id)
     )
     plans_by_key: defaultdict[tuple[UUID, str], list[Plan]] = defaultdict(list)
-    for plan, thread_id in rows:
+    for plan, thread_id in source_rows:
         plans_by_key[plan.account_id, thread_id].append(plan)
+    malformed_invites = session.scalars(
+        select(MalformedInvite).where(
+            MalformedInvite.account_id.in_(account_ids),
+            MalformedInvite.message_id.in_([thread.message_id for thread in threads]),
+        )
+    )
+    malformed_keys = {(invite.account_id, invite.message_id) for invite in malformed_invites}
     return {
-        key: [build_suggestion(plan, now) for plan in plans[-MAX_CARD_PLAN_COUNT:]]
-        for key, plans in plans_by_key.items()
+        thread: ThreadPlans(
+            plans=[
+                build_suggestion(plan, now)
+                for plan in plans_by_key[thread.account_id, thread.id][-MAX_CARD_PLAN_COUNT:]
+            ],
+            has_malformed_invite=(thread.account_id, thread.message_id) in malformed_keys,
+        )
+        for thread in threads
     }
 
 
@@ -124,12 +153,3 @@ def build_suggestion(plan: Plan, now: datetime) -> PlanSuggestion:
         is_calendar_outdated=is_added and plan.owns_event and is_behind,
         has_kept_event=is_added and plan.has_kept_event,
     )
-
-
-def find_malformed_invites(
-    session: Session, message_keys: Sequence[tuple[UUID, str]]
-) -> set[tuple[UUID, str]]:
-    """Return the subset of (account id, message id) keys whose invite could not be read."""
-    columns = (MalformedInvite.account_id, MalformedInvite.message_id)
-    rows = session.execute(select(*columns).where(tuple_(*columns).in_(message_keys)))
-    return {(account_id, message_id) for account_id, message_id in rows}

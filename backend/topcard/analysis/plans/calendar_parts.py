@@ -93,8 +93,15 @@ def read_calendar_parts(parts: Sequence[str], user_zone: ZoneInfo) -> CalendarCo
             plans.extend(_read_calendar(part, user_zone))
         except _PARSE_ERRORS:
             has_error = True
-    unique_plans = tuple(dict.fromkeys(plans))[:MAX_PLANS_PER_MESSAGE]
-    return CalendarContent(unique_plans, is_malformed=has_error and not plans)
+    unique_plans = tuple({_get_event_key(plan): plan for plan in plans}.values())
+    return CalendarContent(
+        unique_plans[:MAX_PLANS_PER_MESSAGE], is_malformed=has_error and not plans
+    )
+
+
+def _get_event_key(plan: ExtractedPlan) -> object:
+    entry = plan.calendar_entry
+    return (entry.uid, entry.recurrence_id) if entry and entry.uid else plan
 
 
 def _read_calendar(text: str, user_zone: ZoneInfo) -> list[ExtractedPlan]:
@@ -119,7 +126,9 @@ def _separate_zone_definitions(text: str) -> tuple[list[str], dict[str, list[str
     other_lines: list[str] = []
     definitions: dict[str, list[str]] = {}
     current_lines = other_lines
-    for line in Contentlines.from_ical(text.lstrip("\ufeff").strip()):
+    # icalendar leaves this method unannotated.
+    lines = Contentlines.from_ical(text.lstrip("\ufeff").strip())  # type: ignore[no-untyped-call]
+    for line in lines:
         if line.upper() == "BEGIN:VTIMEZONE":
             current_lines = []
         current_lines.append(line)
@@ -134,10 +143,11 @@ def _read_event(event: Component, method: str, resolver: _ZoneResolver) -> Extra
     start = resolver.read_time(event, "DTSTART") or resolver.read_time(event, "RECURRENCE-ID")
     if start is None:
         raise ValueError("VEVENT has no DTSTART")
-    is_all_day = "DTSTART" in event and not isinstance(event["DTSTART"].dt, datetime)
+    is_all_day = type(_get_time_value(event, "DTSTART")) is date
     end = resolver.read_time(event, "DTEND")
-    if end is None and "DURATION" in event:
-        end = resolver.resolve_time(start + event["DURATION"].dt, None)
+    duration = _get_time_value(event, "DURATION")
+    if end is None and isinstance(duration, timedelta):
+        end = resolver.resolve_time(start + duration, None)
     if end is None or end <= start:
         end = start + timedelta(days=1) if is_all_day else None
     title = normalize_field(str(event.get("SUMMARY", "")))
@@ -178,6 +188,11 @@ def _read_entry(
     )
 
 
+def _get_time_value(event: Component, name: str) -> object:
+    value = event.get(name)
+    return None if value is None else value.dt
+
+
 def _list_values(event: Component, name: str) -> list[object]:
     values = event.get(name, [])
     return values if isinstance(values, list) else [values]
@@ -185,10 +200,16 @@ def _list_values(event: Component, name: str) -> list[object]:
 
 def _read_addresses(event: Component, name: str) -> list[Address]:
     return [
-        Address(normalize_field(value.email.lower()), normalize_field(str(value.name)))
+        Address(normalize_field(value.email.lower()), _read_name(value))
         for value in _list_values(event, name)
         if isinstance(value, vCalAddress) and "@" in value
     ]
+
+
+def _read_name(address: vCalAddress) -> str:
+    """Outlook leaves "Doe, Jane" unquoted, which parses as a list."""
+    name = address.params.get("CN", "")
+    return normalize_field(", ".join(name) if isinstance(name, list) else name)
 
 
 def _read_recurrence(
@@ -204,7 +225,7 @@ def _read_recurrence(
         if isinstance(values, vDDDLists)
         for excluded in values.dts
     ]
-    lines = [f"RRULE:{rule.to_ical().decode()}"[:MAX_FIELD_LENGTH]]
+    lines = [event.content_line("RRULE", rule)[:MAX_FIELD_LENGTH]]
     for value, zone_id in excluded_values[-MAX_EXCLUDED_DATE_COUNT:]:
         moment = resolver.resolve_time(value, zone_id)
         lines.append(

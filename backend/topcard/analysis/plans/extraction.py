@@ -3,6 +3,7 @@
 import re
 from dataclasses import replace
 
+from topcard.analysis.builtin.subjects import get_topic
 from topcard.analysis.plans.calendar_parts import read_calendar_parts
 from topcard.analysis.plans.prose.arrangements import find_arrangements
 from topcard.analysis.plans.prose.document import Document
@@ -31,7 +32,7 @@ def extract_plans(analysis_input: AnalysisInput) -> tuple[ExtractedPlan, ...]:
     titled_plans = [
         replace(
             plan,
-            title=normalize_field(plan.title or message.subject),
+            title=normalize_field(plan.title or get_topic(message.subject)),
             location=normalize_field(plan.location or "") or None,
         )
         for plan in plans

@@ -2,7 +2,7 @@
 
 import re
 from dataclasses import replace
-from datetime import datetime, time, timedelta
+from datetime import date, datetime, time, timedelta
 
 from topcard.analysis.plans.airports import find_city_zone
 from topcard.analysis.plans.prose.activities import (
@@ -66,15 +66,14 @@ def find_arrangements(document: Document) -> list[ExtractedPlan]:
         document.lower_text
     ):
         return []
-    plans_by_key: dict[object, ExtractedPlan] = {}
+    plans_by_key: dict[tuple[str, date], ExtractedPlan] = {}
     for expression in list_proposed_times(document):
         plan = _read_arrangement(document, expression)
         if plan is None:
             continue
         # Later times of that day are the same plan's arrival, doors or repeated mention.
-        key = (plan.leg, plan.start.date())
-        same_start_keys = [k for k, other in plans_by_key.items() if other.start == plan.start]
-        key = same_start_keys[0] if same_start_keys else key
+        same_start_keys = (key for key, other in plans_by_key.items() if other.start == plan.start)
+        key = next(same_start_keys, (plan.leg, plan.start.date()))
         earlier = plans_by_key.setdefault(key, plan)
         if earlier.start == plan.start and plan.location and not earlier.location:
             plans_by_key[key] = plan
