@@ -9,6 +9,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
 from topcard.accounts.models import Account
+from topcard.analysis.login_codes import redact_login_code
 from topcard.analysis.scoring import Priority
 from topcard.messages.models import Message, Thread, ThreadState
 from topcard.replies.recipients import compute_reply_defaults
@@ -87,9 +88,9 @@ def _build_card(
         message_id=message.id,
         version=format_card_version(thread.revision, priority, sender.has_written_to, is_muted),
         sender=Contact(address=message.sender_address, name=message.sender_name),
-        subject=message.subject,
-        summary=message.summary,
-        preview=message.preview,
+        subject=_mask_expired_code(message.subject, message, now),
+        summary=_mask_expired_code(message.summary, message, now),
+        preview=_mask_expired_code(message.preview, message, now),
         received_at=message.received_at,
         priority=priority,
         priority_override=thread.priority_override,
@@ -120,6 +121,13 @@ def _build_proposed_due(message: Message) -> ProposedDue | None:
     if message.proposed_due_at is None:
         return None
     return ProposedDue(due_at=message.proposed_due_at, phrase=message.proposed_due_phrase or "")
+
+
+def _mask_expired_code(text: str, message: Message, now: datetime) -> str:
+    """Cover the time until the purge job runs: the app stores any card without `login_code`."""
+    if message.login_code is None or build_login_code(message, now) is not None:
+        return text
+    return redact_login_code(text, message.login_code)
 
 
 def build_login_code(message: Message, now: datetime) -> LoginCode | None:
