@@ -12,6 +12,7 @@ from apscheduler.schedulers.background import BackgroundScheduler
 from topcard.auth.jobs import delete_expired_sign_ins
 from topcard.context import AppContext
 from topcard.notifications.jobs import purge_expired_codes, push_next_notification
+from topcard.plans.jobs import delete_expired_plans, sync_next_plan
 from topcard.replies.uploads import delete_abandoned_uploads
 from topcard.sync.jobs import run_next_backfill, run_next_poll
 from topcard.todos.jobs import send_later_reminders, send_todo_reminders
@@ -33,6 +34,8 @@ JOBS = (
     Job(send_todo_reminders, interval_seconds=1),
     Job(send_later_reminders, interval_seconds=1),
     Job(purge_expired_codes, interval_seconds=1),
+    Job(sync_next_plan, interval_seconds=0.5, max_thread_count=4),
+    Job(delete_expired_plans, interval_seconds=3600),
     Job(delete_expired_sign_ins, interval_seconds=600),
     Job(delete_abandoned_uploads, interval_seconds=600),
 )

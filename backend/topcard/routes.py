@@ -8,6 +8,7 @@ from topcard.auth import router as auth
 from topcard.errors import ErrorResponse
 from topcard.events import router as events
 from topcard.notifications import router as notifications
+from topcard.plans import router as plans
 from topcard.preferences import router as preferences
 from topcard.reading import router as reading
 from topcard.replies import router as replies
@@ -22,6 +23,7 @@ router.include_router(auth.router)
 router.include_router(events.router)
 router.include_router(health.router)
 router.include_router(notifications.router)
+router.include_router(plans.router)
 router.include_router(preferences.router)
 router.include_router(reading.router)
 router.include_router(replies.router)

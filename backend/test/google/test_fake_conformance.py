@@ -1,12 +1,15 @@
 """Validates the fake's responses against the discovery document in google-api-python-client."""
 
 import json
+from datetime import timedelta
 
 import pytest
 
-from test.factories.mail import build_email
+from test.factories.mail import DEFAULT_DATE, build_email
+from test.fakes.google.calendar_api import CALENDAR_API
 from test.fakes.google.gmail import GMAIL_API
 from test.fakes.google.routing import build_routes
+from topcard.google.calendar_interfaces import Attendee, EventContent, InviteCopy, InviteResponse
 from topcard.google.endpoints import load_discovery_document
 from topcard.google.interfaces import MessageFormat
 
@@ -45,8 +48,9 @@ def responses(monkeypatch):
 
         return record_response
 
-    for method, handler in list(GMAIL_API.handlers.items()):
-        monkeypatch.setitem(GMAIL_API.handlers, method, wrap_handler(method, handler))
+    for api in (GMAIL_API, CALENDAR_API):
+        for method, handler in list(api.handlers.items()):
+            monkeypatch.setitem(api.handlers, method, wrap_handler(method, handler))
     return recorded
 
 
@@ -79,6 +83,31 @@ def test_every_gmail_response_matches_its_schema(gmail, mailbox, deliver_message
             assert list(find_violations(body, schema, schemas, method)) == []
         else:
             assert body is None
+
+
+def call_every_calendar_method(calendar, mailbox):
+    end = DEFAULT_DATE + timedelta(hours=1)
+    series = EventContent("Review", DEFAULT_DATE, end, "Room 4B", "", ("RRULE:FREQ=DAILY",))
+    attendee = Attendee(mailbox.address, InviteResponse.ACCEPTED)
+    invite = InviteCopy("uid", 0, None, "maya@example.com", "Maya", attendee, series)
+    calendar.import_invite(invite)
+    occurrence = calendar.find_event_by_uid("uid", DEFAULT_DATE)
+    calendar.set_response(occurrence.id, attendee, sends_updates=True)
+    calendar.insert_event("abcde", series)
+    mailbox.calendar.delete_event("abcde")
+    calendar.find_event("abcde")
+
+
+def test_every_calendar_response_matches_its_schema(google, provider, mailbox, responses):
+    schemas = load_discovery_document("calendar", "v3")["schemas"]
+    descriptions = {route.method: route.description for route in build_routes(CALENDAR_API)}
+    calendar = provider.get_calendar_client(google.issue_refresh_token(mailbox.address))
+
+    call_every_calendar_method(calendar, mailbox)
+
+    assert {method for method, _ in responses} == CALENDAR_API.handlers.keys()
+    for method, body in responses:
+        assert list(find_violations(body, descriptions[method]["response"], schemas, method)) == []
 
 
 def test_validator_reports_an_unknown_field_and_a_wrong_type():

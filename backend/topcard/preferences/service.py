@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session
 from topcard.context import AppContext
 from topcard.errors import NotFoundError
 from topcard.events.publish import EventType, publish_event
+from topcard.plans.queries import schedule_user_plans
 from topcard.preferences.models import Preferences
 from topcard.preferences.schemas import PreferencesUpdate
 
@@ -32,4 +33,6 @@ def update_preferences(
         if update.done_action is not None:
             # The Done action decides whether read mail is in the Stack.
             publish_event(session, user_id, EventType.MAIL_CHANGED)
+        if update.auto_calendar:
+            schedule_user_plans(session, user_id, context.get_now())
         return preferences

@@ -13,6 +13,7 @@ from topcard.analysis.login_codes import redact_login_code
 from topcard.analysis.scoring import Priority
 from topcard.messages.models import Message, Thread, ThreadState
 from topcard.replies.recipients import compute_reply_defaults
+from topcard.plans.queries import ThreadPlans, load_thread_plans
 from topcard.senders.models import Sender
 from topcard.todos.models import Todo, TodoStatus
 from topcard.triage.priority import resolve_priority, resolve_reason
@@ -65,9 +66,10 @@ def load_cards(
         .join(Sender, THREAD_SENDER_JOIN)
         .outerjoin(Todo, THREAD_TODO_JOIN)
         .order_by(key_table.c.position)
-    )
+    ).all()
+    plans_by_thread = load_thread_plans(session, [row.Thread for row in rows], now)
     return [
-        _build_card(account, thread, message, sender, todo, now)
+        _build_card(account, thread, message, sender, todo, plans_by_thread[thread], now)
         for account, thread, message, sender, todo in rows
     ]
 
@@ -78,6 +80,7 @@ def _build_card(
     message: Message,
     sender: Sender,
     todo: Todo | None,
+    thread_plans: ThreadPlans,
     now: datetime,
 ) -> Card:
     priority = resolve_priority(thread.model_score, sender.score, thread.priority_override)
@@ -113,6 +116,8 @@ def _build_card(
         attachment_names=[attachment["name"] for attachment in message.attachments],
         has_written_to_sender=bool(sender.has_written_to),
         can_unsubscribe=bool(message.unsubscribe_url or message.unsubscribe_mailto),
+        plans=thread_plans.plans,
+        has_malformed_invite=thread_plans.has_malformed_invite,
         reply=compute_reply_defaults(message, account),
     )
 

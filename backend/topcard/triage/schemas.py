@@ -9,6 +9,7 @@ from pydantic import Field
 from topcard.analysis.scoring import Priority
 from topcard.analysis.types import RankReason
 from topcard.replies.recipients import ReplyDefaults
+from topcard.plans.schemas import PlanSuggestion
 from topcard.schemas import GmailId, Schema
 
 MAX_LOOKUP_COUNT = 100
@@ -71,6 +72,8 @@ class Card(Schema):
     attachment_names: list[str]
     has_written_to_sender: bool
     can_unsubscribe: bool
+    plans: list[PlanSuggestion]
+    has_malformed_invite: bool
     reply: ReplyDefaults
 
 
