@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from typing import Any
 from urllib.parse import parse_qsl, urlsplit
 
+import httpx
 from cryptography.fernet import Fernet
 from fastapi.testclient import TestClient
 
@@ -20,8 +21,8 @@ from topcard.config import Config
 from topcard.context import AppContext, Services
 from topcard.jobs import run_due_jobs
 
-_SESSION_SECRET = secrets.token_urlsafe(32)
-_ENCRYPTION_KEY = Fernet.generate_key().decode()
+SESSION_SECRET = secrets.token_urlsafe(32)
+ENCRYPTION_KEY = Fernet.generate_key().decode()
 
 
 def build_config(database_url: str, **overrides: object) -> Config:
@@ -29,8 +30,8 @@ def build_config(database_url: str, **overrides: object) -> Config:
     return Config.model_validate(
         {
             "database_url": database_url,
-            "session_secret": _SESSION_SECRET,
-            "token_encryption_keys": [_ENCRYPTION_KEY],
+            "session_secret": SESSION_SECRET,
+            "token_encryption_keys": [ENCRYPTION_KEY],
             "is_scheduler_enabled": False,
             "user_requests_per_minute": 10**9,
             "sign_in_requests_per_minute": 10**9,
@@ -49,7 +50,7 @@ def build_services(google: FakeGoogle, language_model: LanguageModel | None = No
 
 @dataclass
 class Server:
-    client: TestClient
+    client: httpx.Client
     context: AppContext
     google: FakeGoogle
 

@@ -7,8 +7,7 @@ from functools import cached_property
 from typing import Any
 from uuid import uuid4
 
-from fastapi.testclient import TestClient
-from httpx import Response
+from httpx import Client, Response
 
 from test.factories.mail import build_email
 from test.fakes.google.mailbox import NEW_MAIL_LABELS, Mailbox
@@ -26,7 +25,7 @@ def build_card_reference(card: Json) -> dict[str, str]:
 
 @dataclass
 class SignedInUser:
-    client: TestClient
+    client: Client
     context: AppContext
     mailbox: Mailbox
     """The mailbox that the user signed in with."""
@@ -46,8 +45,7 @@ class SignedInUser:
         return str(next(a["id"] for a in accounts if a["email"] == self.mailbox.address))
 
     def request(self, method: str, path: str, **options: Json) -> Response:
-        response: Response = self.client.request(method, path, headers=self.headers, **options)
-        return response
+        return self.client.request(method, path, headers=self.headers, **options)
 
     def get_json(self, path: str, **parameters: Json) -> Json:
         return self.request("GET", path, params=parameters).raise_for_status().json()
