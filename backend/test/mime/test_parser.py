@@ -130,6 +130,10 @@ def test_plain_footer_of_an_html_message_is_escaped():
     assert "&lt;list&gt;" in parse_message(content).html
 
 
+def test_trailing_spaces_are_removed():
+    assert parse_message(b"\r\nOne \r\ntwo\t\r\n").text == "One\ntwo"
+
+
 def test_flowed_lines_are_joined():
     content = b"Content-Type: text/plain; format=flowed\n\nOne \ntwo\n> three \n> four"
     assert parse_message(content).text == "One two\n> three four"

@@ -128,7 +128,7 @@ def _read_section(part: Message) -> _Section | None:
     if decode_parameter(part, "format").lower() == "flowed":
         deletes_space = decode_parameter(part, "delsp").lower() == "yes"
         content = unwrap_flowed_text(content, deletes_space=deletes_space)
-    return _Section(content, is_html=False)
+    return _Section("\n".join(line.rstrip() for line in content.split("\n")), is_html=False)
 
 
 def _decode_part(part: Message) -> str:
