@@ -69,6 +69,8 @@ export async function openTopCard(page: Page, subject: string): Promise<void> {
 /** Resolves once the prefetch has stored a thread in the browser's stand-in for the file cache. */
 export async function waitForCachedThread(page: Page, message: Message): Promise<void> {
   const listKeys = () =>
-    page.evaluate(async () => (await (await caches.open('file-cache')).keys()).map(({ url }) => url));
+    page.evaluate(async () =>
+      (await (await caches.open('file-cache')).keys()).map(({ url }) => url),
+    );
   await expect.poll(async () => (await listKeys()).join()).toContain(message.thread_id);
 }

@@ -29,7 +29,11 @@ async function recordTrackerRequests(page: Page): Promise<string[]> {
   return urls;
 }
 
-test('a long thread shows its summary and collapses the history', async ({ app, mailbox, page }) => {
+test('a long thread shows its summary and collapses the history', async ({
+  app,
+  mailbox,
+  page,
+}) => {
   const message = await deliverThread(mailbox, 5);
   await app.signIn(mailbox);
 
@@ -135,7 +139,13 @@ test('no form of remote content makes a request', async ({ app, mailbox, page })
   await openTopCard(page, message.subject);
 
   await expect(getBody(page).getByText('Offer')).toBeVisible();
-  await expect.poll(() => getBody(page).locator('html').evaluate(() => document.readyState)).toBe('complete');
+  await expect
+    .poll(() =>
+      getBody(page)
+        .locator('html')
+        .evaluate(() => document.readyState),
+    )
+    .toBe('complete');
   expect(requestedUrls).toEqual([]);
 });
 

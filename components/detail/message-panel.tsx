@@ -62,7 +62,7 @@ function ExpandedMessage({ accountId, message }: MessagePanelProps) {
       {body.has_remote_images && imageStatus !== 'shown' && (
         <Banner
           role="none"
-          tone={imageStatus === 'failed' ? 'warning' : 'neutral'}
+          tone={imageStatus === 'failed' ? 'warning' : 'primary'}
           icon="hide-image"
           message={t(`images.${imageStatus}`)}
           action={{ label: t('images.show'), onPress: showImages }}

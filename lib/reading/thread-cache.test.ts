@@ -43,7 +43,9 @@ test('large bodies take none of the storage that the queue needs', async () => {
   await Promise.all([1, 2, 3].map(() => writeCachedThread(buildLargeThread(850_000))));
 
   expect(await listEntries()).toHaveLength(3);
-  expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain('xxx');
+  expect(
+    JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())),
+  ).not.toContain('xxx');
 });
 
 test('the oldest thread is evicted past the count limit', async () => {

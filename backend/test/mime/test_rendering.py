@@ -105,6 +105,17 @@ def test_blocked_image_is_reported():
     assert render_html('<img src="https://example.com/a.png">').has_remote_images
 
 
+def test_blocked_image_is_replaced_by_its_description():
+    content = render_html('<h1><img src="https://example.com/a.png" alt="Logo"></h1>').content
+    assert '<span class="topcard-image">Logo</span>' in content.html
+
+
+@pytest.mark.parametrize(("text", "is_stacked"), [("Story text. " * 30, True), ("$5", False)])
+def test_page_columns_are_stacked_but_data_cells_are_not(text, is_stacked):
+    content = render_html(f"<table><tr><td>Item</td><td>{text}</td></tr></table>").content
+    assert ('<td style="display:block' in content.html) is is_stacked
+
+
 def test_html_past_the_depth_limit_falls_back_to_the_text():
     content = render_html("<div>" * (MAX_HTML_DEPTH + 1)).content
     assert isinstance(content, TextContent)

@@ -43,6 +43,9 @@ class ImageResolver:
             return f"https://{remote_url.group(1)}" if self._allows_remote else None
         return None
 
+    def is_blocked(self, url: str) -> bool:
+        return bool(_REMOTE_URL.fullmatch(url.strip())) and self.resolve_url(url) is None
+
     def _embed_image(self, content_id: str) -> str | None:
         image = self._images.get(content_id)
         if image is None or len(image.content) > self._remaining_bytes:

@@ -7,13 +7,19 @@ from dataclasses import dataclass
 
 from topcard.mime.display.history import extract_history
 from topcard.mime.display.images import ImageResolver
+from topcard.mime.display.layout import stack_page_columns
 from topcard.mime.display.paragraphs import (
     Paragraph,
     Span,
     convert_letter_to_paragraphs,
     convert_text_to_paragraphs,
 )
-from topcard.mime.display.sanitizer import extract_style_element, parse_document, sanitize_markup
+from topcard.mime.display.sanitizer import (
+    extract_style_element,
+    parse_document,
+    replace_blocked_images,
+    sanitize_markup,
+)
 from topcard.mime.quotes import split_quoted_text
 from topcard.mime.text import HtmlText, read_html
 from topcard.mime.types import Attachment
@@ -69,7 +75,11 @@ def _render_html_body(
 ) -> RenderedBody:
     document = parse_document(body_html)
     style_element = extract_style_element(document, images)
+    if "@media" not in style_element:  # A responsive design rearranges itself.
+        stack_page_columns(document)
     history = extract_history(document, html_text.text, subject)
+    for root in filter(None, (document, history)):
+        replace_blocked_images(root, images)
     content = _render_markup(sanitize_markup(document, images), style_element)
     quoted_content = history and _render_markup(sanitize_markup(history, images), style_element)
     return RenderedBody(

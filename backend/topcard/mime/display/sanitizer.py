@@ -5,12 +5,9 @@ import re
 import nh3
 from bs4 import BeautifulSoup, Tag
 
-from topcard.mime.display.css import (
-    MAX_FIXED_WIDTH_PIXELS,
-    sanitize_declarations,
-    sanitize_style_sheet,
-)
+from topcard.mime.display.css import sanitize_declarations, sanitize_style_sheet
 from topcard.mime.display.images import ImageResolver
+from topcard.mime.display.layout import make_width_fluid, prepend_style, read_pixel_count
 
 _LINK_URL = re.compile(r"(?:https?://|mailto:|tel:)", re.IGNORECASE)
 
@@ -37,7 +34,6 @@ _ALLOWED_ATTRIBUTES = {
     "td": {"colspan", "rowspan"},
     "th": {"colspan", "rowspan"},
 }
-_PIXEL_COUNT = re.compile(r"(\d{1,5})(?:px)?")
 _MAX_TRACKER_PIXELS = 2
 
 
@@ -49,7 +45,7 @@ def parse_document(html: str) -> BeautifulSoup:
         if tag.name == "body":
             _convert_body(tag)
         elif tag.name == "table":
-            _make_width_fluid(tag)
+            make_width_fluid(tag)
         elif _is_tracking_pixel(tag):
             tag.extract()
     return document
@@ -60,6 +56,17 @@ def extract_style_element(document: BeautifulSoup, images: ImageResolver) -> str
     source = "\n".join(style.extract().get_text() for style in document.find_all("style"))
     style_sheet = sanitize_style_sheet(source, images)
     return f"<style>{style_sheet}</style>" if style_sheet else ""
+
+
+def replace_blocked_images(root: Tag, images: ImageResolver) -> None:
+    """Show a blocked image's description, where a browser would draw a broken-image icon."""
+    for image in root.find_all("img"):
+        if images.is_blocked(str(image.get("src", ""))):
+            description = str(image.get("alt", "")).strip()
+            image.name = "span"
+            image.can_be_empty_element = False
+            image.attrs = {"class": "topcard-image"}
+            image.string = description
 
 
 def sanitize_markup(root: Tag, images: ImageResolver) -> str:
@@ -97,25 +104,9 @@ def _convert_body(body: Tag) -> None:
     body.name = "div"
     for attribute, css_property in (("bgcolor", "background-color"), ("text", "color")):
         if attribute in body.attrs:
-            _prepend_style(body, f"{css_property}:{body.attrs.pop(attribute)}")
-
-
-def _make_width_fluid(table: Tag) -> None:
-    width = _read_pixel_count(table, "width")
-    if width is not None and width > MAX_FIXED_WIDTH_PIXELS:
-        del table["width"]
-        _prepend_style(table, f"width:{width}px")
+            prepend_style(body, f"{css_property}:{body.attrs.pop(attribute)}")
 
 
 def _is_tracking_pixel(image: Tag) -> bool:
-    sizes = (_read_pixel_count(image, "width"), _read_pixel_count(image, "height"))
+    sizes = (read_pixel_count(image, "width"), read_pixel_count(image, "height"))
     return all(size is not None and size <= _MAX_TRACKER_PIXELS for size in sizes)
-
-
-def _read_pixel_count(tag: Tag, attribute: str) -> int | None:
-    match = _PIXEL_COUNT.fullmatch(str(tag.get(attribute, "")).strip())
-    return int(match.group(1)) if match else None
-
-
-def _prepend_style(tag: Tag, declaration: str) -> None:
-    tag["style"] = f"{declaration};{tag.get('style', '')}"
