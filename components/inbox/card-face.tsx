@@ -11,6 +11,7 @@ import { radii, spacing } from '@/constants/theme';
 import { useNow } from '@/hooks/use-now';
 import type { Card } from '@/lib/api/types';
 import { formatTimestamp } from '@/lib/format/dates';
+import { useViewStore } from '@/lib/stores/view-store';
 import { makeStyles } from '@/lib/theme/make-styles';
 import { getSenderName } from '@/lib/triage/cards';
 
@@ -34,6 +35,7 @@ export const CardFace = memo(function CardFace({ card, acceptsPress }: CardFaceP
   const actions = useCardActions();
   const now = useNow();
   const isCompact = useIsCompactStack();
+  const showsHint = useViewStore((state) => !state.hasSeenGestureHint);
   const senderName = getSenderName(card);
   const subject = getSubject(card);
   const hasSummary = !card.login_code && card.summary !== '' && card.summary !== card.subject;
@@ -107,8 +109,8 @@ export const CardFace = memo(function CardFace({ card, acceptsPress }: CardFaceP
         {card.preview !== card.summary && <Text color="textSecondary">{card.preview}</Text>}
       </FadedContent>
       {!isCompact && <AttachmentBadges names={card.attachment_names} />}
-      {!isCompact && <GestureHint />}
-      <CardNote icon="insights" text={describeReason(card)} />
+      {showsHint && <GestureHint isCompact={isCompact} />}
+      {!(showsHint && isCompact) && <CardNote icon="insights" text={describeReason(card)} />}
     </Pressable>
   );
 });

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { radii, spacing, type Tone } from '@/constants/theme';
-import { useViewStore } from '@/lib/stores/view-store';
 import { makeStyles } from '@/lib/theme/make-styles';
 
 const GESTURES = [
@@ -13,22 +12,28 @@ const GESTURES = [
   { action: 'done', icon: 'swipe-right', tone: 'success' },
 ] as const satisfies { action: string; icon: IconName; tone: Tone }[];
 
-/** Explains the three swipes until the user has made one. */
-export function GestureHint() {
+/** Explains the three swipes. The compact form is one line. */
+export function GestureHint({ isCompact }: { isCompact: boolean }) {
   const { t } = useTranslation('inbox');
   const styles = useStyles();
-  if (useViewStore((state) => state.hasSeenGestureHint)) return null;
 
   return (
-    <View accessible aria-label={t('hint.label')} testID="gesture-hint" style={styles.hint}>
-      <Text variant="caption" color="textSecondary" isCentered>
-        {t('hint.title')}
-      </Text>
+    <View
+      accessible
+      aria-label={t('hint.label')}
+      testID="gesture-hint"
+      style={!isCompact && styles.hint}
+    >
+      {!isCompact && (
+        <Text variant="caption" color="textSecondary" isCentered>
+          {t('hint.title')}
+        </Text>
+      )}
       <View style={styles.gestures}>
         {GESTURES.map(({ action, icon, tone }) => (
           <View key={action} style={styles.gesture}>
             <Icon name={icon} size={18} tone={tone} />
-            <Text variant="secondaryStrong" tone={tone}>
+            <Text variant="secondaryStrong" tone={tone} maxFontSizeMultiplier={1.3}>
               {t(`action.${action}`)}
             </Text>
           </View>

@@ -45,11 +45,13 @@ export function useStoredCard(accountId: string, threadId: string): Card | undef
 }
 
 /** Returns `card`, or the working set's live copy of it, with the pending actions applied. */
-export function useDisplayedCard<Input extends Card | undefined>(card: Input): Card | Input {
+export function useDisplayedCard(card: Card): Card;
+export function useDisplayedCard(card: Card | undefined): Card | undefined;
+export function useDisplayedCard(card: Card | undefined): Card | undefined {
   const overlay = useDisplayStore((state) => state.overlay);
   const storedCard = useCardsStore((state) => card && state.cards.get(getThreadKey(card)));
   const newestCard = storedCard ?? card;
-  return useMemo(() => (newestCard ? overlay(newestCard) : newestCard), [newestCard, overlay]);
+  return useMemo(() => newestCard && overlay(newestCard), [newestCard, overlay]);
 }
 
 /** Returns the future Later and Todo times, pending actions included, soonest first. */

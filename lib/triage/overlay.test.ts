@@ -1,0 +1,102 @@
+import fc from 'fast-check';
+
+import { buildCard, PERSONAL_ACCOUNT_ID } from '@/test/factories';
+import { TEST_NOW } from '@/test/fake-clock';
+import {
+  buildQueuedAction,
+  createQueueArbitrary,
+  getTimestamp,
+  PROPERTY_OPTIONS,
+} from '@/test/triage-arbitraries';
+
+import { getCardRef, getSenderKey, getThreadKey } from './cards';
+import { createOverlay } from './overlay';
+import { buildStack } from './stack-order';
+
+const DISMISSING_KINDS = ['done', 'later', 'todo', 'mute', 'trash'];
+const ALL_KINDS = [...DISMISSING_KINDS, 'restore', 'star', 'mark_unread', 'set_priority', 'open'];
+
+it('gives the same cards whether or not the server already reflects an action', () => {
+  fc.assert(
+    fc.property(createQueueArbitrary(ALL_KINDS), ({ cards, actions }) => {
+      const overlay = createOverlay(actions.slice(-1), 'archive');
+      expect(cards.map(overlay).map(overlay)).toEqual(cards.map(overlay));
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+it('keeps every dismissed card off the Stack', () => {
+  fc.assert(
+    fc.property(createQueueArbitrary(DISMISSING_KINDS), ({ cards, actions }) => {
+      const stack = buildStack(cards.map(createOverlay(actions, 'archive')), TEST_NOW.getTime());
+      const shownKeys = [...stack.cards, ...stack.bundle].map(getThreadKey);
+      expect(actions.filter(({ card }) => shownKeys.includes(getThreadKey(card!)))).toEqual([]);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+it('keeps the identity of every card without an action', () => {
+  fc.assert(
+    fc.property(createQueueArbitrary(ALL_KINDS), ({ actions }) => {
+      const card = buildCard();
+      expect(createOverlay(actions, 'archive')(card)).toBe(card);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+it('restores the card when the action is undone, even if the server already reflects it', () => {
+  fc.assert(
+    fc.property(createQueueArbitrary(DISMISSING_KINDS), ({ actions: [action] }) => {
+      fc.pre(action !== undefined);
+      const card = action.card!;
+      const undo = buildQueuedAction(card, { kind: 'undo', payload: { action_id: action.id } });
+      const serverCard = createOverlay([action], 'archive')(card);
+      expect(createOverlay([action, undo], 'archive')(serverCard)).toEqual(card);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+it('does not hide a message that arrived after Done', () => {
+  const card = buildCard();
+  const updatedCard = { ...card, message_id: 'newer' };
+
+  expect(createOverlay([buildQueuedAction(card)], 'archive')(updatedCard).state).toBe('new');
+});
+
+it('leaves a card in the inbox, read, when Done marks as read', () => {
+  const card = buildCard();
+
+  expect(createOverlay([buildQueuedAction(card)], 'mark_read')(card)).toMatchObject({
+    is_in_inbox: true,
+    is_unread: false,
+  });
+});
+
+it("mutes the sender's other cards in that account only", () => {
+  const card = buildCard();
+  const sameAccountCard = buildCard({ sender: card.sender });
+  const otherAccountCard = buildCard({ sender: card.sender, account_id: PERSONAL_ACCOUNT_ID });
+  const orderKeys = [getThreadKey(card), getSenderKey(card.account_id, card.sender.address)];
+  const overlay = createOverlay([buildQueuedAction(card, { kind: 'mute', orderKeys })], 'archive');
+
+  expect([sameAccountCard, otherAccountCard].map((each) => overlay(each).state)).toEqual([
+    'muted',
+    'new',
+  ]);
+});
+
+it('moves the due time when a due Todo is saved for Later', () => {
+  const card = buildCard({ state: 'todo', todo: { due_at: getTimestamp(-1), source_text: null } });
+  const payload = { card: getCardRef(card), until: getTimestamp(22) };
+
+  const result = createOverlay(
+    [buildQueuedAction(card, { kind: 'later', payload })],
+    'archive',
+  )(card);
+
+  expect(result).toMatchObject({ state: 'todo', todo: { due_at: getTimestamp(22) } });
+});
