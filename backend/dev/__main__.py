@@ -3,68 +3,12 @@
 import argparse
 import signal
 import socket
-from collections.abc import Iterator
-from contextlib import contextmanager
 
 import uvicorn
-from fastapi import FastAPI
 
-from dev import database, snapshot
-from dev.app import run_dev_app
-from dev.demo_mailboxes import add_demo_mailboxes
-from test.fakes.clock import OffsetClock
-from test.fakes.google import FakeGoogle
-from test.support.database import create_temporary_database
-from topcard.migrations import upgrade_database
+from dev.startup import run_demo_app, run_temporary_app
 
 SHUTDOWN_TIMEOUT_SECONDS = 3
-
-
-@contextmanager
-def run_demo_app(public_url: str) -> Iterator[FastAPI]:
-    """Resume the previous run, or start from the demo mailboxes."""
-    database_url = database.get_database_url()
-    is_disposable = database.is_development_database(database_url)
-    snapshot_path = snapshot.get_snapshot_path(database.ensure_database(database_url))
-    saved = snapshot.load_snapshot(snapshot_path)
-    if saved is None and is_disposable:
-        database.drop_all_tables(database_url)
-    upgrade_database(database_url)
-    clock = saved.clock if saved else OffsetClock()
-    with FakeGoogle(clock) as google:
-        if saved:
-            google.mailboxes.update(saved.mailboxes)
-        else:
-            print("Starting with new demo mailboxes.", flush=True)
-            add_demo_mailboxes(google)
-        with (
-            snapshot.save_snapshots_periodically(snapshot_path, clock, google),
-            run_dev_app(
-                database_url=database_url,
-                is_database_disposable=is_disposable,
-                public_url=public_url,
-                clock=clock,
-                google=google,
-            ) as app,
-        ):
-            yield app
-
-
-@contextmanager
-def run_temporary_app(public_url: str) -> Iterator[FastAPI]:
-    clock = OffsetClock()
-    with (
-        create_temporary_database() as database_url,
-        FakeGoogle(clock) as google,
-        run_dev_app(
-            database_url=database_url,
-            is_database_disposable=True,
-            public_url=public_url,
-            clock=clock,
-            google=google,
-        ) as app,
-    ):
-        yield app
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -93,7 +37,7 @@ def main() -> None:
             app, log_level="warning", timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS
         )
         server = uvicorn.Server(config)
-        # uvicorn raises the signal again after it stops, which would skip the cleanup above.
+        # uvicorn raises the signal again after it stops, which would skip `run_app`'s cleanup.
         for signal_number in (signal.SIGINT, signal.SIGTERM):
             signal.signal(signal_number, server.handle_exit)
         print(f"Listening on {public_url}", flush=True)

@@ -21,20 +21,28 @@ def is_development_database(database_url: str) -> bool:
     return make_url(database_url).database == DEVELOPMENT_DATABASE_NAME
 
 
-def ensure_database(database_url: str) -> int:
-    """Create the database if it is absent. Return its OID, which changes when it is recreated."""
+def ensure_database(database_url: str) -> None:
+    """Create the database if it is absent."""
     url = make_url(database_url)
     engine = create_database_engine(url.set(database="postgres").render_as_string(False))
-    find_oid = text("SELECT oid FROM pg_database WHERE datname = :name").bindparams(
-        name=url.database
-    )
+    find_database = text("SELECT 1 FROM pg_database WHERE datname = :name")
     with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
-        if connection.scalar(find_oid) is None:
+        if connection.scalar(find_database, {"name": url.database}) is None:
             quoted_name = engine.dialect.identifier_preparer.quote(url.database or "")
             connection.exec_driver_sql(f"CREATE DATABASE {quoted_name}")
-        oid: int = connection.scalar(find_oid)
     engine.dispose()
-    return oid
+
+
+def get_database_identity(database_url: str) -> tuple[int, int]:
+    """Return the OIDs of the database and its schema, which change when either is recreated."""
+    engine = create_database_engine(database_url)
+    with engine.connect() as connection:
+        database_oid, schema_oid = connection.exec_driver_sql(
+            "SELECT oid, 'public'::regnamespace::oid FROM pg_database"
+            " WHERE datname = current_database()"
+        ).one()
+    engine.dispose()
+    return database_oid, schema_oid
 
 
 def drop_all_tables(database_url: str) -> None:

@@ -10,6 +10,7 @@ from contextlib import contextmanager
 from datetime import timedelta
 from pathlib import Path
 
+from dev.database import get_database_identity
 from test.fakes.clock import OffsetClock
 from test.fakes.google import FakeGoogle, Mailbox
 from test.fakes.google.mailbox import STATE_LOCK
@@ -30,10 +31,11 @@ class Snapshot:
     mailboxes: dict[str, Mailbox]
 
 
-def get_snapshot_path(database_oid: int) -> Path:
+def get_snapshot_path(database_url: str) -> Path:
+    database_oid, schema_oid = get_database_identity(database_url)
     paths = sorted(path for pattern in SOURCE_PATTERNS for path in BACKEND_DIRECTORY.glob(pattern))
     source_hash = hashlib.sha256(b"".join(path.read_bytes() for path in paths)).hexdigest()
-    return STATE_DIRECTORY / f"{database_oid}-{source_hash[:12]}.pickle"
+    return STATE_DIRECTORY / f"{database_oid}-{schema_oid}-{source_hash[:12]}.pickle"
 
 
 def load_snapshot(path: Path) -> Snapshot | None:
