@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { buildNewsletterEmail, buildRequestEmail, expect, swipeCard, test } from './support';
+import { buildRequestEmail, expect, swipeCard, test } from './support';
 import {
   buildCodeEmail,
   enableForegroundService,
@@ -77,8 +77,12 @@ test.describe('with the permission granted', () => {
     expect(pushes).toEqual(['login_code']);
   });
 
-  test('acceptance 4: mail from a muted sender triggers no push', async ({ app, mailbox, page }) => {
-    const { sender } = buildNewsletterEmail();
+  test('acceptance 4: mail from a muted sender triggers no push', async ({
+    app,
+    mailbox,
+    page,
+  }) => {
+    const sender = 'Dana Wells <dana@digest.example>';
     const pushes = recordPushes(page);
     const user = await app.signIn(mailbox);
     await mailbox.deliver(buildRequestEmail({ sender }));

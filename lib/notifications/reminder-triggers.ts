@@ -10,7 +10,7 @@ import { useProfileStore } from '@/lib/stores/profile-store';
 import { getCardRef, getSenderName, redactLoginCode } from '@/lib/triage/cards';
 import type { Reminder } from '@/lib/triage/reminders';
 
-import { saveRecord, useNotificationStore } from './notification-store';
+import { getRecord, saveRecord, useNotificationStore } from './notification-store';
 import { cancelNotifications } from './presenter';
 
 /** Android keeps 50 pending triggers and iOS 64. The remainder is for login code expiry. */
@@ -63,7 +63,8 @@ export const synchronizeReminderTriggers = coalesceCalls(async () => {
   await cancelNotifications((record, id) => record.showAt > now && !reminderIds.includes(id));
   for (const reminder of reminders) {
     const payload = buildPayload(reminder);
-    if (scheduledIds.includes(payload.id)) continue;
+    // The server's copy is already shown when the phone's clock is behind the server's.
+    if (scheduledIds.includes(payload.id) || getRecord(payload.id)?.status === 'shown') continue;
     await notifier.schedule(payload, new Date(reminder.dueAt));
     saveRecord(payload, 'scheduled', reminder.dueAt);
   }
