@@ -15,11 +15,6 @@ function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
 }
 
-async function finishOnboarding(page: Page) {
-  await getButton(page, 'Show my mail').click();
-  await getButton(page, 'Not now').click();
-}
-
 test('acceptance 1: signing in shows inbox mail, highest priority first', async ({
   app,
   mailbox,
@@ -33,7 +28,7 @@ test('acceptance 1: signing in shows inbox mail, highest priority first', async 
   await app.open();
 
   await grantConsent(getButton(page, 'Continue with Google'), mailbox);
-  await finishOnboarding(page);
+  await getButton(page, 'Show my mail').click();
 
   const topCard = page.getByTestId('top-card');
   await expect(topCard).toContainText('Budget approval');
@@ -66,7 +61,7 @@ test('consent to mail alone is enough to triage', async ({ app, mailbox, page })
   await app.open();
 
   await grantConsent(getButton(page, 'Continue with Google'), mailbox, ['calendar', 'filters']);
-  await finishOnboarding(page);
+  await getButton(page, 'Show my mail').click();
 
   await expect(page.getByTestId('top-card')).toContainText('Budget approval');
 });
