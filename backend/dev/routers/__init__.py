@@ -2,9 +2,10 @@
 
 from fastapi import APIRouter
 
-from dev.routers import clock, faults, mailboxes, messages, reset, sign_in
+from dev.routers import calendar, clock, faults, mailboxes, messages, reset, sign_in
 
 router = APIRouter(prefix="/dev", tags=["dev"])
+router.include_router(calendar.router)
 router.include_router(clock.router)
 router.include_router(faults.router)
 router.include_router(mailboxes.router)

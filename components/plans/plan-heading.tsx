@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { radii, spacing } from '@/constants/theme';
+import type { Plan } from '@/lib/api/plans';
+import { describeSchedule, formatPlanDate, getPlanTitle } from '@/lib/plans/plan-text';
+import { useTheme } from '@/lib/theme/use-theme';
+
+import { PLAN_ICONS } from './plan-icons';
+
+const DATE_TILE_SIZE = 48;
+const MAX_TILE_FONT_SCALE = 1.3;
+
+function DateTile({ plan }: { plan: Plan }) {
+  const tone = plan.is_cancelled ? 'neutral' : 'primary';
+  const backgroundColor = useTheme().tones[tone].background;
+  const textProps = { tone, maxFontSizeMultiplier: MAX_TILE_FONT_SCALE } as const;
+
+  return (
+    <View style={[styles.tile, { backgroundColor }]}>
+      <Text variant="label" style={styles.month} {...textProps}>
+        {formatPlanDate(plan, plan.start, { month: 'short' })}
+      </Text>
+      <Text variant="title" style={styles.day} {...textProps}>
+        {formatPlanDate(plan, plan.start, { day: 'numeric' })}
+      </Text>
+    </View>
+  );
+}
+
+export function PlanHeading({ plan }: { plan: Plan }) {
+  const { t } = useTranslation('plans');
+  const isKeptAfterCancellation = plan.is_cancelled && plan.status === 'added' && !plan.invite;
+  const details = [
+    describeSchedule(plan),
+    isKeptAfterCancellation ? t('status.stillInCalendar') : plan.location,
+    plan.invite && t('invite.organizer', { name: plan.invite.organizer }),
+  ];
+
+  return (
+    <View style={styles.heading}>
+      <DateTile plan={plan} />
+      <View style={styles.text}>
+        <View style={styles.titleRow}>
+          <Text variant="heading" numberOfLines={3} style={styles.title}>
+            {getPlanTitle(plan)}
+          </Text>
+          <Icon name={PLAN_ICONS[plan.category]} size={22} />
+        </View>
+        {details.filter(Boolean).map((line, index) => (
+          <Text key={index} variant="secondary" color="textSecondary" numberOfLines={4}>
+            {line}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  tile: {
+    minWidth: DATE_TILE_SIZE,
+    minHeight: DATE_TILE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xs,
+    borderRadius: radii.icon,
+  },
+  month: { textTransform: 'uppercase' },
+  day: { marginVertical: -2 },
+  text: { flex: 1, gap: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  title: { flex: 1 },
+});
