@@ -83,7 +83,7 @@ class UploadResponse(Schema):
     id: UUID
 
 
-class Recipient(Schema):
+class SendRecipient(Schema):
     address: EmailAddress
     name: ShortText
 
@@ -102,8 +102,8 @@ class SendSource(MessageKey):
 class SendAction(ActionRequest):
     account_id: UUID
     from_address: EmailAddress
-    to: list[Recipient] = Field(min_length=1, max_length=MAX_RECIPIENT_COUNT)
-    cc: list[Recipient] = Field(max_length=MAX_RECIPIENT_COUNT)
+    to: list[SendRecipient] = Field(min_length=1, max_length=MAX_RECIPIENT_COUNT)
+    cc: list[SendRecipient] = Field(max_length=MAX_RECIPIENT_COUNT)
     subject: str = Field(max_length=MAX_SUBJECT_LENGTH)
     text: str = Field(max_length=MAX_BODY_LENGTH)
     source: SendSource | None
