@@ -11,6 +11,7 @@ import { createBrowserServices } from './services/browser-services';
 import { devClock, syncDevClock } from './services/clock';
 import { createConsolePushService } from './services/push';
 import { devSubscriptions } from './services/subscriptions';
+import { SpeechPanel } from './speech-panel';
 
 function createPhoneServices(): DeviceServices {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- native modules throw on import in a browser
@@ -24,6 +25,7 @@ function DevOverlay() {
   return (
     <>
       <DemoControls />
+      {browserServices && <SpeechPanel speech={browserServices.speech} />}
       {browserServices && <NotificationBanners notifier={browserServices.notifier} />}
     </>
   );

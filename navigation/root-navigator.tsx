@@ -5,6 +5,7 @@ import { useMemo, useState } from 'react';
 import { ConsentRefusedScreen } from '@/components/auth/consent-refused-screen';
 import { OnboardingScreen } from '@/components/auth/onboarding-screen';
 import { WelcomeScreen } from '@/components/auth/welcome-screen';
+import { ComposeScreen } from '@/components/compose/compose-screen';
 import { ThreadScreen } from '@/components/detail/thread-screen';
 import { BundleScreen } from '@/components/inbox/bundle-screen';
 import { CardSheets } from '@/components/mail/card-sheets';
@@ -61,6 +62,7 @@ export function RootNavigator() {
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Thread" component={ThreadScreen} />
+            <Stack.Screen name="Compose" component={ComposeScreen} />
             <Stack.Screen name="Bundle" component={BundleScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="AccountSettings" component={AccountScreen} />

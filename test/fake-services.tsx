@@ -1,5 +1,6 @@
 import { TextInput } from 'react-native';
 
+import { createScriptedSpeech } from '@/dev/services/scripted-speech';
 import { getServices, registerServices } from '@/lib/services/registry';
 import { FREE_ENTITLEMENT } from '@/lib/services/subscriptions';
 import type {
@@ -10,6 +11,7 @@ import type {
 } from '@/lib/services/types';
 
 import { createFakeClock } from './fake-clock';
+import { createFakeFilePicker } from './fake-file-picker';
 import { createFakeFileCache, createFakeFiles, FakeHtmlView } from './fake-files';
 import { createFakeNotificationServices } from './fake-notifications';
 
@@ -77,6 +79,8 @@ function createFakeServices() {
     },
     ...createFakeNotificationServices(clock),
     files: createFakeFiles(),
+    filePicker: createFakeFilePicker(),
+    speech: createScriptedSpeech(),
     fileCache: createFakeFileCache(),
     HtmlView: FakeHtmlView,
     DateTimePicker: FakeDateTimePicker,

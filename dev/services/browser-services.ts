@@ -5,10 +5,12 @@ import { showToast } from '@/lib/stores/toast-store';
 import { createBrowserBackgroundService } from './background';
 import { devClock } from './clock';
 import { BrowserDateTimePicker } from './date-time-picker';
+import { browserFilePicker } from './file-picker';
 import { browserFileCache, browserFiles } from './files';
 import { BrowserHtmlView } from './html-view';
 import { createMemoryNotifier, createStoredPermissionPrompt } from './memory-notifier';
 import { browserSignInPrompt } from './sign-in-prompt';
+import { createBrowserSpeech } from './speech';
 
 const timers: Timers = {
   schedule(callback, delayMs) {
@@ -55,6 +57,8 @@ export function createBrowserServices() {
     background: createBrowserBackgroundService(),
     files: browserFiles,
     fileCache: browserFileCache,
+    filePicker: browserFilePicker,
+    speech: createBrowserSpeech(),
     HtmlView: BrowserHtmlView,
     DateTimePicker: BrowserDateTimePicker,
   };

@@ -1,8 +1,10 @@
 import type { ComponentType } from 'react';
 
+import type { FilePicker } from './file-picker';
 import type { FileCache, Files } from './files';
 import type { HtmlViewProps } from './html-view';
 import type { BackgroundService, Notifier, PushService } from './notifications';
+import type { Speech } from './speech';
 import type { SubscriptionService } from './subscriptions';
 
 export type Unsubscribe = () => void;
@@ -84,6 +86,8 @@ export type Services = {
   background: BackgroundService;
   files: Files;
   fileCache: FileCache;
+  filePicker: FilePicker;
+  speech: Speech;
   HtmlView: ComponentType<HtmlViewProps>;
   /** An inline control that edits a date and a time. */
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -3,6 +3,7 @@ import { createDeviceBackgroundService } from './background';
 import { deviceClipboard } from './clipboard';
 import { deviceClock } from './clock';
 import { DeviceDateTimePicker } from './date-time-picker';
+import { deviceFilePicker } from './file-picker';
 import { deviceFileCache, deviceFiles } from './files';
 import { deviceHaptics } from './haptics';
 import { DeviceHtmlView } from './html-view';
@@ -12,6 +13,7 @@ import { createNotifeeNotifier } from './notifee';
 import { createPushService } from './push';
 import { deviceSecureStorage } from './secure-storage';
 import { deviceSignInPrompt } from './sign-in-prompt';
+import { deviceSpeech } from './speech';
 import { deviceTimers } from './timers';
 
 /** The services that need neither a server address nor a vendor account. */
@@ -33,6 +35,8 @@ export function createDeviceServices(): DeviceServices {
     background: createDeviceBackgroundService(),
     files: deviceFiles,
     fileCache: deviceFileCache,
+    filePicker: deviceFilePicker,
+    speech: deviceSpeech,
     HtmlView: DeviceHtmlView,
     DateTimePicker: DeviceDateTimePicker,
   };
