@@ -7,7 +7,7 @@ export function Footnote({ icon, text }: { icon: IconName; text: string }) {
   return (
     <View style={styles.footnote}>
       <Icon name={icon} size={16} />
-      <Text variant="secondary" color="textSecondary" style={styles.text}>
+      <Text variant="caption" color="textSecondary" style={styles.text}>
         {text}
       </Text>
     </View>

@@ -38,7 +38,7 @@ export function AccountScreen() {
         <>
           <View style={styles.identity}>
             <Avatar name={account.label} tone={account.color} size={72} />
-            <Text variant="heading" isCentered>
+            <Text variant="heading" isCentered style={styles.address}>
               {account.email}
             </Text>
           </View>
@@ -92,5 +92,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.xl,
   },
+  address: { alignSelf: 'stretch' },
   remove: { marginTop: spacing.xl },
 });

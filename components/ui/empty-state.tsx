@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     padding: spacing.xxl,
   },
-  text: { maxWidth: 320, gap: spacing.sm },
+  text: { width: '100%', maxWidth: 320, gap: spacing.sm },
   action: { minWidth: 140 },
 });
