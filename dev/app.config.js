@@ -2,16 +2,16 @@ const path = require('node:path');
 
 const { getConfig } = require('expo/config');
 
-const { name, slug, scheme, version, userInterfaceStyle } = getConfig(path.dirname(__dirname), {
-  skipPlugins: true,
-}).exp;
-
-module.exports = {
-  name,
-  slug,
-  scheme,
-  version,
-  userInterfaceStyle,
-  platforms: ['ios', 'android', 'web'],
-  web: { favicon: '../assets/splash-icon.png' },
+module.exports = ({ projectRoot }) => {
+  const rootConfig = getConfig(path.dirname(projectRoot), { skipPlugins: true }).exp;
+  const { name, slug, scheme, version, userInterfaceStyle } = rootConfig;
+  return {
+    name,
+    slug,
+    scheme,
+    version,
+    userInterfaceStyle,
+    platforms: ['ios', 'android', 'web'],
+    web: { favicon: '../assets/splash-icon.png' },
+  };
 };

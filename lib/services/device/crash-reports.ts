@@ -18,15 +18,12 @@ export function createCrashReports({ hasFirebase }: { hasFirebase: boolean }): C
   if (!hasFirebase) return { recordError: () => undefined };
 
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- it throws on import in a build without Firebase
-  const {
-    getCrashlytics,
-    recordError,
-  }: CrashlyticsModule = require('@react-native-firebase/crashlytics');
-  const crashlytics = getCrashlytics();
+  const sdk: CrashlyticsModule = require('@react-native-firebase/crashlytics');
+  const crashlytics = sdk.getCrashlytics();
 
   // getCrashlytics() installs a handler that would upload the message of an uncaught error.
   const reportUncaughtError = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error, isFatal) => reportUncaughtError(redactError(error), isFatal));
 
-  return { recordError: (error) => recordError(crashlytics, redactError(error)) };
+  return { recordError: (error) => sdk.recordError(crashlytics, redactError(error)) };
 }
