@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager } from '@tanstack/react-query';
 import { setUpTests } from 'react-native-reanimated';
 
 import { useSheetStore } from '@/components/ui/sheet';
@@ -16,6 +17,9 @@ queryClient.setDefaultOptions({
   queries: { ...queries, gcTime: Infinity },
   mutations: { ...mutations, gcTime: Infinity },
 });
+
+// By default observers are notified on a timer, which fires after a test's act() has ended.
+notifyManager.setScheduler(queueMicrotask);
 
 beforeEach(async () => {
   installFakeServices();
