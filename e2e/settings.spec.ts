@@ -170,3 +170,15 @@ test('a deep link opens Settings with the Inbox behind it', async ({ app, mailbo
 
   await expect(page.getByRole('tab', { name: 'Inbox' })).toBeVisible();
 });
+
+test('a sheet closes when its handle is dragged down', async ({ app, mailbox, page }) => {
+  await app.signIn(mailbox);
+  await pressButtons(page, 'Settings', /^Appearance/);
+
+  await page.getByTestId('DraggableView').hover();
+  await page.mouse.down();
+  await page.mouse.move(195, 840, { steps: 5 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

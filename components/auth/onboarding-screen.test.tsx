@@ -41,10 +41,11 @@ test('a profile that failed to load can be retried', async () => {
   const { routes, server } = await renderOnboarding();
   routes['GET /me'] = failWith(503);
   act(() => useProfileStore.setState({ profile: null }));
-  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  await flushPromises();
   routes['GET /me'] = () => server.profile;
 
-  fireEvent.press(retryButton);
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await flushPromises();
 
-  expect(await screen.findByRole('button', { name: 'Show my mail' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Show my mail' })).toBeOnTheScreen();
 });

@@ -1,7 +1,12 @@
-import { useEffect, useRef, useState, type ComponentRef, type PropsWithChildren } from 'react';
-import { Animated, Easing, Platform, ScrollView, View } from 'react-native';
+import { useEffect, useRef, type ComponentRef, type PropsWithChildren } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
 import RBSheet from 'react-native-raw-bottom-sheet';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
@@ -11,7 +16,8 @@ import { makeStyles } from '@/lib/theme/make-styles';
 import { Text } from './text';
 
 const SLIDE_DISTANCE = 240;
-const SLIDE_DURATION_MS = 240;
+const SLIDE_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
+const DRAG_AREA_HEIGHT = 24;
 /** iOS ignores a modal that is presented while another is still being dismissed. */
 const DISMISSAL_DURATION_MS = Platform.select({ ios: 450, default: 0 });
 
@@ -34,9 +40,9 @@ export function Sheet({ isOpen, ...props }: SheetProps) {
 function OpenSheet({ onClose, title, message, testID, children }: Omit<SheetProps, 'isOpen'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
   const sheetRef = useRef<ComponentRef<typeof RBSheet>>(null);
-  const [offset] = useState(() => new Animated.Value(isMotionReduced ? 0 : -SLIDE_DISTANCE));
+  const offset = useSharedValue(SLIDE_DISTANCE);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   // RBSheet's drag handler keeps the callback from its first render.
   const onCloseRef = useRef(onClose);
@@ -45,22 +51,17 @@ function OpenSheet({ onClose, title, message, testID, children }: Omit<SheetProp
   });
 
   useEffect(() => {
-    const slideIn = Animated.timing(offset, {
-      toValue: 0,
-      duration: SLIDE_DURATION_MS,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: false,
-    });
     function openSheet() {
       sheetRef.current?.open();
-      slideIn.start();
+      offset.set(withTiming(0, SLIDE_TIMING));
     }
     const delayMs =
       useSheetStore.getState().lastClosedAt + DISMISSAL_DURATION_MS - performance.now();
-    const timer = delayMs > 0 ? setTimeout(openSheet, delayMs) : void openSheet();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    if (delayMs > 0) timer = setTimeout(openSheet, delayMs);
+    else openSheet();
     return () => {
       clearTimeout(timer);
-      slideIn.stop();
       useSheetStore.setState({ lastClosedAt: performance.now() });
     };
   }, [offset]);
@@ -80,27 +81,30 @@ function OpenSheet({ onClose, title, message, testID, children }: Omit<SheetProp
       }}
       customStyles={{
         wrapper: styles.scrim,
-        container: [styles.sheet, { bottom: offset }],
-        draggableIcon: styles.handle,
+        container: styles.container,
+        draggableIcon: styles.dragArea,
       }}
     >
-      <ScrollView
-        testID={testID}
-        bounces={false}
-        keyboardShouldPersistTaps="handled"
-        onAccessibilityEscape={onClose}
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-      >
-        {title ? (
-          <View style={styles.heading}>
-            <Text role="heading" variant="title">
-              {title}
-            </Text>
-            {message ? <Text color="textSecondary">{message}</Text> : null}
-          </View>
-        ) : null}
-        {children}
-      </ScrollView>
+      <Animated.View style={[styles.surface, slideStyle]}>
+        <View style={styles.handle} />
+        <ScrollView
+          testID={testID}
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          onAccessibilityEscape={onClose}
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+        >
+          {title ? (
+            <View style={styles.heading}>
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              {message ? <Text color="textSecondary">{message}</Text> : null}
+            </View>
+          ) : null}
+          {children}
+        </ScrollView>
+      </Animated.View>
     </RBSheet>
   );
 }
@@ -108,14 +112,26 @@ function OpenSheet({ onClose, title, message, testID, children }: Omit<SheetProp
 const useStyles = makeStyles(({ colors }) => ({
   scrim: { backgroundColor: colors.scrim },
   // `height` replaces the fixed height that RBSheet would animate.
-  sheet: {
-    height: 'auto',
-    maxHeight: '88%',
+  container: { height: 'auto', maxHeight: '88%', backgroundColor: 'transparent' },
+  dragArea: { height: DRAG_AREA_HEIGHT, margin: 0, opacity: 0 },
+  // Drawn over RBSheet's drag area, and lets touches through to it.
+  surface: {
+    flexShrink: 1,
+    marginTop: -DRAG_AREA_HEIGHT,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
     backgroundColor: colors.surface,
+    pointerEvents: 'box-none',
   },
-  handle: { height: 4, backgroundColor: colors.borderStrong },
+  handle: {
+    width: 36,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: 10,
+    borderRadius: radii.pill,
+    backgroundColor: colors.borderStrong,
+    pointerEvents: 'none',
+  },
   content: { paddingHorizontal: spacing.xl },
   heading: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.lg },
 }));
