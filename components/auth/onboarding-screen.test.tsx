@@ -40,12 +40,11 @@ test('the chosen Done action is saved as onboarding ends', async () => {
 test('a profile that failed to load can be retried', async () => {
   const { routes, server } = await renderOnboarding();
   routes['GET /me'] = failWith(503);
-  act(() => useProfileStore.setState({ profile: null }));
-  await flushPromises();
+  act(() => void useProfileStore.setState({ profile: null }));
+  await screen.findByRole('button', { name: 'Retry' });
   routes['GET /me'] = () => server.profile;
 
   fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
-  await flushPromises();
 
-  expect(screen.getByRole('button', { name: 'Show my mail' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Show my mail' })).toBeOnTheScreen();
 });

@@ -19,7 +19,7 @@ function pressButton(name: string) {
   return act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
-beforeEach(() => useEntitlementStore.setState({ entitlement: FREE_ENTITLEMENT }));
+beforeEach(() => void useEntitlementStore.setState({ entitlement: FREE_ENTITLEMENT }));
 
 test('no purchase is offered while the service lists no plan', async () => {
   await renderPlanScreen();

@@ -43,7 +43,7 @@ type ErrorStateProps = { title?: string; message?: string; onRetry: () => void }
 /** A failed load. While the phone is offline it says so instead of `title` and `message`. */
 export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
   const { t } = useTranslation();
-  const action = { label: t('retry'), onPress: () => onRetry() };
+  const action = { label: t('retry'), onPress: () => void onRetry() };
 
   if (!useIsOnline()) {
     return (

@@ -114,14 +114,14 @@ const useStyles = makeStyles(({ colors }) => ({
   // `height` replaces the fixed height that RBSheet would animate.
   container: { height: 'auto', maxHeight: '88%', backgroundColor: 'transparent' },
   dragArea: { height: DRAG_AREA_HEIGHT, margin: 0, opacity: 0 },
-  // Drawn over RBSheet's drag area, and lets touches through to it.
+  // Extends under RBSheet's invisible drag area, which must stay on top to receive touches.
   surface: {
+    zIndex: -1,
     flexShrink: 1,
     marginTop: -DRAG_AREA_HEIGHT,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
     backgroundColor: colors.surface,
-    pointerEvents: 'box-none',
   },
   handle: {
     width: 36,
@@ -130,7 +130,6 @@ const useStyles = makeStyles(({ colors }) => ({
     marginVertical: 10,
     borderRadius: radii.pill,
     backgroundColor: colors.borderStrong,
-    pointerEvents: 'none',
   },
   content: { paddingHorizontal: spacing.xl },
   heading: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.lg },
