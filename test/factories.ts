@@ -39,6 +39,8 @@ export function buildCard(overrides: Partial<Card> = {}): Card {
     attachment_names: [],
     has_written_to_sender: false,
     can_unsubscribe: false,
+    plans: [],
+    has_malformed_invite: false,
     reply: {
       from_address: 'sam@harbor.example',
       to: [{ address: `sender${cardCount}@example.com`, name: `Sender ${cardCount}` }],

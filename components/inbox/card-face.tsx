@@ -5,6 +5,7 @@ import { Pressable, View, type AccessibilityActionEvent } from 'react-native';
 import { describeReason, describeThread, getSubject } from '@/components/mail/card-text';
 import { useCardActions } from '@/components/mail/use-card-actions';
 import { LoginCodePanel } from '@/components/notifications/login-code-panel';
+import { CardPlans } from '@/components/plans/card-plans';
 import { Avatar } from '@/components/ui/avatar';
 import { Text } from '@/components/ui/text';
 import { radii, spacing } from '@/constants/theme';
@@ -106,6 +107,7 @@ export const CardFace = memo(function CardFace({ card, acceptsPress }: CardFaceP
           )}
         </View>
         {card.login_code && <LoginCodePanel loginCode={card.login_code} />}
+        <CardPlans plans={card.plans} isCompact={isCompact} acceptsPress={acceptsPress} />
         {card.preview !== card.summary && <Text color="textSecondary">{card.preview}</Text>}
       </FadedContent>
       {!isCompact && <AttachmentBadges names={card.attachment_names} />}

@@ -125,7 +125,7 @@ const useStyles = makeStyles(({ colors }) => ({
     marginBottom: spacing.xxl,
     marginHorizontal: sizes.screenMargin,
   },
-  compactBar: { minHeight: 66, marginTop: spacing.xs, marginBottom: spacing.lg },
+  compactBar: { minHeight: 66, marginTop: 0, marginBottom: 22 },
   bundleBar: { alignItems: 'center', gap: 10 },
   button: { flex: 1, alignItems: 'center', gap: spacing.xs },
   circle: {

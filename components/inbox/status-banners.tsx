@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useLinkAccount } from '@/components/auth/use-link-account';
+import { DraftsBanner } from '@/components/compose/drafts-banner';
 import { Banner } from '@/components/ui/banner';
 import { sizes, spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -11,6 +12,7 @@ import { ignoreApiError } from '@/lib/api/client';
 import { refreshCards, useCardsStore } from '@/lib/stores/cards-store';
 import { useAccounts } from '@/lib/stores/profile-store';
 import { useSyncStates } from '@/lib/stores/sync-states';
+import { useViewStore } from '@/lib/stores/view-store';
 
 /** Shows the first expired account; the next one follows once that is reconnected. */
 function ReconnectBanner() {
@@ -63,10 +65,12 @@ function QueueBanner() {
 }
 
 export const StatusBanners = memo(function StatusBanners() {
+  const isList = useViewStore((state) => state.mode === 'list');
   return (
     <>
       <ReconnectBanner />
       <QueueBanner />
+      <DraftsBanner includesSaved={isList} style={styles.banner} />
     </>
   );
 });

@@ -35,7 +35,11 @@ function getListedKind(kind: string): ListedKind {
   return kind in APPEARANCES ? (kind as ListedKind) : 'other';
 }
 
-type RowButtonProps = { name: 'undo' | 'retry' | 'discard'; subject: string; onPress: () => void };
+type RowButtonProps = {
+  name: 'undo' | 'cancel' | 'retry' | 'discard';
+  subject: string;
+  onPress: () => void;
+};
 
 function RowButton({ name, subject, onPress }: RowButtonProps) {
   const { t } = useTranslation(['todos', 'common']);
@@ -103,7 +107,13 @@ export function PendingActionRow({ action, syncState }: PendingActionRowProps) {
           </Text>
           {syncState && <SyncBadge syncState={syncState} />}
         </View>
-        {!wasAttempted && <RowButton name="undo" subject={label} onPress={() => undoAction(id)} />}
+        {!wasAttempted && (
+          <RowButton
+            name={action.kind === 'undo' ? 'cancel' : 'undo'}
+            subject={label}
+            onPress={() => undoAction(id)}
+          />
+        )}
       </View>
       {canRetry && (
         <View style={styles.buttons}>
