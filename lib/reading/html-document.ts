@@ -30,10 +30,10 @@ body { font: ${typography.body.fontSize}px/1.4 -apple-system, system-ui, Roboto,
 /* Android scales text through the view's textZoom; only iOS has this property. */
 @supports (-webkit-touch-callout: none) { body { -webkit-text-size-adjust: ${Math.round(fontScale * 100)}% !important; } }
 topcard-body { display: block; overflow-x: auto; overflow-y: hidden; }
-a { color: ${colors.link}; overflow-wrap: anywhere; }
+a { color: ${colors.link}; }
 table, div { max-width: 100%; box-sizing: border-box; }
 img { max-width: 100% !important; height: auto; object-fit: contain; }
-.topcard-image:not(:empty) { display: inline-block; overflow-wrap: anywhere; margin: 4px 0; padding: 3px 8px; border-radius: 6px; font: 12px/16px system-ui, sans-serif; color: ${colors.textSecondary}; background: ${colors.surfaceMuted}; }
+.topcard-image:not(:empty) { display: inline-block; margin: 4px 0; padding: 3px 8px; border-radius: 6px; font: 12px/16px system-ui, sans-serif; color: ${colors.textSecondary}; background: ${colors.surfaceMuted}; }
 pre { white-space: pre-wrap; }
 blockquote { margin: 8px 0; margin-inline-start: 2px; padding-inline-start: 10px; border-inline-start: 2px solid ${colors.borderStrong}; }`;
 }

@@ -113,5 +113,9 @@ def test_newsletter_keeps_its_colours_and_responsive_rules():
     )
 
 
+def test_noscript_content_is_shown_as_markup():
+    assert "<b>Hi</b>" in sanitize_html("<p><noscript><b>Hi</b></noscript></p>")
+
+
 def test_fixed_width_becomes_a_maximum():
     assert 'style="width:100%;max-width:600px"' in sanitize_html('<table width="600"></table>')

@@ -8,6 +8,7 @@ from bs4 import Tag
 from topcard.mime.display.css import MAX_FIXED_WIDTH_PIXELS
 
 _PIXEL_COUNT = re.compile(r"(\d{1,5})(?:px)?")
+_LONG_WORD = re.compile(r"\S{25}")
 _MIN_COLUMN_CHARACTERS = 250
 """A cell with this much text is a column of the page, not a value in a data table."""
 _MAX_INSPECTED_NODES = 200
@@ -19,6 +20,12 @@ def make_width_fluid(table: Tag) -> None:
     if width is not None and width > MAX_FIXED_WIDTH_PIXELS:
         del table["width"]
         prepend_style(table, f"width:{width}px")
+
+
+def allow_breaks_in_long_link(link: Tag) -> None:
+    """Let a spelled-out URL wrap. On short links the same rule would break words into letters."""
+    if _LONG_WORD.search(link.string or ""):
+        prepend_style(link, "overflow-wrap:anywhere")
 
 
 def stack_page_columns(document: Tag) -> None:

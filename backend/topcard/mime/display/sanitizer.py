@@ -7,7 +7,12 @@ from bs4 import BeautifulSoup, Tag
 
 from topcard.mime.display.css import sanitize_declarations, sanitize_style_sheet
 from topcard.mime.display.images import ImageResolver
-from topcard.mime.display.layout import make_width_fluid, prepend_style, read_pixel_count
+from topcard.mime.display.layout import (
+    allow_breaks_in_long_link,
+    make_width_fluid,
+    prepend_style,
+    read_pixel_count,
+)
 
 _LINK_URL = re.compile(r"(?:https?://|mailto:|tel:)", re.IGNORECASE)
 
@@ -41,9 +46,13 @@ def parse_document(html: str) -> BeautifulSoup:
     """Parse `html`, without tracking pixels and with fluid tables."""
     # The prefix keeps Beautiful Soup from taking a short body for a URL or an XML document.
     document = BeautifulSoup(f"<html>{html}", "lxml", multi_valued_attributes=None)
-    for tag in document.find_all(["body", "img", "table"]):
-        if tag.name == "body":
+    for tag in document.find_all(["a", "body", "img", "noscript", "table"]):
+        if tag.name == "a":
+            allow_breaks_in_long_link(tag)
+        elif tag.name == "body":
             _convert_body(tag)
+        elif tag.name == "noscript":
+            tag.name = "span"  # nh3 parses as if scripts ran, and would show its markup as text.
         elif tag.name == "table":
             make_width_fluid(tag)
         elif _is_tracking_pixel(tag):
