@@ -1,5 +1,5 @@
 import type { MessageBody, Thread, ThreadMessage } from '@/lib/api/threads';
-import type { Schemas } from '@/lib/api/types';
+import type { Card, Schemas } from '@/lib/api/types';
 
 import { buildCard } from './factories';
 import { TEST_NOW } from './fake-clock';
@@ -52,4 +52,12 @@ export function buildThread({
     is_complete: true,
     ...overrides,
   };
+}
+
+export function getThreadRoute(card: Card): string {
+  return `GET /accounts/${card.account_id}/threads/${card.thread_id}`;
+}
+
+export function getBodyRoute(card: Card, messageId = card.message_id): string {
+  return `GET /accounts/${card.account_id}/messages/${messageId}/body`;
 }

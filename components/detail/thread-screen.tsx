@@ -5,12 +5,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { recordOpen } from '@/components/mail/card-commands';
 import { LoginCodePanel } from '@/components/notifications/login-code-panel';
+import { Banner } from '@/components/ui/banner';
 import { EmptyState, ErrorState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { Panel } from '@/components/ui/panel';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
 import { spacing } from '@/constants/theme';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { ApiError } from '@/lib/api/client';
 import type { Card } from '@/lib/api/types';
 import { useDisplayedCard, useStoredCard } from '@/lib/stores/displayed-cards';
@@ -37,6 +39,7 @@ function ThreadView({ accountId, threadId }: { accountId: string; threadId: stri
   const { t } = useTranslation('detail');
   const navigation = useNavigation();
   const { data: thread, error, isFetching, refetch } = useThread(accountId, threadId);
+  const isOnline = useIsOnline();
   const storedCard = useStoredCard(accountId, threadId);
   const card = useDisplayedCard(thread?.card) ?? storedCard;
   useOpenRecord(card);
@@ -68,6 +71,7 @@ function ThreadView({ accountId, threadId }: { accountId: string; threadId: stri
     );
   }
 
+  const isOutdated = thread && (!thread.is_complete || thread.card.message_id !== card.message_id);
   // Done applies up to the displayed message, which is older than the card's in a stale thread.
   const displayedCard = thread ? { ...card, message_id: thread.card.message_id } : card;
   return (
@@ -85,6 +89,7 @@ function ThreadView({ accountId, threadId }: { accountId: string; threadId: stri
       footer={<ThreadFooter card={displayedCard} thread={thread} onLeave={leaveScreen} />}
     >
       <ThreadHeading card={card} />
+      {isOutdated && !isOnline && <Banner icon="cloud-off" message={t('outdated')} />}
       {thread?.has_summary && <ThreadSummary thread={thread} />}
       {card.login_code && <LoginCodePanel loginCode={card.login_code} />}
       {thread ? (
