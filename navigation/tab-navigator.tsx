@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { InboxScreen } from '@/components/inbox/inbox-screen';
+import { PlansScreen } from '@/components/plans/plans-screen';
 import { TodosScreen } from '@/components/todos/todos-screen';
 
 import { TabBar } from './tab-bar';
@@ -13,6 +14,7 @@ export function TabNavigator() {
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Inbox" component={InboxScreen} />
       <Tab.Screen name="Todos" component={TodosScreen} />
+      <Tab.Screen name="Plans" component={PlansScreen} />
     </Tab.Navigator>
   );
 }

@@ -11,6 +11,7 @@ import { useErrorBoundary } from 'react-error-boundary';
 import { AppState } from 'react-native';
 
 import { startNotifications } from '@/lib/notifications/start';
+import { startPlanUpdates } from '@/lib/plans/plans-store';
 import { queryClient } from '@/lib/query-client';
 import { startThreadPrefetch } from '@/lib/reading/thread-prefetch';
 import { useServices } from '@/lib/services/context';
@@ -68,6 +69,7 @@ export function useAppStartup(): boolean {
       startAppData(),
       startNotifications(),
       startThreadPrefetch(),
+      startPlanUpdates(),
       startQueryRefetching(network),
     ];
     return () => stopFunctions.forEach((stop) => stop());
