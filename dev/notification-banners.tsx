@@ -96,7 +96,7 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceRaised,
     boxShadow: shadows.floating,
   },
   header: { flexDirection: 'row', alignItems: 'flex-start', paddingEnd: spacing.xs },

@@ -1,39 +1,32 @@
-import { AppState, type AppStateStatus } from 'react-native';
-
-import { apiClient } from '@/lib/api/client';
 import type { NotificationList } from '@/lib/api/notifications';
 import type { Card, Preferences } from '@/lib/api/types';
 import { useNotificationStore } from '@/lib/notifications/notification-store';
 import type { NotificationPayload } from '@/lib/services/notifications';
 import { useCardsStore } from '@/lib/stores/cards-store';
-import { useProfileStore } from '@/lib/stores/profile-store';
-import { useSessionStore } from '@/lib/stores/session-store';
 import { restoreAppData } from '@/lib/stores/start';
-import { clearUserData } from '@/lib/stores/user-store';
 import { getThreadKey } from '@/lib/triage/cards';
 
+import { startSignedInApp } from './app-data';
 import { buildProfile } from './factories';
 import { getFakeServices } from './fake-services';
 
-/** Leaves a signed-in user with the permission granted. Offline, so queued actions stay queued. */
+let app: Awaited<ReturnType<typeof startSignedInApp>>;
+
+/** Starts the real stores for a user who has granted the permission and has no notifications. */
 export async function signInWithNotifications(preferences: Partial<Preferences> = {}) {
   await restoreAppData();
-  await clearUserData();
-  const { network, notifier } = getFakeServices();
-  network.setOnline(false);
-  useProfileStore.setState({ profile: buildProfile({ preferences }) });
-  useSessionStore.setState({ status: 'signed_in', token: 'token' });
-  useNotificationStore.setState({ permission: await notifier.requestPermission() });
-  AppState.currentState = 'active';
+  app = await startSignedInApp([], buildProfile({ preferences }));
   setServerNotifications([]);
+  const permission = await getFakeServices().notifier.requestPermission();
+  useNotificationStore.setState({ permission });
 }
 
 export function setServerNotifications(
   notifications: NotificationPayload[],
   withdrawnIds: string[] = [],
 ): void {
-  const data: NotificationList = { notifications, withdrawn_ids: withdrawnIds };
-  jest.spyOn(apiClient, 'get').mockResolvedValue({ data });
+  const list: NotificationList = { notifications, withdrawn_ids: withdrawnIds };
+  app.routes['GET /notifications'] = () => list;
 }
 
 export function setStoredCards(cards: Card[]): void {
@@ -42,17 +35,4 @@ export function setStoredCards(cards: Card[]): void {
 
 export function getDisplayedPayloads(): NotificationPayload[] {
   return getFakeServices().notifier.useDisplayed.getState().payloads;
-}
-
-/** Replaces AppState's listeners, and returns a function that changes the state. */
-export function controlAppState(): (state: AppStateStatus) => void {
-  const listeners = new Set<(state: AppStateStatus) => void>();
-  jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
-    listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
-  });
-  return (state) => {
-    AppState.currentState = state;
-    [...listeners].forEach((listener) => listener(state));
-  };
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
@@ -11,6 +11,10 @@ import { copyLoginCode } from '@/lib/notifications/copy-login-code';
 
 const COUNTDOWN_INTERVAL_MS = 1000;
 const LONG_CODE_LENGTH = 7;
+const NARROW_SCREEN_WIDTH = 360;
+
+/** A narrow screen and a long code each select the next smaller size, to keep Copy on the line. */
+const CODE_VARIANTS = ['headline', 'display', 'title'] as const;
 
 type LoginCodePanelProps = Pick<ViewProps, 'style'> & {
   loginCode: { code: string; expires_at: string };
@@ -20,6 +24,7 @@ type LoginCodePanelProps = Pick<ViewProps, 'style'> & {
 export function LoginCodePanel({ loginCode, style }: LoginCodePanelProps) {
   const { t } = useTranslation('notifications');
   const now = useNow(COUNTDOWN_INTERVAL_MS);
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   const remainingMs = Date.parse(loginCode.expires_at) - now.getTime();
   if (remainingMs <= 0) return null;
 
@@ -28,7 +33,7 @@ export function LoginCodePanel({ loginCode, style }: LoginCodePanelProps) {
     <Panel tone="primary" style={[styles.panel, style]}>
       <View style={styles.row}>
         <Text
-          variant={code.length < LONG_CODE_LENGTH ? 'headline' : 'display'}
+          variant={CODE_VARIANTS[Number(isNarrow) + Number(code.length >= LONG_CODE_LENGTH)]}
           aria-label={t('code.spoken', { digits: [...code].join(' ') })}
           style={styles.code}
         >
@@ -36,7 +41,7 @@ export function LoginCodePanel({ loginCode, style }: LoginCodePanelProps) {
         </Text>
         <Button
           label={t('code.copy')}
-          icon="content-copy"
+          icon={isNarrow ? undefined : 'content-copy'}
           isCompact
           onPress={() => copyLoginCode(code)}
         />

@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
 
 import type { NotificationPayload } from '@/lib/services/notifications';
+import { readStoredText } from '@/test/app-data';
 import { TEST_NOW } from '@/test/fake-clock';
 import { getFakeServices } from '@/test/fake-services';
 import { buildCodePayload, buildMailPayload } from '@/test/notification-factories';
@@ -85,7 +85,7 @@ test('an expired login code is not shown', async () => {
 test('the stored record has no login code', async () => {
   await receiveNotifications(codePayload);
 
-  const stored = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  const stored = await readStoredText();
 
   expect(stored).toContain(codePayload.id);
   expect(stored).not.toContain('482913');

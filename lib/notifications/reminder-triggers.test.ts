@@ -1,5 +1,6 @@
 import type { Card } from '@/lib/api/types';
-import { buildCard } from '@/test/factories';
+import { useProfileStore } from '@/lib/stores/profile-store';
+import { buildCard, buildProfile } from '@/test/factories';
 import { TEST_NOW } from '@/test/fake-clock';
 import { getFakeServices } from '@/test/fake-services';
 import { buildMailPayload } from '@/test/notification-factories';
@@ -120,7 +121,7 @@ test.each([
   ['codes_only', 1],
   ['off', 0],
 ] as const)('level %s schedules %d of a Todo and a Later', async (level, expectedCount) => {
-  await signInWithNotifications({ notify_level: level });
+  useProfileStore.setState({ profile: buildProfile({ preferences: { notify_level: level } }) });
 
   expect(await scheduleCards(buildTodoCard(), buildLaterCard(2))).toHaveLength(expectedCount);
 });

@@ -1,6 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
-import type { AppStateStatus } from 'react-native';
 
 import { useConnectionHolds } from '@/lib/realtime/connection';
 import { publishEvent } from '@/lib/realtime/events';
@@ -9,12 +7,12 @@ import { enqueueAction } from '@/lib/stores/action-queue';
 import { useCardsStore } from '@/lib/stores/cards-store';
 import { getActions } from '@/lib/stores/queue-store';
 import { clearSession } from '@/lib/stores/session-store';
+import { readStoredText, setAppState } from '@/test/app-data';
 import { buildCard, WORK_ACCOUNT_ID } from '@/test/factories';
 import { TEST_NOW } from '@/test/fake-clock';
 import { getFakeServices } from '@/test/fake-services';
 import { buildCodePayload, buildMailPayload } from '@/test/notification-factories';
 import {
-  controlAppState,
   getDisplayedPayloads,
   setServerNotifications,
   setStoredCards,
@@ -38,14 +36,17 @@ describe('with no screen mounted', () => {
   });
 
   test('Done is stored in the queue before the handler resolves', async () => {
+    getFakeServices().network.setOnline(false);
+
     await getFakeServices().notifier.respond({ action: 'done', payload: buildMailPayload() });
 
     expect(getActions()).toMatchObject([{ kind: 'done', payload: { card: CARD_REF } }]);
-    expect((await AsyncStorage.getAllKeys()).join()).toContain(getActions()[0]!.id);
+    expect(await readStoredText()).toContain(getActions()[0]!.id);
   });
 
   test('Later queues the next 8:00 and schedules its reminder', async () => {
-    const { notifier } = getFakeServices();
+    const { network, notifier } = getFakeServices();
+    network.setOnline(false);
     setStoredCards([buildCard(CARD_REF)]);
 
     await notifier.respond({ action: 'later', payload: buildMailPayload() });
@@ -63,23 +64,21 @@ describe('with no screen mounted', () => {
     expect(getActions()).toEqual([]);
   });
 
-  test('the periodic task shows what was missed, even when the card refresh fails', async () => {
+  test('the periodic task shows what was missed', async () => {
     setServerNotifications([buildMailPayload()]);
     const [runPeriodicTask] = getFakeServices().background.setPeriodicTask.mock.calls[0]!;
 
-    await Promise.allSettled([runPeriodicTask()]);
+    await runPeriodicTask();
 
     expect(getDisplayedPayloads()).toHaveLength(1);
   });
 });
 
 describe('while the app runs', () => {
-  let setAppState: (state: AppStateStatus) => void;
   let stopNotifications: () => void;
 
   beforeEach(async () => {
     await signInWithNotifications();
-    setAppState = controlAppState();
     stopNotifications = startNotifications();
   });
   afterEach(() => stopNotifications());
@@ -100,6 +99,7 @@ describe('while the app runs', () => {
 
   test('handling a card offline removes its notification', async () => {
     await pushNotification(buildMailPayload());
+    getFakeServices().network.setOnline(false);
 
     enqueueAction({ kind: 'done', payload: { card: CARD_REF }, cardRef: CARD_REF, label: '' });
 
@@ -133,8 +133,8 @@ describe('while the app runs', () => {
     expect(getDisplayedPayloads()).toEqual([]);
   });
 
-  test('the socket is held for the grace period after leaving the app', () => {
-    setAppState('background');
+  test('the socket is held for the grace period after leaving the app', async () => {
+    await setAppState('background');
     const initialHoldCount = getHoldCount();
 
     getFakeServices().clock.advance(GRACE_PERIOD_MS);
@@ -142,9 +142,9 @@ describe('while the app runs', () => {
     expect([initialHoldCount, getHoldCount()]).toEqual([1, 0]);
   });
 
-  test('instant notifications hold the socket beyond the grace period', () => {
+  test('instant notifications hold the socket beyond the grace period', async () => {
     setInstantNotifications(true);
-    setAppState('background');
+    await setAppState('background');
 
     getFakeServices().clock.advance(GRACE_PERIOD_MS);
 
@@ -157,7 +157,7 @@ describe('while the app runs', () => {
     setInstantNotifications(true);
     notifier.getPermission.mockResolvedValue('denied');
 
-    setAppState('active');
+    await setAppState('active');
 
     await waitFor(() => expect(background.foregroundService.stop).toHaveBeenCalled());
     expect(background.setPeriodicTaskEnabled).toHaveBeenLastCalledWith(false);

@@ -4,12 +4,12 @@ from test.fakes.google.message import StoredMessage
 from test.support.user import Json, SignedInUser
 
 LOGIN_CODE = "482913"
-CODE_EMAIL = {
+CODE_EMAIL: Json = {
     "sender": "Acme Security <no-reply@acme.example>",
     "subject": f"{LOGIN_CODE} is your sign-in code",
     "text": f"Your verification code is {LOGIN_CODE}. It expires in 10 minutes.",
 }
-REQUEST_EMAIL = {
+REQUEST_EMAIL: Json = {
     "labels": {"INBOX", "UNREAD", "IMPORTANT"},
     "subject": "Budget",
     "text": "Hi Alex,\n\nCould you approve the budget by Thursday?\n\nThanks,\nMaya",

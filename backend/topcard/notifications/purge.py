@@ -17,6 +17,7 @@ from topcard.todos.models import Todo
 from topcard.triage.cards import LOGIN_CODE_LIFETIME
 
 EXPIRED_CODE_MODEL_SCORE = 0.2
+EXPIRED_CODE_SUMMARY = "This login code has expired, so it was removed."
 
 _MESSAGE_COLUMN_NAMES = ("subject", "snippet", "summary", "preview", "proposed_due_phrase")
 _BODY_COLUMN_NAMES = ("text", "new_text", "html")
@@ -32,6 +33,7 @@ def purge_code_if_expired(
     message.login_code = None
     message.model_score = min(message.model_score, EXPIRED_CODE_MODEL_SCORE)
     message.reason = RankReason.AUTOMATED
+    message.summary = EXPIRED_CODE_SUMMARY
 
     # Other messages of the thread can quote the code.
     for thread_message in list_thread_messages(session, account.id, message.thread_id):

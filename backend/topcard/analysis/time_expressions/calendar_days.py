@@ -5,7 +5,7 @@ from collections.abc import Callable
 from datetime import date, timedelta
 
 from dateutil.easter import easter
-from dateutil.relativedelta import TH, relativedelta, weekdays
+from dateutil.relativedelta import TH, relativedelta, weekday
 
 from topcard.analysis.time_expressions.rules import DayRule, Reference, build_date, is_preceded_by
 from topcard.analysis.time_expressions.types import DayKind
@@ -121,11 +121,11 @@ def _resolve_month_end(match: re.Match[str], reference: Reference) -> date | Non
 
 
 def _resolve_nth_weekday(match: re.Match[str], reference: Reference) -> date | None:
-    weekday = weekdays[parse_weekday(match["weekday"])]
+    weekday_index = parse_weekday(match["weekday"])
     if match["position"].lower() == "last":
-        shift = relativedelta(day=31, weekday=weekday(-1))
+        shift = relativedelta(day=31, weekday=weekday(weekday_index, -1))
     else:
-        shift = relativedelta(weekday=weekday(parse_number(match["position"])))
+        shift = relativedelta(weekday=weekday(weekday_index, parse_number(match["position"])))
     return _resolve_in_month(match, reference.today, lambda first: first + shift)
 
 
@@ -140,8 +140,8 @@ def _resolve_day_number(match: re.Match[str], reference: Reference) -> date | No
     months = (today + relativedelta(months=offset) for offset in (0, 1, 2, -1))
     days = [day for month in months if (day := build_date(month.year, month.month, day_number))]
     if match["weekday"]:
-        weekday = parse_weekday(match["weekday"])
-        return max((day for day in days if day.weekday() == weekday), default=None)
+        weekday_index = parse_weekday(match["weekday"])
+        return max((day for day in days if day.weekday() == weekday_index), default=None)
     return next((day for day in days if day >= today), None)
 
 
