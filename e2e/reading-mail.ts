@@ -62,7 +62,7 @@ export function buildNewsletterHtml(storyCount: number): string {
 
 /** Opens the email from the Stack, where it must be the top card. */
 export async function openTopCard(page: Page, subject: string): Promise<void> {
-  await page.getByText(subject, { exact: true }).first().click();
+  await page.getByTestId('top-card').getByText(subject, { exact: true }).click();
   await expect(page.getByTestId('thread-screen')).toBeVisible();
 }
 

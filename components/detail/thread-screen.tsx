@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { recordOpen } from '@/components/mail/card-commands';
 import { LoginCodePanel } from '@/components/notifications/login-code-panel';
+import { ThreadPlans } from '@/components/plans/thread-plans';
 import { Banner } from '@/components/ui/banner';
 import { EmptyState, ErrorState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
@@ -92,6 +93,7 @@ function ThreadView({ accountId, threadId }: { accountId: string; threadId: stri
       {isOutdated && !isOnline && <Banner icon="cloud-off" message={t('outdated')} />}
       {thread?.has_summary && <ThreadSummary thread={thread} />}
       {card.login_code && <LoginCodePanel loginCode={card.login_code} />}
+      <ThreadPlans card={card} />
       {thread ? (
         <MessageList accountId={accountId} messages={thread.messages} />
       ) : (

@@ -54,6 +54,16 @@ test('long content and attachments', async ({ app, mailbox, page }) => {
   await captureScreenshots(page, 'detail/attachments');
 });
 
+for (const kind of ['invite', 'login_code']) {
+  test(`an email of kind ${kind}`, async ({ app, mailbox, page }) => {
+    await app.signIn(mailbox);
+    const message = await mailbox.deliverSample(kind);
+    await openTopCard(page, message.subject);
+    await expect(page.getByTestId('message')).toBeVisible();
+    await captureScreenshots(page, `detail/${kind.replace('_', '-')}`);
+  });
+}
+
 test('loading and offline', async ({ app, mailbox, page }) => {
   const message = await mailbox.deliver(buildRequestEmail());
   let confirmOffline = () => {};
