@@ -2,7 +2,9 @@ import type { Page } from '@playwright/test';
 
 import type { Card, Schemas, ThreadRef } from '@/lib/api/types';
 
-import { buildRequestEmail, type App, type Mailbox } from '../support';
+import type { App } from './app';
+import { buildRequestEmail } from './emails';
+import type { Mailbox } from './mailbox';
 
 const LIST_PAGE_SIZE = 100;
 const HEADERS = { 'Access-Control-Allow-Origin': '*' };
