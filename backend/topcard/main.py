@@ -5,7 +5,6 @@ import logging
 import sys
 from typing import Self
 
-import uvicorn
 from fastapi import FastAPI
 from pydantic import Field, HttpUrl, SecretStr, ValidationError, model_validator
 from sqlalchemy.orm import Session
@@ -22,10 +21,7 @@ from topcard.database import create_database_engine
 from topcard.google.provider import GoogleApiProvider
 from topcard.logs import configure_logging
 from topcard.migrations import upgrade_database
-
-SHUTDOWN_TIMEOUT_SECONDS = 20
-# The app sends one frame, which holds its token.
-MAX_SOCKET_FRAME_BYTES = 4096
+from topcard.serving import serve_app
 
 logger = logging.getLogger("topcard.main")
 
@@ -80,17 +76,7 @@ def _load_config() -> ProductionConfig:
 
 def _serve_api(config: ProductionConfig) -> None:
     upgrade_database(config.database_url)
-    uvicorn.run(
-        create_production_app(config),
-        host=config.host,
-        port=config.port,
-        log_config=None,
-        # Uvicorn's access log has query strings, which hold OAuth codes and search text.
-        access_log=False,
-        server_header=False,
-        ws_max_size=MAX_SOCKET_FRAME_BYTES,
-        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
-    )
+    serve_app(create_production_app(config), config.host, config.port)
 
 
 def _rotate_token_key(config: ProductionConfig) -> None:

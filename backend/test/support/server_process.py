@@ -11,7 +11,6 @@ from datetime import timedelta
 from pathlib import Path
 
 import httpx
-import uvicorn
 from websockets.sync.client import ClientConnection, connect
 
 from test.fakes.clock import OffsetClock
@@ -23,6 +22,7 @@ from topcard.app import create_app
 from topcard.context import AppContext
 from topcard.database import create_database_engine
 from topcard.logs import configure_logging
+from topcard.serving import serve_app
 
 _SETTINGS_VARIABLE = "TOPCARD_TEST_SETTINGS"
 
@@ -89,7 +89,7 @@ def main() -> None:
     config = build_config(**settings["config"], is_scheduler_enabled=True)
     configure_logging()
     app = create_app(config, build_services(google))
-    uvicorn.run(app, port=settings["port"], log_config=None, access_log=False)
+    serve_app(app, "127.0.0.1", settings["port"])
 
 
 if __name__ == "__main__":

@@ -38,3 +38,9 @@ def lock_account(session: Session, account_id: UUID) -> Account:
     if account is None:
         raise NotFoundError(f"Account {account_id} does not exist.")
     return account
+
+
+def lock_user_account(session: Session, user_id: UUID, account_id: UUID) -> Account:
+    """`lock_account` with the ownership check of `get_user_account`."""
+    account = lock_account(session, account_id)
+    return get_user_account(session, user_id, account.id)

@@ -28,17 +28,17 @@ def lock_action(
 
     A caller that needs account locks takes them first.
     """
-    session.execute(
-        insert(ActionRecord)
-        .values(
-            user_id=user_id,
-            id=action_id,
-            kind=kind,
-            status=ActionStatus.STARTED,
-            created_at=now,
-            account_id=account_id,
-            thread_id=thread_id,
-        )
-        .on_conflict_do_nothing()
+    statement = insert(ActionRecord).values(
+        user_id=user_id,
+        id=action_id,
+        kind=kind,
+        status=ActionStatus.STARTED,
+        created_at=now,
+        account_id=account_id,
+        thread_id=thread_id,
     )
-    return session.get_one(ActionRecord, (user_id, action_id), with_for_update=True)
+    # The update changes nothing; it locks and returns a row that exists already.
+    statement = statement.on_conflict_do_update(
+        index_elements=[ActionRecord.user_id, ActionRecord.id], set_={"id": statement.excluded.id}
+    )
+    return session.scalars(statement.returning(ActionRecord)).one()

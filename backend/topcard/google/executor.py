@@ -62,6 +62,7 @@ class ApiExecutor:
         keys: Sequence[str],
         build_request: Callable[[str], ApiRequest],
         units_per_request: int,
+        reserved_units: int = 0,
     ) -> BatchResult:
         """Send one idempotent request per key, and retry only the parts that fail transiently.
 
@@ -76,7 +77,9 @@ class ApiExecutor:
                 attempted_keys = pending_keys.copy()
                 while pending_keys:
                     batch_size = min(len(pending_keys), MAX_BATCH_SIZE)
-                    batch_size = self.budget.acquire_calls(batch_size, units_per_request)
+                    batch_size = self.budget.acquire_calls(
+                        batch_size, units_per_request, reserved_units
+                    )
                     self._send_batch(service, pending_keys[:batch_size], build_request, result)
                     del pending_keys[:batch_size]
                 delay = next(retry_delays, 0)

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Collection, Sequence
+from contextlib import suppress
 
 from topcard.google import errors, gmail_responses
 from topcard.google.endpoints import ApiRequest, GoogleEndpoints, JsonObject, build_api_service
@@ -17,6 +18,7 @@ from topcard.google.interfaces import (
     MessageReference,
     SendAsAlias,
 )
+from topcard.google.quota import ACTION_RESERVED_UNITS
 from topcard.google.upload import build_send_request
 
 SETTINGS_READ_UNITS = 1
@@ -121,7 +123,11 @@ class GmailApiClient:
             return self._api.messages.get(userId="me", id=message_id, format=message_format.value)
 
         result = self._executor.execute_batch(
-            self._api.service, message_ids, build_request, MESSAGE_QUOTA_UNITS[message_format]
+            self._api.service,
+            message_ids,
+            build_request,
+            MESSAGE_QUOTA_UNITS[message_format],
+            ACTION_RESERVED_UNITS,
         )
         batch = MessageBatch(messages=[], missing_ids=[], failed_ids=[])
         for message_id in dict.fromkeys(message_ids):
@@ -164,6 +170,10 @@ class GmailApiClient:
         def build_request(message_id: str) -> ApiRequest:
             return self._api.messages.modify(userId="me", id=message_id, body=change)
 
+        if len(message_ids) == 1:
+            with suppress(errors.NotFoundError):
+                self._executor.execute_request(build_request(message_ids[0]), MODIFY_UNITS)
+            return
         result = self._executor.execute_batch(
             self._api.service, message_ids, build_request, MODIFY_UNITS
         )

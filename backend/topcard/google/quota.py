@@ -10,6 +10,8 @@ from topcard.google.errors import TransientError
 DEFAULT_UNITS_PER_MINUTE = 6000
 RESERVED_UNITS = 900
 """Withheld from background work, for new arrivals and the user's own actions."""
+ACTION_RESERVED_UNITS = 300
+"""The part of the reserve that no message read may spend, so that reading never blocks a swipe."""
 WINDOW_SECONDS = 60
 MAX_WAIT_SECONDS = 2
 
@@ -30,24 +32,26 @@ class QuotaBudget:
             self._release_expired_charges()
             return max(0, self._available_units - RESERVED_UNITS)
 
-    def acquire_calls(self, call_count: int, units_per_call: int) -> int:
+    def acquire_calls(self, call_count: int, units_per_call: int, reserved_units: int = 0) -> int:
         """Charge for up to `call_count` calls and return how many were granted, at least 1.
 
-        Raises `TransientError` when no call is affordable within `MAX_WAIT_SECONDS`.
+        Leaves `reserved_units` unspent. Raises `TransientError` when no
+        call is affordable within `MAX_WAIT_SECONDS`.
         """
-        if granted_count := self._charge_calls(call_count, units_per_call):
+        if granted_count := self._charge_calls(call_count, units_per_call, reserved_units):
             return granted_count
-        wait_seconds = self._compute_wait_seconds(units_per_call)
+        wait_seconds = self._compute_wait_seconds(units_per_call + reserved_units)
         if wait_seconds <= MAX_WAIT_SECONDS:
             self._sleep(wait_seconds)
-            if granted_count := self._charge_calls(call_count, units_per_call):
+            if granted_count := self._charge_calls(call_count, units_per_call, reserved_units):
                 return granted_count
         raise TransientError("The account's Gmail quota is spent", max(wait_seconds, 1.0))
 
-    def _charge_calls(self, call_count: int, units_per_call: int) -> int:
+    def _charge_calls(self, call_count: int, units_per_call: int, reserved_units: int) -> int:
         with self._lock:
             now = self._release_expired_charges()
-            granted_count = min(call_count, self._available_units // units_per_call)
+            spendable_units = max(0, self._available_units - reserved_units)
+            granted_count = min(call_count, spendable_units // units_per_call)
             if granted_count:
                 self._available_units -= granted_count * units_per_call
                 self._charges.append((now + WINDOW_SECONDS, granted_count * units_per_call))

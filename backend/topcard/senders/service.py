@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from topcard.accounts.queries import get_user_account, lock_account
+from topcard.accounts.queries import lock_user_account
 from topcard.actions.log import lock_action
 from topcard.actions.models import ActionStatus
 from topcard.context import AppContext
@@ -12,8 +12,7 @@ from topcard.triage.action_schemas import SenderAction
 
 def apply_unmute_action(context: AppContext, user_id: UUID, action: SenderAction) -> None:
     with context.begin_transaction() as session:
-        get_user_account(session, user_id, action.account_id)
-        lock_account(session, action.account_id)
+        lock_user_account(session, user_id, action.account_id)
         record = lock_action(
             session, user_id, action.id, "unmute", context.get_now(), account_id=action.account_id
         )

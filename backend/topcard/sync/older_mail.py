@@ -7,18 +7,24 @@ from sqlalchemy import update
 
 from topcard.accounts.access import open_gmail
 from topcard.context import AppContext
-from topcard.google.interfaces import MessageFormat
+from topcard.google.errors import TransientError
+from topcard.google.interfaces import MESSAGE_QUOTA_UNITS, MessageFormat
 from topcard.messages.queries import find_messages
 from topcard.sync.models import SyncState
 from topcard.sync.on_demand import cache_messages
 
 EXTENSION_MESSAGE_COUNT = 30
+QUOTA_RETRY_SECONDS = 10
+_EXTENSION_QUOTA_UNITS = EXTENSION_MESSAGE_COUNT * MESSAGE_QUOTA_UNITS[MessageFormat.METADATA]
 
 
 def extend_inbox_horizon(context: AppContext, account_id: UUID, horizon: datetime) -> None:
     """Cache the headers of the next inbox messages before `horizon`, and move it past them."""
     # `before:` has a resolution of one second, so the horizon's own second is listed again.
     with open_gmail(context, account_id) as gmail:
+        # Fast scrolling must not spend the reserve that new arrivals need.
+        if gmail.get_spare_quota_units() < _EXTENSION_QUOTA_UNITS:
+            raise TransientError("No spare Gmail quota for older mail", QUOTA_RETRY_SECONDS)
         page = gmail.list_messages(f"in:inbox before:{int(horizon.timestamp()) + 1}")
     listed_ids = [reference.id for reference in page.references]
     with context.begin_transaction() as session:

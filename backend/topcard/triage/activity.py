@@ -2,13 +2,13 @@
 
 from datetime import datetime, time, timedelta
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from topcard.actions.models import ActionRecord, ActionStatus
 from topcard.context import AppContext
-from topcard.preferences.service import get_time_zone
 from topcard.triage.cards import load_cards
 from topcard.triage.operations import UNDOABLE_KINDS
 from topcard.triage.schemas import DayCounts, RecentAction
@@ -18,8 +18,9 @@ RECENT_ACTION_AGE = timedelta(days=7)
 _LISTED_KINDS = ("done", "clear_bundle", "later", "todo", "mute", "trash", "send")
 
 
-def count_day_actions(session: Session, user_id: UUID, now: datetime) -> DayCounts:
-    time_zone = get_time_zone(session, user_id)
+def count_day_actions(
+    session: Session, user_id: UUID, time_zone: ZoneInfo, now: datetime
+) -> DayCounts:
     day_start = datetime.combine(now.astimezone(time_zone).date(), time.min, time_zone)
     rows = session.execute(
         select(ActionRecord.kind, func.sum(ActionRecord.card_count))

@@ -12,8 +12,8 @@ from topcard.accounts.models import Account
 from topcard.analysis.login_codes import redact_login_code
 from topcard.analysis.scoring import Priority
 from topcard.messages.models import Message, Thread, ThreadState
-from topcard.replies.recipients import compute_reply_defaults
 from topcard.plans.queries import ThreadPlans, load_thread_plans
+from topcard.replies.recipients import compute_reply_defaults
 from topcard.senders.models import Sender
 from topcard.todos.models import Todo, TodoStatus
 from topcard.triage.priority import resolve_priority, resolve_reason
@@ -113,7 +113,7 @@ def _build_card(
         is_addressed_to_user=message.is_addressed_to_user,
         recipient_count=len(message.to) + len(message.cc),
         message_count=thread.message_count,
-        attachment_names=[attachment["name"] for attachment in message.attachments],
+        attachment_names=[entry["name"] for entry in message.attachments if entry["name"]],
         has_written_to_sender=bool(sender.has_written_to),
         can_unsubscribe=bool(message.unsubscribe_url or message.unsubscribe_mailto),
         plans=thread_plans.plans,

@@ -8,18 +8,17 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from topcard.accounts.access import open_gmail
-from topcard.accounts.queries import get_user_account, lock_account
+from topcard.accounts.queries import get_user_account, lock_account, lock_user_account
 from topcard.actions.log import lock_action
 from topcard.actions.models import ActionRecord, ActionStatus
 from topcard.context import AppContext
 from topcard.events.publish import EventType, publish_event
-from topcard.messages.label_changes import modify_cached_labels
 from topcard.messages.models import Message, Thread
 from topcard.messages.queries import list_thread_messages
 from topcard.sync.on_demand import cache_thread_headers
 from topcard.todos.service import find_open_todo
 from topcard.triage.action_schemas import CardReference
+from topcard.triage.label_changes import cache_label_changes, send_label_changes
 from topcard.triage.undo_data import (
     LabelChange,
     SenderChange,
@@ -71,51 +70,28 @@ def execute_operation(
     operation: TriageOperation,
 ) -> None:
     """A card whose mail has been deleted meanwhile is skipped, since nothing is left to do."""
-    account_ids = {card.account_id for card in cards}
-    with context.begin_transaction() as session:
-        for account_id in account_ids:
-            get_user_account(session, user_id, account_id)
     if operation.label_edits:
-        _cache_earlier_messages(context, cards)
-
-    def lock_record(session: Session) -> ActionRecord:
-        lock_accounts(session, account_ids)
-        return lock_action(
-            session,
-            user_id,
-            action_id,
-            operation.kind,
-            context.get_now(),
-            account_id=cards[0].account_id if len(account_ids) == 1 else None,
-            thread_id=cards[0].thread_id if len(cards) == 1 else None,
-        )
+        _cache_earlier_messages(context, user_id, cards)
 
     with context.begin_transaction() as session:
-        record = lock_record(session)
+        record = _lock_record(context, session, user_id, action_id, cards, operation)
         if record.status != ActionStatus.STARTED or record.kind != operation.kind:
             return
+        targets = _load_targets(session, cards)
         # A retry keeps the first try's record: history may have reported its changes since.
         if record.data is None:
-            undo_data = _plan_operation(session, _load_targets(session, cards), operation)
-            record.data = undo_data.model_dump(mode="json")
-        undo_data = UndoData.model_validate(record.data)
+            record.data = _plan_operation(session, targets, operation).model_dump(mode="json")
+        label_changes = UndoData.model_validate(record.data).label_changes
+        if not label_changes:
+            _apply_operation(context, session, record, targets, operation)
+            return
 
-    send_label_changes(context, undo_data.label_changes)
+    send_label_changes(context, label_changes)
 
     with context.begin_transaction() as session:
-        record = lock_record(session)
-        if record.status != ActionStatus.STARTED:
-            return
-        targets = _load_targets(session, cards)
-        cache_label_changes(session, undo_data.label_changes)
-        if operation.update_state is not None:
-            undo_data.sender_changes = operation.update_state(session, targets, context.get_now())
-        for target in targets:
-            target.thread.revision += 1
-        record.data = undo_data.model_dump(mode="json")
-        record.card_count = len(targets)
-        record.status = ActionStatus.APPLIED
-        publish_event(session, user_id, EventType.MAIL_CHANGED)
+        record = _lock_record(context, session, user_id, action_id, cards, operation)
+        if record.status == ActionStatus.STARTED:
+            _apply_operation(context, session, record, _load_targets(session, cards), operation)
 
 
 def lock_accounts(session: Session, account_ids: Collection[UUID]) -> None:
@@ -123,29 +99,57 @@ def lock_accounts(session: Session, account_ids: Collection[UUID]) -> None:
         lock_account(session, account_id)
 
 
-def send_label_changes(context: AppContext, changes: Sequence[LabelChange]) -> None:
-    for change in changes:
-        with open_gmail(context, change.account_id) as gmail:
-            gmail.modify_labels(change.message_ids, **_get_label_arguments(change))
-
-
-def cache_label_changes(session: Session, changes: Sequence[LabelChange]) -> None:
-    for change in changes:
-        modify_cached_labels(
-            session, change.account_id, change.message_ids, **_get_label_arguments(change)
-        )
-
-
-def _get_label_arguments(change: LabelChange) -> dict[str, list[str]]:
-    return {"add" if change.is_added else "remove": [change.label]}
-
-
-def _cache_earlier_messages(context: AppContext, cards: Sequence[CardReference]) -> None:
+def _cache_earlier_messages(
+    context: AppContext, user_id: UUID, cards: Sequence[CardReference]
+) -> None:
     """A thread stays in the inbox while any message is there, cached or not."""
     for card in cards:
         # Gmail gives a thread the id of its first message, which nothing precedes.
         if card.message_id != card.thread_id:
+            with context.begin_transaction() as session:
+                get_user_account(session, user_id, card.account_id)
             cache_thread_headers(context, card.account_id, card.thread_id)
+
+
+def _lock_record(
+    context: AppContext,
+    session: Session,
+    user_id: UUID,
+    action_id: UUID,
+    cards: Sequence[CardReference],
+    operation: TriageOperation,
+) -> ActionRecord:
+    account_ids = {card.account_id for card in cards}
+    for account_id in sorted(account_ids):
+        lock_user_account(session, user_id, account_id)
+    return lock_action(
+        session,
+        user_id,
+        action_id,
+        operation.kind,
+        context.get_now(),
+        account_id=cards[0].account_id if len(account_ids) == 1 else None,
+        thread_id=cards[0].thread_id if len(cards) == 1 else None,
+    )
+
+
+def _apply_operation(
+    context: AppContext,
+    session: Session,
+    record: ActionRecord,
+    targets: Sequence[Target],
+    operation: TriageOperation,
+) -> None:
+    undo_data = UndoData.model_validate(record.data)
+    cache_label_changes(session, undo_data.label_changes)
+    for target in targets:
+        target.thread.revision += 1
+    if operation.update_state is not None:
+        undo_data.sender_changes = operation.update_state(session, targets, context.get_now())
+    record.data = undo_data.model_dump(mode="json")
+    record.card_count = len(targets)
+    record.status = ActionStatus.APPLIED
+    publish_event(session, record.user_id, EventType.MAIL_CHANGED)
 
 
 def _load_targets(session: Session, cards: Sequence[CardReference]) -> list[Target]:

@@ -1,5 +1,6 @@
 """Cards, and the responses that list them."""
 
+from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
@@ -8,8 +9,8 @@ from pydantic import Field
 
 from topcard.analysis.scoring import Priority
 from topcard.analysis.types import RankReason
-from topcard.replies.recipients import ReplyDefaults
 from topcard.plans.schemas import PlanSuggestion
+from topcard.replies.recipients import ReplyDefaults
 from topcard.schemas import GmailId, Schema
 
 MAX_LOOKUP_COUNT = 100
@@ -77,7 +78,9 @@ class Card(Schema):
     reply: ReplyDefaults
 
 
-class StackEntry(Schema):
+# A dataclass, because a response holds thousands and a model costs more to construct.
+@dataclass(slots=True)
+class StackEntry:
     account_id: UUID
     thread_id: str
     version: str

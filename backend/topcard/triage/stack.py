@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, select, union_all
 from sqlalchemy.orm import Session
@@ -39,7 +40,7 @@ def load_stack(context: AppContext, user_id: UUID) -> Stack:
         account_ids = [account.id for account in list_accounts(session, user_id)]
         return Stack(
             entries=_list_entries(session, account_ids, preferences.done_action, now),
-            today=count_day_actions(session, user_id, now),
+            today=count_day_actions(session, user_id, ZoneInfo(preferences.time_zone), now),
         )
 
 
@@ -66,7 +67,7 @@ def _list_entries(
     is_new = build_awaiting_triage_condition(done_action, now) & Sender.muted_at.is_(None)
     has_todo = Todo.due_at.is_not(None)
     # Three disjoint branches, each of which has its own index; an OR would scan the mailbox.
-    rows = session.execute(
+    rows = session.connection().execute(
         union_all(
             query.where(is_new, ~has_todo),
             query.where(Thread.snoozed_until.is_not(None), ~has_todo),

@@ -17,7 +17,8 @@ from topcard.messages.threads import set_thread_state
 from topcard.senders.history import ensure_sender
 from topcard.senders.learning import adjust_score, unmute_sender
 from topcard.todos.service import complete_todo, save_todo
-from topcard.triage.execution import cache_label_changes, lock_accounts, send_label_changes
+from topcard.triage.execution import lock_accounts
+from topcard.triage.label_changes import cache_label_changes, send_label_changes
 from topcard.triage.operations import UNDOABLE_KINDS
 from topcard.triage.undo_data import LabelChange, SenderChange, ThreadSnapshot, UndoData
 
