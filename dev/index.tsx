@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { createApp } from '@/components/app/create-app';
 import type { DeviceServices } from '@/lib/services/device/device-services';
 
+import { installTouchCorrections } from './browser-touches';
 import { DemoControls } from './controls/demo-controls';
 import { devApiUrl } from './dev-settings';
 import { NotificationBanners } from './notification-banners';
@@ -31,6 +32,7 @@ function DevOverlay() {
   );
 }
 
+if (browserServices) installTouchCorrections();
 void syncDevClock();
 
 registerRootComponent(
