@@ -40,5 +40,11 @@ export default defineConfig({
       timeout: 300_000,
       use: { deviceScaleFactor: 2 },
     },
+    {
+      name: 'benchmarks',
+      testDir: 'e2e/benchmarks',
+      testMatch: '*.ts',
+      timeout: 600_000,
+    },
   ],
 });

@@ -43,7 +43,7 @@ export async function startTouch(target: Locator): Promise<Touch> {
     },
     async release() {
       await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-      await session.detach();
+      // The session stays attached: detaching it resets the page's offline emulation.
     },
   };
 }
