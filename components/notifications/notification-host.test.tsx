@@ -22,7 +22,7 @@ test.each([
   [buildMailPayload().target, ['Thread', { accountId: 'account-work', threadId: 'budget' }]],
   [{ type: 'search', query_id: 'query' } as const, ['Search', { queryId: 'query' }]],
   [{ type: 'plans' } as const, ['Tabs', { screen: 'Plans' }, { pop: true }]],
-])('a tap from a cold start opens $type', async (target, expectedArguments) => {
+])('a tap from a cold start opens %j', async (target, expectedArguments) => {
   const navigate = jest.spyOn(navigationRef, 'navigate').mockImplementation();
 
   launchWithResponse({ action: 'open', payload: buildMailPayload({ target }) });

@@ -12,7 +12,7 @@ import { getCardRef, getThreadKey } from '@/lib/triage/cards';
 import { getNextMorning } from '@/lib/triage/schedule-presets';
 
 import { refreshNotificationPermission } from './permission';
-import { dismissThreadNotifications } from './presenter';
+import { cancelNotifications, dismissThreadNotifications } from './presenter';
 import { synchronizeReminderTriggers } from './reminder-triggers';
 
 /** A response that needs the app on screen. `useNotificationResponses` consumes it. */
@@ -25,6 +25,7 @@ export async function handleNotificationResponse(response: NotificationResponse)
   await restoreAppData();
   if (useSessionStore.getState().status !== 'signed_in') return;
   const { action, payload } = response;
+  await cancelNotifications((_record, id) => id === payload.id);
   if (action === 'open' || action === 'copy') return usePendingResponse.setState({ response });
   if (payload.target.type !== 'thread') return;
 

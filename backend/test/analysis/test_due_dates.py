@@ -43,6 +43,7 @@ def find_local_time(text, *, subject="", received_at=MONDAY, time_zone=LONDON):
         ("Entries close Friday at midnight.", "2027-01-15 23:59"),
         ("Reply no later than Friday, 22 January at 10am ET.", "2027-01-22 15:00"),
         ("It has to be signed by next Tuesday.", "2027-01-19 09:00"),
+        ("Please return the signed form on Friday.", "2027-01-15 09:00"),
         ("Shall we meet on 2 March?", "2027-03-02 09:00"),
     ],
 )

@@ -28,7 +28,9 @@ _REQUEST = compile_pattern(
     r"|let me know|rsvp|due|deadline)\b"
 )
 _PAST_TENSE = compile_pattern(
-    r"\b(?:was|were|had|did|sent|met|spoke|talked|wrote|called|discussed|mentioned|received|paid"
+    # After a determiner, as in "the signed form", a participle is an adjective.
+    r"\b(?<!the\s)(?<!your\s)(?<!\ba\s)"
+    r"(?:was|were|had|did|sent|met|spoke|talked|wrote|called|discussed|mentioned|received|paid"
     r"|placed|ordered|shipped|issued|dated|posted|signed|went|came|saw|happened|since"
     r"|thanks? (?:you )?for)\b"
 )

@@ -8,11 +8,14 @@ from sqlalchemy.orm import Session
 from topcard.accounts.models import Account
 from topcard.analysis.login_codes import redact_login_code
 from topcard.analysis.types import RankReason
+from topcard.database import Base
 from topcard.events.publish import EventType, publish_event
 from topcard.messages.models import Message, MessageBody
 from topcard.messages.queries import list_thread_messages
 from topcard.messages.threads import refresh_thread
 from topcard.notifications.models import Notification
+from topcard.plans.models import Plan
+from topcard.reading.models import CachedSummary
 from topcard.todos.models import Todo
 from topcard.triage.cards import LOGIN_CODE_LIFETIME
 
@@ -21,6 +24,13 @@ EXPIRED_CODE_SUMMARY = "This login code has expired, so it was removed."
 
 _MESSAGE_COLUMN_NAMES = ("subject", "snippet", "summary", "preview", "proposed_due_phrase")
 _BODY_COLUMN_NAMES = ("text", "new_text", "html")
+_COLUMN_NAMES_BY_THREAD_MODEL: dict[type[Base], tuple[str, ...]] = {
+    CachedSummary: ("text",),
+    Notification: ("title", "body"),
+    Plan: ("title", "location", "previous_location"),
+    Todo: ("source_text",),
+}
+"""The tables with `account_id` and `thread_id` that copy text from a thread's mail."""
 
 
 def purge_code_if_expired(
@@ -40,21 +50,14 @@ def purge_code_if_expired(
         _redact_columns(thread_message, _MESSAGE_COLUMN_NAMES, code)
         if body := session.get(MessageBody, (account.id, thread_message.id)):
             _redact_columns(body, _BODY_COLUMN_NAMES, code)
-    for todo in session.scalars(
-        select(Todo).filter_by(account_id=account.id, thread_id=message.thread_id)
-    ):
-        _redact_columns(todo, ("source_text",), code)
-    _purge_notifications(session, account, message.thread_id, code)
+    thread_key = {"account_id": account.id, "thread_id": message.thread_id}
+    session.execute(delete(Notification).filter_by(**thread_key, login_code=code))
+    for model, column_names in _COLUMN_NAMES_BY_THREAD_MODEL.items():
+        for row in session.scalars(select(model).filter_by(**thread_key)):
+            _redact_columns(row, column_names, code)
 
     refresh_thread(session, account.id, message.thread_id)
     publish_event(session, account.user_id, EventType.MAIL_CHANGED)
-
-
-def _purge_notifications(session: Session, account: Account, thread_id: str, code: str) -> None:
-    is_in_thread = (Notification.account_id == account.id) & (Notification.thread_id == thread_id)
-    session.execute(delete(Notification).where(is_in_thread, Notification.login_code == code))
-    for notification in session.scalars(select(Notification).where(is_in_thread)):
-        _redact_columns(notification, ("title", "body"), code)
 
 
 def _redact_columns(row: object, column_names: tuple[str, ...], code: str) -> None:

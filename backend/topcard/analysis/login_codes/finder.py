@@ -14,9 +14,9 @@ MAX_NUMBER_COUNT = 40
 _NOUN_DISTANCE = 200
 """The most characters between a noun and a number that stands on its own line."""
 _SENTENCE_DISTANCE = 70
-_QUALIFIER_DISTANCE = 32
 _CONTEXT_DISTANCE = 250
 _SHORT_TEXT_LENGTH = 160
+_POSTAL_CODE_LENGTH = 5
 
 _LINK = re.compile(r"https?://\S+|www\.\S+|(?<![\w.+-])[\w.+-]{1,64}@[\w.-]{1,255}")
 _INVISIBLE_CHARACTER = re.compile("[\u00ad\u034f\u200b-\u200f\u202a-\u202e\u2060\ufeff]")
@@ -27,16 +27,17 @@ _NUMBER = re.compile(
     r"(?:\d{4,8}|\d{3}[ -]\d{3}|\d{4}[ -]\d{4}|\d\d(?:[ -]\d\d){2}|\d(?:[ \n-]\d){3,7})"
     r"(?![\da-z_/@]|[.,:-]\d| \d{3}|-[a-z])"
 )
+_WORDS_BEFORE = re.compile(r"(?:[^\W\d]{1,24}[ -]){0,2}[^\W\d]{0,24}\Z")
+_WORDS_AFTER = re.compile(r"[^\W\d]{0,8}(?:[ '-][^\W\d]{1,24}){0,3}")
 _YEAR = re.compile(r"(?:19|20)\d\d")
 
 
 class _Link(IntEnum):
     """How a number is attached to a code noun. A higher value is stronger evidence."""
 
-    SAME_SENTENCE = 1
-    OWN_LINE = 2
-    INTRODUCED = 3
-    DIRECT = 4
+    OWN_LINE = 1
+    INTRODUCED = 2
+    DIRECT = 3
 
 
 def find_login_code(subject: str, text: str) -> str | None:
@@ -93,6 +94,7 @@ def _is_code_without_noun(number: re.Match[str]) -> bool:
         return bool(wording.ENTRY_PURPOSE.search(_get_context(number, _SENTENCE_DISTANCE)))
     return (
         _is_on_own_line(number)
+        and len(number[0]) != _POSTAL_CODE_LENGTH
         and not _looks_like_other_number(number)
         and bool(wording.VERIFICATION_REQUEST.search(_get_context(number, _SENTENCE_DISTANCE)))
     )
@@ -112,21 +114,15 @@ def _classify_link(noun: re.Match[str], number: re.Match[str]) -> _Link | None:
     is_same_sentence = len(gap) <= _SENTENCE_DISTANCE and not re.search(r"[.!?]\s|。", gap)
     if is_same_sentence and wording.INTRODUCING_LINK.search(gap):
         return _Link.INTRODUCED
-    if _is_on_own_line(number):
-        return _Link.OWN_LINE
-    is_loosely_linked = is_same_sentence and not wording.UNRELATED_LINK.search(gap)
-    return _Link.SAME_SENTENCE if is_loosely_linked else None
+    return _Link.OWN_LINE if _is_on_own_line(number) else None
 
 
 def _score_pair(noun: re.Match[str], number: re.Match[str], link: _Link) -> int:
     content = number.string
-    is_qualified = wording.AUTHENTICATION.search(
-        content, max(0, noun.start() - _QUALIFIER_DISTANCE), noun.end() + _QUALIFIER_DISTANCE
-    )
-    if is_qualified:
+    if wording.AUTHENTICATION.search(_get_noun_phrase(noun)):
         return link + len(_Link)
     context = _get_context(number, _CONTEXT_DISTANCE)
-    if link is _Link.SAME_SENTENCE or wording.OTHER_PURPOSE.search(context):
+    if wording.OTHER_PURPOSE.search(context):
         return 0
     if wording.AUTHENTICATION.search(context):
         return link
@@ -135,6 +131,13 @@ def _score_pair(noun: re.Match[str], number: re.Match[str], link: _Link) -> int:
         return 0
     is_terse = len(content) <= _SHORT_TEXT_LENGTH and not re.search(r"\b(?:the|my|our)\b", content)
     return link if is_terse or _search_before(wording.POSSESSIVE, noun) else 0
+
+
+def _get_noun_phrase(noun: re.Match[str]) -> str:
+    """Return the noun with its neighbouring words, up to any digit or punctuation."""
+    before = _search_before(_WORDS_BEFORE, noun)
+    after = _WORDS_AFTER.match(noun.string, noun.end())
+    return f"{before[0] if before else ''}{noun[0]}{after[0] if after else ''}"
 
 
 def _names_other_code(noun: re.Match[str]) -> bool:

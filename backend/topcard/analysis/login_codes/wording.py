@@ -13,9 +13,11 @@ _WORD_START = r"(?<![a-z])"
 _WORD_END = r"(?![a-z])"
 
 CODE_NOUN = _compile_alternatives(
-    r"(?:code|kode|kod(?:a|u|unuz)?|koodi|c[oó]digo|codice|(?<![a-z])cod|pin|otp|tan|2fa|mfa|token|clave"
+    r"(?:code|kode|kod(?:a|u|unuz)?|koodi|c[oó]digo|codice|(?<![a-z])cod|pin|otp|tan|2fa|mfa"
+    r"|token|clave"
     rf"|password|passwort|kennwort|senha|contraseña|mot de passe|şifre\w{{0,4}}|mã){_WORD_END}",
-    r"verification number|ma (?:xac|kich)|口令|код|пароль|κωδικ|קוד|رمز|كود|کد|कोड|ओटीपी|รหัส",
+    r"verification number|ma (?:xac|kich)|口令|密[码碼]",
+    r"код|пароль|κωδικ|קוד|رمز|كود|کد|कोड|ओटीपी|รหัส",
     r"[验驗][证證][码碼]|校[验驗][码碼]|[动動][态態]密?[码碼]|[确確][认認][码碼]|安全[码碼]|代[码碼]|[认認][证證][码碼]",
     r"コード|認証番号|確認番号|パスワード|인증\s?번호|코드",
 )
@@ -25,7 +27,7 @@ AUTHENTICATION = _compile_alternatives(
     r"verif|v[eé]rifi|weryfik|authenti|autenti|one[ -]?time|single[ -]use|two[ -](?:factor|step)",
     rf"{_WORD_START}(?:otp|2fa|mfa|2-step|m?tan){_WORD_END}",
     rf"{_WORD_START}(?:log|sign)(?:ging|ing)?[ -]?(?:in|on|up|into){_WORD_END}",
-    r"security (?:code|pin)|activation|validat|authori[sz]ation code|(?:password )?reset",
+    r"security (?:code|pin)|activation|validat|(?:password )?reset",
     r"(?:not|never|n't) (?:share|give)|confirm your (?:e-?mail|account|identity|phone)|temporary",
     r"bestätig|sicherheits|anmelde|einmal|connexion|sécurité|usage unique|seguridad|segurança",
     r"sicurezza|acce?ss?o\b|inicio de sesión|inlog|beveilig|engångs|doğrulama|onay",
@@ -39,6 +41,7 @@ OTHER_CODE_QUALIFIER = _compile_alternatives(
     r"zip|post(?:al)?|area|country|dial(?:ing)?|sort|swift|bank|branch|tax|billing|cost|dress",
     r"error|status|exit|fault|source|product|item|course|class|project|employee|reference|bar|qr",
     r"tracking|order|booking|reservation|transaction|pick-?up|collection|delivery|locker",
+    r"card|sim|voicemail|(?:e-)?ticket|(?:failed|exited) with|return(?:s|ed)",
     r"door|gate|garage|alarm|lock(?:box)?|building|entry|wi-?fi|room|meeting|conference",
     r"backup|recovery|participant|attendee|host|leader|uni|en|de(?=code)|промо|优惠|邮政|クーポン",
     prefix=_WORD_START,
@@ -48,18 +51,19 @@ OTHER_CODE_QUALIFIER = _compile_alternatives(
 
 OTHER_CODE_COMPLEMENT = re.compile(
     r" (?:postal|promo|de (?:descuento|desconto|réduction|suivi|rastre|reserva|barras)|sconto"
-    r"|review|of conduct|freeze|changes?\b"
-    r"|(?:for|to|on) (?:the|my|our) (?:\w{1,12} )?(?:door|gate|garage|alarm|lock|building|wi-?fi))"
+    r"|review|of conduct|freeze|changes?\b)"
 )
 """Directly after the noun: "code postal"."""
 
 OTHER_PURPOSE = _compile_alternatives(
     r"meeting (?:id|number)|dial[ -]?in|join (?:by phone|zoom|the (?:call|meeting))|webinar",
     r"conference|zoom\.us|meet\.google|webex|toll[ -]free|bridge",
-    r"reservation|booking|itinerary|flight|check-in|checkout|\d ?% off|discount|coupon",
+    r"reservation|booking|itinerary|flight|check-in|(?:code|pin) (?:for|to) (?:the|my|our)\b",
+    r"checkout|[\d%] off\b|discount|coupon|free shipping|redeem|\boffer\b|gift card|card number",
+    r"receipt|approved",
     r"\b(?:door|gate|garage|lockbox|locker|keypad|parcel|wi-?fi)\b",
 )
-"""Nearby, these explain a code that has no authentication word of its own."""
+"""Nearby, these explain a code whose own name has no authentication word."""
 
 POSSESSIVE = _compile_alternatives(
     r"your|ihr|dein|votre|ton|tu|su|seu|tuo|je|uw|din|twój|ваш",
@@ -69,11 +73,11 @@ POSSESSIVE = _compile_alternatives(
 
 OTHER_NUMBER_LABEL = _compile_alternatives(
     r"order|invoice|ref(?:erence)?|ticket|case|tracking|transaction|txn|id|zip|suite|box|ext",
-    r"account|acct|a/c|card|ending(?: in| with)?|amount|total|balance|version|build|port|room",
+    r"(?<!your )account|acct|a/c|card|ending(?: in| with)?|amount|total|balance",
     r"call(?: us)?(?: at| on)?|phone|tel|fax|(?:text|reply|sms|send)(?: \w{1,10})? to",
-    r"copyright|since|rs|inr|usd|eur|gbp|flight|error",
+    r"version|build|port|room|copyright|since|rs|inr|usd|eur|gbp|flight|error",
     prefix=r"(?:\b",
-    suffix=r"\.?(?: (?:number|no\.?|id))?[:#\s]{0,3}|[$£€¥₹©*] ?|尾号|订单号?)\Z",
+    suffix=r"\.?(?: (?:number|no\.?|id))?[:#\s]{0,3}|[$£€¥₹©*#] ?|尾号|订单号?)\Z",
 )
 
 OTHER_NUMBER_UNIT = re.compile(
@@ -88,12 +92,9 @@ DIRECT_LINK = re.compile(
 """All of the text between a noun and its number, as in "code is: 123456"."""
 
 INTRODUCING_LINK = re.compile(
-    r"(?:[:：]|\b(?:is|ist|lautet|est|es|é|è|là)|[为為是は])[\s\[(\"*]{0,8}\Z"
+    r"(?:[:：]|\b(?:is|ist|lautet|est|es|é|è|är|er|là|הוא|هو)|[为為是は])[\s\[(\"*]{0,8}\Z"
 )
 """The end of a longer text between a noun and its number, as in "code for Acme is 123456"."""
-
-UNRELATED_LINK = re.compile(r"\n|\d{4}|\b(?:to|for|from|of|on|at|in|and|with) \Z")
-"""Between a noun and a number, marks an unrelated number: "OTP for a payment to 560027"."""
 
 REVERSE_LINK = re.compile(
     r"[\s\])】」*\"]{0,3}(?:(?:is|as|ist|est|es|é|è|är|er|l[aà]|to|[-–—:])\s"
