@@ -80,7 +80,6 @@ class _History:
         thread_rows = self._get_thread_rows(row)
         return replace(
             self._by_address[row.from_address],
-            thread_message_count=len(thread_rows),
             has_written_in_thread=any(each.direction == "sent" for each in thread_rows),
         )
 
@@ -96,7 +95,6 @@ class _History:
                 entry,
                 has_written_to_sender=True,
                 sent_count=entry.sent_count + 1,
-                last_sent_at=row.date,
             )
         thread_senders = {each.from_address for each in self._get_thread_rows(row)}
         self.reply_counts.update(thread_senders.intersection(row.to))

@@ -61,7 +61,7 @@ def _build_account(
 ) -> Account:
     label = "Work" if grant.hosted_domain else "Personal"
     if any(other.label == label for other in other_accounts):
-        label = grant.email[:MAX_LABEL_LENGTH]
+        label = (grant.hosted_domain or grant.email.partition("@")[0])[:MAX_LABEL_LENGTH]
     used_colors = [other.color for other in other_accounts]
     return Account(
         user_id=user_id,

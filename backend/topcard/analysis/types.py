@@ -17,8 +17,6 @@ class Correspondence:
     received_count: int = 0
     sent_count: int = 0
     """Messages that the user sent with this address in To or Cc."""
-    last_sent_at: datetime | None = None
-    thread_message_count: int = 0
     has_written_in_thread: bool = False
 
 

@@ -43,7 +43,4 @@ def record_message(session: Session, message: Message) -> None:
         recipient = ensure_sender(session, message.account_id, address)
         recipient.name = recipient.name or name
         recipient.sent_count += 1
-        recipient.last_sent_at = max(
-            message.received_at, recipient.last_sent_at or message.received_at
-        )
         set_has_written_to(recipient, True)

@@ -25,4 +25,3 @@ class Sender(Base):
     """Whether the user has ever sent mail to the address; None until that is known."""
     received_count: Mapped[int] = mapped_column(default=0)
     sent_count: Mapped[int] = mapped_column(default=0)
-    last_sent_at: Mapped[datetime | None]

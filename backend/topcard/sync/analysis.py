@@ -143,7 +143,5 @@ def _build_correspondence(
         has_written_to_sender=has_written_to_sender,
         received_count=sender.received_count if sender else 0,
         sent_count=sender.sent_count if sender else 0,
-        last_sent_at=sender.last_sent_at if sender else None,
-        thread_message_count=len(earlier_messages),
         has_written_in_thread=any(message.is_outgoing for message in earlier_messages),
     )
