@@ -471,7 +471,6 @@ def upgrade() -> None:
         sa.Column("has_written_to", sa.Boolean(), nullable=True),
         sa.Column("received_count", sa.Integer(), nullable=False),
         sa.Column("sent_count", sa.Integer(), nullable=False),
-        sa.Column("last_sent_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["account_id"], ["accounts.id"], name=op.f("fk_senders_account_id"), ondelete="CASCADE"
         ),
