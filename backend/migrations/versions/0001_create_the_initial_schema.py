@@ -94,6 +94,47 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_preferences")),
     )
     op.create_table(
+        "search_queries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "answer", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("citations", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("source_account_ids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "follow_up_status",
+            sa.Enum(
+                "off",
+                "scheduled",
+                "unchanged",
+                "updated",
+                name="followupstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("follow_up_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_search_queries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_search_queries")),
+    )
+    op.create_index(
+        op.f("ix_search_queries_created_at"), "search_queries", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_search_queries_follow_up_at"),
+        "search_queries",
+        ["follow_up_at"],
+        unique=False,
+        postgresql_where=sa.text("follow_up_at NOTNULL"),
+    )
+    op.create_index(op.f("ix_search_queries_user_id"), "search_queries", ["user_id"], unique=False)
+    op.create_table(
         "sign_in_attempts",
         sa.Column("state", sa.Text(), nullable=False),
         sa.Column("code_challenge", sa.Text(), nullable=False),
@@ -640,6 +681,36 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_plan_sources_plan_id"), "plan_sources", ["plan_id"], unique=False)
     op.create_table(
+        "search_documents",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("word_count", sa.Integer(), nullable=False),
+        sa.Column("lexemes", postgresql.TSVECTOR(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id", "message_id"],
+            ["messages.account_id", "messages.id"],
+            name=op.f("fk_search_documents_account_id_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("account_id", "message_id", name=op.f("pk_search_documents")),
+    )
+    op.create_index(
+        op.f("ix_search_documents_lexemes"),
+        "search_documents",
+        ["lexemes"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 256},
+    )
+    op.create_index(
+        op.f("ix_search_documents_user_id_received_at"),
+        "search_documents",
+        ["user_id", "received_at"],
+        unique=False,
+    )
+    op.create_table(
         "thread_summaries",
         sa.Column("account_id", sa.Uuid(), nullable=False),
         sa.Column("thread_id", sa.Text(), nullable=False),
@@ -689,6 +760,14 @@ def downgrade() -> None:
     )
     op.drop_table("todos")
     op.drop_table("thread_summaries")
+    op.drop_index(op.f("ix_search_documents_user_id_received_at"), table_name="search_documents")
+    op.drop_index(
+        op.f("ix_search_documents_lexemes"),
+        table_name="search_documents",
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 256},
+    )
+    op.drop_table("search_documents")
     op.drop_index(op.f("ix_plan_sources_plan_id"), table_name="plan_sources")
     op.drop_index(op.f("ix_plan_sources_account_id_thread_id"), table_name="plan_sources")
     op.drop_table("plan_sources")
@@ -747,6 +826,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_uploads_user_id"), table_name="uploads")
     op.drop_table("uploads")
     op.drop_table("sign_in_attempts")
+    op.drop_index(op.f("ix_search_queries_user_id"), table_name="search_queries")
+    op.drop_index(
+        op.f("ix_search_queries_follow_up_at"),
+        table_name="search_queries",
+        postgresql_where=sa.text("follow_up_at NOTNULL"),
+    )
+    op.drop_index(op.f("ix_search_queries_created_at"), table_name="search_queries")
+    op.drop_table("search_queries")
     op.drop_table("preferences")
     op.drop_index(op.f("ix_accounts_user_id"), table_name="accounts")
     op.drop_index(op.f("ix_accounts_credential_id"), table_name="accounts")
