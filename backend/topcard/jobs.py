@@ -14,6 +14,7 @@ from topcard.context import AppContext
 from topcard.notifications.jobs import purge_expired_codes, push_next_notification
 from topcard.plans.jobs import delete_expired_plans, sync_next_plan
 from topcard.replies.uploads import delete_abandoned_uploads
+from topcard.search.jobs import delete_old_questions, run_next_follow_up
 from topcard.sync.jobs import run_next_backfill, run_next_poll
 from topcard.todos.jobs import send_later_reminders, send_todo_reminders
 
@@ -36,6 +37,8 @@ JOBS = (
     Job(purge_expired_codes, interval_seconds=1),
     Job(sync_next_plan, interval_seconds=0.5, max_thread_count=4),
     Job(delete_expired_plans, interval_seconds=3600),
+    Job(run_next_follow_up, interval_seconds=1, max_thread_count=2),
+    Job(delete_old_questions, interval_seconds=600),
     Job(delete_expired_sign_ins, interval_seconds=600),
     Job(delete_abandoned_uploads, interval_seconds=600),
 )

@@ -12,6 +12,7 @@ from topcard.plans import router as plans
 from topcard.preferences import router as preferences
 from topcard.reading import router as reading
 from topcard.replies import router as replies
+from topcard.search import router as search
 from topcard.sync import router as sync
 from topcard.triage import action_router as triage_actions
 from topcard.triage import router as triage
@@ -27,6 +28,7 @@ router.include_router(plans.router)
 router.include_router(preferences.router)
 router.include_router(reading.router)
 router.include_router(replies.router)
+router.include_router(search.router)
 router.include_router(sync.router)
 router.include_router(triage.router)
 router.include_router(triage_actions.router)

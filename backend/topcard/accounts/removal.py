@@ -11,6 +11,7 @@ from topcard.actions.models import ActionRecord
 from topcard.auth.models import User
 from topcard.context import AppContext
 from topcard.events.publish import EventType, publish_event
+from topcard.search.erasure import erase_account_answers
 
 
 def remove_account(context: AppContext, user_id: UUID, account_id: UUID) -> None:
@@ -28,6 +29,7 @@ def remove_account(context: AppContext, user_id: UUID, account_id: UUID) -> None
             delete(Account).where(Account.id == account_id).returning(Account.credential_id)
         )
         session.execute(delete(Credential).where(Credential.id == deleted_credential_id))
+        erase_account_answers(session, user_id, account_id)
         # An action that spans accounts has no account_id, but its undo data may name this one.
         session.execute(
             delete(ActionRecord).where(

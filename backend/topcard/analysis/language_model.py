@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Protocol
 
+from topcard.analysis.answering.types import Answer, AnswerInput
 from topcard.analysis.drafting.types import DraftContext, Revision
 from topcard.analysis.plans import ExtractedPlan
 from topcard.analysis.types import AnalysisInput, DueDate, RankReason
@@ -53,3 +54,6 @@ class LanguageModel(Protocol):
 
     def revise_draft(self, draft: str, instruction: str, context: DraftContext) -> Revision:
         """Apply a spoken `instruction` to `draft`."""
+
+    def answer_question(self, answer_input: AnswerInput) -> Answer | None:
+        """Answer from the retrieved messages alone, or return None when they lack evidence."""

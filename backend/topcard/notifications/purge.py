@@ -16,6 +16,7 @@ from topcard.messages.threads import refresh_thread
 from topcard.notifications.models import Notification
 from topcard.plans.models import Plan
 from topcard.reading.models import CachedSummary
+from topcard.search.indexing import index_message
 from topcard.todos.models import Todo
 from topcard.triage.cards import LOGIN_CODE_LIFETIME
 
@@ -50,6 +51,7 @@ def purge_code_if_expired(
         _redact_columns(thread_message, _MESSAGE_COLUMN_NAMES, code)
         if body := session.get(MessageBody, (account.id, thread_message.id)):
             _redact_columns(body, _BODY_COLUMN_NAMES, code)
+        index_message(session, account.user_id, thread_message)
     thread_key = {"account_id": account.id, "thread_id": message.thread_id}
     session.execute(delete(Notification).filter_by(**thread_key, login_code=code))
     for model, column_names in _COLUMN_NAMES_BY_THREAD_MODEL.items():

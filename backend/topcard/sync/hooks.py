@@ -12,6 +12,7 @@ from topcard.mime.types import ParsedMessage
 from topcard.notifications.arrivals import notify_of_arrival
 from topcard.notifications.purge import purge_code_if_expired
 from topcard.plans.ingest import store_plans
+from topcard.search.indexing import index_message
 
 
 @dataclass(frozen=True)
@@ -31,6 +32,7 @@ def run_ingest_hooks(context: AppContext, session: Session, stored: StoredMessag
     """The caller holds the account lock, so a hook must not call Google or a model."""
     now = context.get_now()
     store_plans(session, stored.account, stored.message, stored.parsed, stored.analysis.plans, now)
+    index_message(session, stored.account.user_id, stored.message, stored.analysis.plans)
     if stored.is_new_arrival:
         notify_of_arrival(session, stored.account.user_id, stored.thread, stored.message, now)
     # Last, so that it also covers the text that earlier hooks have copied.

@@ -2,6 +2,8 @@
 
 from collections.abc import Sequence
 
+from topcard.analysis.answering.builtin import answer_question
+from topcard.analysis.answering.types import Answer, AnswerInput
 from topcard.analysis.builtin.findings import extract_findings
 from topcard.analysis.builtin.linear_model import Weights, load_weights
 from topcard.analysis.builtin.ranking import rank_message
@@ -45,3 +47,6 @@ class BuiltinModel:
 
     def revise_draft(self, draft: str, instruction: str, context: DraftContext) -> Revision:
         return revise_draft(draft, instruction, context)
+
+    def answer_question(self, answer_input: AnswerInput) -> Answer | None:
+        return answer_question(answer_input)

@@ -75,6 +75,12 @@ def parse_body(text: str, sender_first_name: str = "") -> Body:
     return Body(greeting, tuple(dict.fromkeys(sentences[:MAX_SENTENCE_COUNT])))
 
 
+def split_text(text: str) -> list[str]:
+    """Return every unquoted sentence of `text`, whose length the caller bounds."""
+    paragraphs = _unwrap_lines([_clean_line(line) for line in text.splitlines()])
+    return [sentence for paragraph in paragraphs for sentence in split_sentences(paragraph)]
+
+
 def split_sentences(paragraph: str) -> list[str]:
     sentences = []
     start = 0

@@ -2,6 +2,8 @@
 
 from collections.abc import Sequence
 
+from topcard.analysis.answering.prompts import request_answer
+from topcard.analysis.answering.types import Answer, AnswerInput
 from topcard.analysis.builtin.categories import BULK_CATEGORIES, Category, classify_message
 from topcard.analysis.builtin.model import BuiltinModel
 from topcard.analysis.chat.client import ChatClient, ModelError
@@ -55,6 +57,12 @@ class ChatCompletionsModel:
             return request_revision(self._client, draft, instruction, context)
         except ModelError:
             return self._builtin.revise_draft(draft, instruction, context)
+
+    def answer_question(self, answer_input: AnswerInput) -> Answer | None:
+        try:
+            return request_answer(self._client, answer_input)
+        except ModelError:
+            return self._builtin.answer_question(answer_input)
 
     def close(self) -> None:
         self._client.close()
