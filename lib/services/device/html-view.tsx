@@ -19,7 +19,9 @@ export function DeviceHtmlView({
   const { fontScale } = useWindowDimensions();
   const [restartCount, setRestartCount] = useState(0);
   const restartView = () => setRestartCount((count) => count + 1);
-  const [isScrollable, setIsScrollable] = useState(false);
+  const [scrollHeight, setScrollHeight] = useState(0);
+  // On Android nested scrolling takes every drag from the parent, so it is on only while needed.
+  const isScrollable = scrollHeight > height + 1;
 
   function handleNavigation({ url }: WebViewNavigation): boolean {
     if (url === 'about:blank') return true;
@@ -31,8 +33,7 @@ export function DeviceHtmlView({
     // A pinch enlarges the content in both directions; the view keeps its unzoomed height.
     const zoom = Math.max(contentSize.width / layoutMeasurement.width, 1);
     onContentHeight(contentSize.height / zoom);
-    // On Android the flag takes every drag from the parent, so it is set only while needed.
-    setIsScrollable(contentSize.height > layoutMeasurement.height + 1);
+    setScrollHeight(contentSize.height);
   }
 
   return (
