@@ -14,9 +14,9 @@ const OPTIONS = [
   { priority: 'low', icon: 'low-priority' },
 ] as const;
 
-type ImportanceSheetProps = { card: Card; isOpen: boolean; onClose: () => void };
+type ImportanceSheetProps = { card: Card; onClose: () => void };
 
-export function ImportanceSheet({ card, isOpen, onClose }: ImportanceSheetProps) {
+export function ImportanceSheet({ card, onClose }: ImportanceSheetProps) {
   const { t } = useTranslation(['detail', 'inbox']);
   const message = t('importance.reason', {
     priority: t(`inbox:priority.${card.priority}`),
@@ -24,7 +24,7 @@ export function ImportanceSheet({ card, isOpen, onClose }: ImportanceSheetProps)
   });
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t('importance.title')} message={message}>
+    <Sheet isOpen onClose={onClose} title={t('importance.title')} message={message}>
       <View role="radiogroup" style={styles.options}>
         {OPTIONS.map(({ priority, icon }) => (
           <RadioOption

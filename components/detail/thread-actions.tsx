@@ -102,7 +102,7 @@ export function ThreadActions({ card, thread, onLeave }: ThreadControlProps) {
           onPress={() => setSheet('trash')}
         />
       </Sheet>
-      <ImportanceSheet card={card} isOpen={sheet === 'importance'} onClose={closeSheet} />
+      {sheet === 'importance' && <ImportanceSheet card={card} onClose={closeSheet} />}
       <ConfirmSheet
         isOpen={sheet === 'trash'}
         isDestructive

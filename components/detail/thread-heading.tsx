@@ -41,7 +41,7 @@ export function ThreadHeading({ card }: { card: Card }) {
       <Text role="heading" variant="title" selectable style={styles.subject}>
         {getSubject(card)}
       </Text>
-      <ImportanceSheet card={card} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+      {isSheetOpen && <ImportanceSheet card={card} onClose={() => setIsSheetOpen(false)} />}
     </View>
   );
 }

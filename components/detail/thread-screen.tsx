@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -43,7 +43,8 @@ function ThreadView({ accountId, threadId }: { accountId: string; threadId: stri
   const isOnline = useIsOnline();
   const storedCard = useStoredCard(accountId, threadId);
   const card = useDisplayedCard(thread?.card) ?? storedCard;
-  useOpenRecord(card);
+  // Deferred, because a change of the queue renders the screens underneath again.
+  useOpenRecord(useDeferredValue(card, null));
 
   const failure = isFetching ? null : error;
   const errorCode = failure instanceof ApiError ? failure.code : null;
@@ -108,7 +109,7 @@ function ThreadView({ accountId, threadId }: { accountId: string; threadId: stri
 }
 
 /** Queues one `open` for the screen, as soon as the card is known. */
-function useOpenRecord(card: Card | undefined): void {
+function useOpenRecord(card: Card | null | undefined): void {
   const isRecorded = useRef(false);
   useEffect(() => {
     if (!card || isRecorded.current) return;

@@ -1,12 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 
 import { lookUpCards } from '@/lib/api/cards';
 import { ignoreApiError } from '@/lib/api/client';
 import { fetchThread, fetchThreadSummary, type Thread } from '@/lib/api/threads';
 import type { ThreadRef } from '@/lib/api/types';
 import { queryClient } from '@/lib/query-client';
-import { getThreadRevision, readCachedThread, writeCachedThread } from '@/lib/reading/thread-cache';
+import {
+  getPreloadedThread,
+  getThreadRevision,
+  readCachedThread,
+  writeCachedThread,
+} from '@/lib/reading/thread-cache';
 import { subscribeToEvent } from '@/lib/realtime/events';
 
 function getQueryKey({ account_id, thread_id }: ThreadRef) {
@@ -39,12 +44,14 @@ export function useThread(accountId: string, threadId: string) {
   const query = useQuery({
     queryKey: getQueryKey(threadRef),
     queryFn: async () => (await readCachedThread(threadRef)) ?? downloadThread(threadRef),
+    initialData: () => getPreloadedThread(threadRef),
     staleTime: Infinity,
     // The file cache is the only lasting copy, so a login code leaves memory with the screen.
     gcTime: 0,
   });
 
-  const isLoaded = query.isSuccess;
+  // Deferred, so that the request does not delay the screen's first frame.
+  const isLoaded = useDeferredValue(query.isSuccess, false);
   useEffect(() => {
     if (!isLoaded) return;
     const revalidate = () =>

@@ -11,6 +11,9 @@ export const MAX_CACHE_BYTES = 30_000_000;
 
 const KEY_PREFIX = 'thread-v1';
 
+/** Copies of the few threads that may be opened next, by thread prefix. */
+const preloadedThreads = new Map<string, Thread>();
+
 /** Changes when the thread's messages do, unlike `version`, which every action increments. */
 export function getThreadRevision(card: Card): string {
   return `${card.message_id}-${card.message_count}`;
@@ -46,15 +49,34 @@ export async function readCachedThread(thread: ThreadRef): Promise<Thread | null
     .catch(reportFailure);
 }
 
+/** Keeps the stored threads of exactly these cards in memory, for `getPreloadedThread`. */
+export async function preloadThreads(cards: readonly Card[]): Promise<void> {
+  const prefixes = cards.map(getThreadPrefix);
+  for (const prefix of preloadedThreads.keys()) {
+    if (!prefixes.includes(prefix)) preloadedThreads.delete(prefix);
+  }
+  for (const card of cards) {
+    const thread = getPreloadedThread(card) ?? (await readCachedThread(card));
+    if (thread) preloadedThreads.set(getThreadPrefix(card), thread);
+  }
+}
+
+/** Needs no file read, so a screen can show the thread in its first render. */
+export function getPreloadedThread(thread: ThreadRef): Thread | undefined {
+  return preloadedThreads.get(getThreadPrefix(thread));
+}
+
 /** Stores `thread` in place of its other revisions. One with a login code is never stored. */
 export async function writeCachedThread(thread: Thread): Promise<void> {
   const prefix = getThreadPrefix(thread.card);
+  const wasPreloaded = preloadedThreads.delete(prefix);
   await removeEntries((await listEntries()).filter(({ key }) => key.startsWith(prefix)));
   // The account can be removed, or the user signed out, while the thread is on its way.
   const isLinked = selectAccounts(useProfileStore.getState()).some(
     ({ id }) => id === thread.card.account_id,
   );
   if (thread.has_login_code || !isLinked) return;
+  if (wasPreloaded) preloadedThreads.set(prefix, thread);
   const { fileCache } = getServices();
   await fileCache.writeText(getKey(thread.card), JSON.stringify(thread)).catch(reportFailure);
   await evictOldestEntries();
@@ -78,6 +100,7 @@ export async function selectUncachedCards(cards: readonly Card[]): Promise<Card[
 
 /** Removes the threads of every account outside `accountIds`, and all downloaded attachments. */
 export async function retainCachedAccounts(accountIds: readonly string[]): Promise<void> {
+  preloadedThreads.clear();
   const prefixes = accountIds.map(getAccountPrefix);
   const entries = await listEntries();
   await removeEntries(entries.filter(({ key }) => !prefixes.some((each) => key.startsWith(each))));

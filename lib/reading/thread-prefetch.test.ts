@@ -4,7 +4,7 @@ import { buildAccount, buildCard, buildProfile, PERSONAL_ACCOUNT_ID } from '@/te
 import { failWith } from '@/test/fake-api';
 import { buildThread, getThreadRoute } from '@/test/thread-factories';
 
-import { readCachedThread } from './thread-cache';
+import { getPreloadedThread, readCachedThread } from './thread-cache';
 import {
   PREFETCH_CARD_COUNT,
   PREFETCH_DELAY_MS,
@@ -35,6 +35,15 @@ test('the next cards are requested in order, as a prefetch', async () => {
       .slice(0, PREFETCH_CARD_COUNT)
       .map((card) => ({ route: getThreadRoute(card), params: { is_prefetch: true } })),
   );
+});
+
+test('the top card’s thread is ready in memory', async () => {
+  const card = buildCard();
+  await startPrefetch([card]);
+
+  await advanceTime(PREFETCH_DELAY_MS);
+
+  expect(getPreloadedThread(card)?.card).toEqual(card);
 });
 
 test('a prefetch records no open', async () => {

@@ -12,12 +12,14 @@ import { buildStack } from '@/lib/triage/stack-order';
 
 import {
   getThreadRevision,
+  preloadThreads,
   retainCachedAccounts,
   selectUncachedCards,
   writeCachedThread,
 } from './thread-cache';
 
 export const PREFETCH_CARD_COUNT = 15;
+const PRELOADED_CARD_COUNT = 3;
 /** Keeps the work away from the frames of a swipe. */
 export const PREFETCH_DELAY_MS = 700;
 export const PREFETCH_RETRY_DELAY_MS = 20_000;
@@ -74,7 +76,12 @@ export function startThreadPrefetch(): () => void {
   }
 
   const prefetchThreads = coalesceCalls(async () => {
-    for (const card of await selectUncachedCards(selectNextCards())) await prefetchThread(card);
+    const cards = selectNextCards();
+    const topCards = cards.slice(0, PRELOADED_CARD_COUNT);
+    for (const card of await selectUncachedCards(topCards)) await prefetchThread(card);
+    await preloadThreads(topCards);
+    const otherCards = cards.slice(PRELOADED_CARD_COUNT);
+    for (const card of await selectUncachedCards(otherCards)) await prefetchThread(card);
   });
 
   const scheduleSoon = () => scheduleRun(PREFETCH_DELAY_MS);
