@@ -46,7 +46,7 @@ test('acceptance 11: Maybe sets the calendar response to tentative', async ({
   await maybe.click();
 
   await expect
-    .poll(async () => (await listEvents(server, mailbox))[0].attendees)
+    .poll(async () => (await listEvents(server, mailbox))[0]?.attendees)
     .toEqual([
       { email: 'alex@example.com', responseStatus: 'tentative' },
       { email: 'tom@example.com', responseStatus: 'accepted' },
@@ -80,13 +80,13 @@ test('automatic adding moves the same event and shows what changed', async ({
   await page.getByRole('tab', { name: 'Plans' }).click();
   await page.getByRole('switch', { name: 'Add plans automatically' }).click();
   await expect(page.getByTestId('plans-added')).toContainText('NW 482');
-  const [{ id }] = await listEvents(server, mailbox);
+  const [event] = await listEvents(server, mailbox);
 
   await mailbox.deliver(buildFlightEmail({ departure: '19:20' }));
 
   await expect(page.getByTestId('plans-added')).toContainText(/Changed from Fri,? 22 Jan, 18:05/);
   expect(await listEvents(server, mailbox)).toMatchObject([
-    { id, start: { dateTime: '2027-01-22T19:20:00+00:00' } },
+    { id: event?.id, start: { dateTime: '2027-01-22T19:20:00+00:00' } },
   ]);
 });
 

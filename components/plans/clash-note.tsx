@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { type Tone } from '@/constants/theme';
+import type { Tone } from '@/constants/theme';
 import type { CalendarCheck } from '@/lib/api/plans';
 import { formatTime } from '@/lib/format/dates';
 
@@ -29,10 +29,11 @@ export function ClashNote({ check }: { check: UseQueryResult<CalendarCheck> }) {
   }
 
   const { clashes } = check.data;
-  if (clashes.length === 0) {
+  const [firstClash] = clashes;
+  if (!firstClash) {
     return <QuietNote icon="check-circle-outline" tone="success" text={t('invite.free')} />;
   }
-  const [{ title, start_at, end_at }] = clashes;
+  const { title, start_at, end_at } = firstClash;
   const text = t('invite.clash', {
     count: clashes.length,
     title: title || t('invite.busy'),

@@ -47,7 +47,7 @@ export function PlanBadges({ plan, isOver, showsCalendarBadge }: PlanBadgesProps
         <Badge tone="success" icon="event-available" label={t('status.inCalendar')} />
       )}
       {syncState && <SyncBadge syncState={syncState} />}
-      {syncState === 'failed' && (
+      {unsyncedAction && syncState === 'failed' && (
         <Button
           variant="plain"
           isCompact
