@@ -28,7 +28,7 @@ test('acceptance 8: Add in Plans creates an event with the flight times', async 
         end: { dateTime: '2027-01-22T21:40:00-05:00', timeZone: 'America/New_York' },
       },
     ]);
-  await expect(page.getByTestId('plans-added')).toContainText('Fri 18:05 – 21:40 Boston time');
+  await expect(page.getByTestId('plans-added')).toContainText('Fri 18:05 – Fri 21:40 Boston time');
 });
 
 test('acceptance 11: Maybe sets the calendar response to tentative', async ({

@@ -37,6 +37,14 @@ export function CardPlans({ plans, ...options }: RowOptions & { plans: readonly 
 
 function PlanRow({ plan, isCompact, acceptsPress }: RowOptions & { plan: Plan }) {
   const actions = usePlanActions(plan);
+  const rsvpControl = plan.invite && !plan.is_cancelled && (
+    <RsvpControl
+      plan={plan}
+      onRespond={(response) => acceptsPress() && actions.respond(response)}
+    />
+  );
+  // The card's summary already gives an invite's time, and a small card has room for one row.
+  if (rsvpControl && isCompact) return rsvpControl;
 
   return (
     <Panel testID="card-plan" style={[styles.panel, isCompact && styles.compactPanel]}>
@@ -57,12 +65,7 @@ function PlanRow({ plan, isCompact, acceptsPress }: RowOptions & { plan: Plan })
         </View>
         <RowAction plan={plan} onAdd={() => acceptsPress() && actions.add()} />
       </View>
-      {plan.invite && !plan.is_cancelled && !isCompact && (
-        <RsvpControl
-          plan={plan}
-          onRespond={(response) => acceptsPress() && actions.respond(response)}
-        />
-      )}
+      {rsvpControl}
     </Panel>
   );
 }

@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { radii, spacing } from '@/constants/theme';
 import type { Plan } from '@/lib/api/plans';
+import type { Account } from '@/lib/api/types';
 import { describeSchedule, formatPlanDate, getPlanTitle } from '@/lib/plans/plan-text';
 import { useTheme } from '@/lib/theme/use-theme';
 
@@ -30,18 +31,39 @@ function DateTile({ plan }: { plan: Plan }) {
   );
 }
 
-export function PlanHeading({ plan }: { plan: Plan }) {
+type PlanHeadingProps = {
+  plan: Plan;
+  /** Named in a list that mixes several accounts. */
+  account?: Account;
+};
+
+export function PlanHeading({ plan, account }: PlanHeadingProps) {
   const { t } = useTranslation('plans');
   const isKeptAfterCancellation = plan.is_cancelled && plan.status === 'added' && !plan.invite;
+  const location = plan.location && !plan.title.includes(plan.location) ? plan.location : null;
   const details = [
     describeSchedule(plan),
-    isKeptAfterCancellation ? t('status.stillInCalendar') : plan.location,
+    isKeptAfterCancellation ? t('status.stillInCalendar') : location,
     plan.invite && t('invite.organizer', { name: plan.invite.organizer }),
   ];
 
   return (
     <View style={styles.heading}>
-      <DateTile plan={plan} />
+      <View style={styles.leading}>
+        <DateTile plan={plan} />
+        {account && (
+          <Text
+            variant="tab"
+            tone={account.color}
+            numberOfLines={1}
+            isCentered
+            maxFontSizeMultiplier={1}
+            style={styles.account}
+          >
+            {account.label}
+          </Text>
+        )}
+      </View>
       <View style={styles.text}>
         <View style={styles.titleRow}>
           <Text variant="heading" numberOfLines={3} style={styles.title}>
@@ -61,6 +83,8 @@ export function PlanHeading({ plan }: { plan: Plan }) {
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  leading: { alignItems: 'center', gap: 2 },
+  account: { width: DATE_TILE_SIZE + spacing.sm, marginHorizontal: -spacing.xs },
   tile: {
     minWidth: DATE_TILE_SIZE,
     minHeight: DATE_TILE_SIZE,

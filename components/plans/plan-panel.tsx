@@ -9,6 +9,7 @@ import { useNow } from '@/hooks/use-now';
 import type { Plan } from '@/lib/api/plans';
 import { hasEnded } from '@/lib/plans/overlay';
 import { getPlanTitle } from '@/lib/plans/plan-text';
+import { useAccounts } from '@/lib/stores/profile-store';
 
 import { ClashNote } from './clash-note';
 import { PlanHeading } from './plan-heading';
@@ -27,6 +28,8 @@ type PlanPanelProps = {
 export function PlanPanel({ plan, onOpenEmail }: PlanPanelProps) {
   const { t } = useTranslation('plans');
   const actions = usePlanActions(plan);
+  const accounts = useAccounts();
+  const account = accounts.find(({ id }) => id === plan.account_id);
   const isOver = hasEnded(plan, useNow());
   const isActive = !isOver && !plan.is_cancelled;
   const isInList = onOpenEmail !== undefined;
@@ -46,7 +49,7 @@ export function PlanPanel({ plan, onOpenEmail }: PlanPanelProps) {
     <Panel testID="plan" style={styles.panel}>
       {isInList ? (
         <Touchable accessibilityHint={t('openHint')} onPress={onOpenEmail}>
-          <PlanHeading plan={plan} />
+          <PlanHeading plan={plan} account={accounts.length > 1 ? account : undefined} />
         </Touchable>
       ) : (
         <View accessible>

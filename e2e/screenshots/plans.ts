@@ -23,13 +23,14 @@ test('the plans of the demo mail', async ({ app, google, page }) => {
 
 test('loading, failed and empty', async ({ app, mailbox, page, server }) => {
   const plansUrl = `${server.url}/plans`;
-  const requestGate = Promise.withResolvers<void>();
-  await page.route(plansUrl, (route) => requestGate.promise.then(() => route.abort()));
+  let failRequests = () => {};
+  const failure = new Promise<void>((resolve) => (failRequests = resolve));
+  await page.route(plansUrl, (route) => failure.then(() => route.abort()));
   await app.signIn(mailbox);
   await openPlans(page);
   await captureScreenshots(page, 'plans/loading');
 
-  requestGate.resolve();
+  failRequests();
   await captureWhenShown(page, 'That didn’t load', 'error');
 
   await page.unroute(plansUrl);

@@ -10,7 +10,7 @@ const MARQUESAS = { at: '2027-01-23T03:00:00Z', time_zone: 'Pacific/Marquesas', 
 test('a flight shows each end in its own named zone', () => {
   const text = describeTimes(buildPlan({ kind: 'flight', start: CHATHAM, end: MARQUESAS }));
 
-  expect(text).toContain(`${formatTime(CHATHAM.at, CHATHAM.time_zone)} Waitangi time – `);
+  expect(text).toContain(`${formatTime(CHATHAM.at, CHATHAM.time_zone)} Waitangi time –`);
   expect(text).toContain(`${formatTime(MARQUESAS.at, MARQUESAS.time_zone)} Atuona time`);
 });
 

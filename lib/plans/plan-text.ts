@@ -67,7 +67,9 @@ function describeAllDay(plan: Plan): string {
 function describeEnd(plan: Plan, end: PlanTime): string {
   const time = formatClock(plan, end);
   const day = formatPlanDate(plan, end, WEEKDAY_AND_DATE);
-  if (day === formatPlanDate(plan, plan.start, WEEKDAY_AND_DATE)) return time;
+  const isSameDay = day === formatPlanDate(plan, plan.start, WEEKDAY_AND_DATE);
+  // Across zones, the repeated day keeps the end's zone name from reading as that of both times.
+  if (isSameDay && getDisplayZone(plan, end) === getDisplayZone(plan, plan.start)) return time;
   return Date.parse(end.at) - Date.parse(plan.start.at) < DAY_MS
     ? t('time.weekday', { day: formatPlanDate(plan, end, WEEKDAY), time })
     : i18n.t('dates.dayAndTime', { day, time });
@@ -83,8 +85,9 @@ export function describeTimes(plan: Plan): string {
 
   const end = describeEnd(plan, plan.end);
   const changesZone = plan.start.time_zone !== plan.end.time_zone;
-  return t('time.range', {
-    start: isStartAway && changesZone ? appendZoneName(start, plan.start) : start,
+  const namesBothZones = isStartAway && changesZone;
+  return t(namesBothZones ? 'time.rangeAcrossZones' : 'time.range', {
+    start: namesBothZones ? appendZoneName(start, plan.start) : start,
     end: isStartAway || isInOtherZone(plan, plan.end) ? appendZoneName(end, plan.end) : end,
   });
 }

@@ -100,6 +100,17 @@ def test_rsvp_to_one_occurrence_leaves_the_series(user, receive_invite, invited_
     assert get_responses(occurrence)["alex@example.com"] == "declined"
 
 
+def test_rsvp_to_an_occurrence_of_an_imported_series_is_emailed(user, receive_invite, list_plans):
+    receive_invite(lines=["DTSTART:20270113T190000Z", "RRULE:FREQ=WEEKLY"])
+    user.apply_action("add_plan", plan_id=list_plans()[0]["id"])
+    receive_invite(lines=["RECURRENCE-ID:20270120T190000Z", "DTSTART:20270120T200000Z"])
+
+    user.apply_action("rsvp", plan_id=list_plans()[1]["id"], response="accepted")
+
+    [message] = user.mailbox.sent_messages
+    assert "RECURRENCE-ID:20270120T190000Z" in parse_message(message.content).calendar_parts[0]
+
+
 def test_recurring_invite_shows_its_next_occurrence(receive_invite, list_plans):
     receive_invite(lines=["DTSTART:20261202T190000Z", "RRULE:FREQ=WEEKLY;INTERVAL=2"])
 

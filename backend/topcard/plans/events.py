@@ -97,7 +97,12 @@ def is_same_plan(plan: Plan, event: CalendarEvent) -> bool:
     planned, content = build_event_content(plan), event.content
     if event.uid == plan.uid or event.id == plan.calendar_event_id:
         return True
-    if plan.flight_number and _remove_spaces(plan.flight_number) in _remove_spaces(content.title):
+    flight_number = _remove_spaces(plan.flight_number or "")
+    if (
+        flight_number
+        and not flight_number.isdigit()
+        and flight_number in _remove_spaces(content.title)
+    ):
         return True
     shares_name = not _list_name_words(planned).isdisjoint(_list_name_words(content))
     if content.start == planned.start:

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from datetime import timedelta
 
-from topcard.analysis.plans import PlanCategory
+from topcard.analysis.plans.types import JOURNEY_CATEGORIES, PlanCategory
 from topcard.plans.models import Plan, StoredAmendment
 
 # Anyone can get an authenticated address at these domains.
@@ -15,8 +15,6 @@ PUBLIC_MAIL_PROVIDERS = frozenset(
 )
 MAX_JOURNEY_SHIFT = timedelta(hours=12)
 """A journey without a stated route is another leg when it starts further away than this."""
-
-_JOURNEY_CATEGORIES = (PlanCategory.FLIGHT, PlanCategory.TRAIN, PlanCategory.BUS)
 
 
 def is_same_sender(plan: Plan, sender_address: str) -> bool:
@@ -105,7 +103,7 @@ def _has_same_identity(stated: Plan, stored: Plan) -> bool:
 def _is_same_leg(stated: Plan, stored: Plan) -> bool:
     if stated.category != stored.category:
         return PlanCategory.OTHER in (stated.category, stored.category)
-    if stated.category not in _JOURNEY_CATEGORIES:
+    if stated.category not in JOURNEY_CATEGORIES:
         return True
     if stated.flight_number and stated.flight_number == stored.flight_number:
         return stated.start_city in (None, stored.start_city) or stored.start_city is None

@@ -89,6 +89,10 @@ def _insert_plans(
             for stored in stored_plans
         )
         stated.is_certain = stated.is_certain and not is_quoting_other_sender
+        # An occurrence of an imported series is part of that private copy.
+        stated.owns_event = stated.is_invite and any(
+            stored.owns_event and stored.uid == stated.uid for stored in stored_plans
+        )
         new_plans.append(stated)
     session.add_all(new_plans)
     session.flush()

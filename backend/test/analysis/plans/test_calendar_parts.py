@@ -148,7 +148,7 @@ def test_damaged_calendar_never_raises(start, length, insertion):
     text = build_calendar(
         time_zone_lines=define_custom_zone("+0100", "+0200"),
         lines=[*CUSTOM_START, "RRULE:FREQ=WEEKLY"],
-    ).replace("1601", "2020")
+    )
 
     content = read_calendar_parts([text[:start] + insertion + text[start + length :]], NEW_YORK)
 

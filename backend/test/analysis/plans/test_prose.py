@@ -84,6 +84,32 @@ def test_labelled_announcement_takes_the_subject_as_its_title():
     assert (plan.title, plan.location, plan.end.hour) == ("Quarterly results", "Main hall", 16)
 
 
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Tennis on Sunday at 10am at Riverside Courts?",
+        "Let's play on Sunday at 10am.",
+        "The match will take place on 17 January at 10:00.",
+    ],
+)
+def test_other_occasion_takes_the_subject_as_its_title(text):
+    [plan] = extract_from_text(text, "Tennis")
+
+    assert (plan.title, format_time(plan.start)) == ("Tennis", "17 10:00 EST")
+
+
+def test_date_on_its_own_line_belongs_to_the_confirmed_booking():
+    [plan] = extract_from_text("You're all set!\nParty of 4\nFri, Jan 29 at 7:45 PM")
+
+    assert (plan.party_size, format_time(plan.start)) == (4, "29 19:45 EST")
+
+
+def test_train_ends_at_its_arrival():
+    [plan] = extract_from_text("Your train leaves on 18 January at 08:15 and arrives at 12:40.")
+
+    assert format_time(plan.end) == "18 12:40 EST"
+
+
 def test_meeting_that_the_subject_names_keeps_that_name():
     [plan] = extract_from_text("Bring the slides.", "Budget meeting moved to Friday at 3pm")
 
@@ -113,6 +139,8 @@ def test_plan_in_both_subject_and_body_is_found_once():
         "I can't make lunch on Tuesday at noon.",
         "Could we meet on Tuesday at 3pm or Wednesday at 4pm?",
         "Let's have dinner some time next week.",
+        "I'm in a meeting today at 3pm, so I may be slow to reply.",
+        "Online check-in for your flight opens on 21 January at 18:05.",
         "The server restarts on Friday at 2 am.",
         "Your coffee will be delivered on Thursday at 10 am.",
     ],
@@ -149,6 +177,7 @@ def test_only_a_confirmed_explicit_date_is_certain(text, is_certain):
         "Flight NW482 leaves Boston on January 22 at 6:05 PM and lands in Lisbon at 5:40 AM.",
         "Flight: NW 482\nDate: 22 Jan 2027\nBoarding: 17:20\nDeparture: 18:05 Boston (BOS)\n"
         "Arrival: 05:40 Lisbon (LIS)",
+        "NW482 Boston (BOS) to Lisbon (LIS)\nDeparts: 22 Jan, 18:05\nArrives: 23 Jan, 05:40",
         "Date Flight From To Departs Arrives\n22 Jan 2027 NW 482 BOS LIS 18:05 05:40",
         "Friday 22 January 2027\nBOS 18:05\nLIS 05:40 +1\nFlight NW 482, Economy",
         "Flight NW 482 Boston → Lisbon\nFri 22 Jan 2027, 18:05 – 05:40",
@@ -183,8 +212,16 @@ def test_stay_is_in_the_zone_of_its_city():
     assert (format_time(plan.start), format_time(plan.end)) == ("23 15:00 WET", "26 11:00 WET")
 
 
-def test_stay_without_times_is_all_day():
-    [plan] = extract_from_text("Your room is booked.\nCheck-in Jan 23\nCheck-out Jan 26")
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Your room is booked.\nCheck-in Jan 23\nCheck-out Jan 26",
+        "Your room is booked.\nCheck-in Check-out\n23 Jan 2027 | 26 Jan 2027",
+        "We confirm your stay at Casa Azul from 23 January to 26 January.",
+    ],
+)
+def test_stay_without_times_is_all_day(text):
+    [plan] = extract_from_text(text)
 
     assert (plan.is_all_day, plan.start.day, plan.end.day) == (True, 23, 27)
 

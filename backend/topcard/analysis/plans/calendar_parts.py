@@ -27,6 +27,7 @@ from topcard.analysis.plans.types import (
 from topcard.mime.types import Address
 
 MAX_CALENDAR_LENGTH = 256_000
+"""In characters, for all parts of a message together."""
 MAX_CALENDAR_PART_COUNT = 10
 MAX_EXCLUDED_DATE_COUNT = 200
 MAX_SEQUENCE = 2**31 - 1
@@ -88,7 +89,10 @@ def read_calendar_parts(parts: Sequence[str], user_zone: ZoneInfo) -> CalendarCo
     plans: list[ExtractedPlan] = []
     has_error = False
     # Google attaches the same calendar twice: inline and as invite.ics.
-    for part in dict.fromkeys(parts[:MAX_CALENDAR_PART_COUNT]):
+    unique_parts = list(dict.fromkeys(parts[:MAX_CALENDAR_PART_COUNT]))
+    if sum(map(len, unique_parts)) > MAX_CALENDAR_LENGTH:
+        return CalendarContent(is_malformed=True)
+    for part in unique_parts:
         try:
             plans.extend(_read_calendar(part, user_zone))
         except _PARSE_ERRORS:
@@ -105,8 +109,6 @@ def _get_event_key(plan: ExtractedPlan) -> object:
 
 
 def _read_calendar(text: str, user_zone: ZoneInfo) -> list[ExtractedPlan]:
-    if len(text) > MAX_CALENDAR_LENGTH:
-        raise ValueError(f"calendar part exceeds {MAX_CALENDAR_LENGTH} characters")
     event_lines, definitions = _separate_zone_definitions(text)
     calendar = Calendar.from_ical("\r\n".join(event_lines).encode())
     method = str(calendar.get("METHOD", "")).upper()

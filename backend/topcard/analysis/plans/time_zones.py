@@ -13,15 +13,17 @@ from zoneinfo import ZoneInfo, available_timezones
 from dateutil.tz import tzical
 from icalendar.timezone.windows_to_olson import WINDOWS_TO_OLSON
 
-MAX_DEFINITION_LINE_COUNT = 60
+MAX_DEFINITION_LINE_COUNT = 30
 
 _OFFSET_NAME = re.compile(r"(?:UTC|GMT) ?([+-])([01]?\d)(?::?([0-5]\d))?", re.IGNORECASE)
 _DEFINITION_PROPERTY = re.compile(r"(?:BEGIN|END|TZID|DTSTART|RRULE|TZOFFSET(?:FROM|TO)):")
-# Transitions are yearly; expanding any other rule from year 1601 could take minutes.
+# Transitions are yearly; expanding any other rule could take minutes.
 _TRANSITION_RULE_PART = re.compile(
-    r"FREQ=YEARLY|INTERVAL=1|WKST=\w\w|UNTIL=\w+|BYMONTH=\d\d?|BYDAY=[+-]?[1-5]\w\w"
-    r"|BYHOUR=\d\d?|BYMINUTE=\d\d?"
+    r"FREQ=YEARLY|INTERVAL=1|WKST=\w\w|UNTIL=\w+|BYMONTH=(?:0?[1-9]|1[0-2])"
+    r"|BYDAY=[+-]?[1-5]\w\w|BYHOUR=\d\d?|BYMINUTE=\d\d?"
 )
+# Outlook starts its rules in 1601, and dateutil expands every year since then.
+_EARLY_START = re.compile(r"DTSTART:(?:0\d|1[0-8])\d\d")
 _SAMPLE_INTERVAL = timedelta(weeks=1)
 _SAMPLE_COUNT = 52
 
@@ -62,8 +64,9 @@ def parse_zone_definition(lines: Sequence[str]) -> tzinfo | None:
     )
     if len(relevant_lines) > MAX_DEFINITION_LINE_COUNT or not is_yearly:
         return None
+    definition = _EARLY_START.sub("DTSTART:1970", "\n".join(relevant_lines))
     try:
-        zone: tzinfo | None = tzical(StringIO("\n".join(relevant_lines))).get()
+        zone: tzinfo | None = tzical(StringIO(definition)).get()
     except (ValueError, TypeError, IndexError, OverflowError):
         return None
     return zone

@@ -10,7 +10,8 @@ def join_present(separator: str, *parts: str | None) -> str:
 
 
 def format_flight_title(number: str, origin: str, destination: str) -> str:
-    return join_present(" ", number or "Flight", _format_route(origin, destination))
+    label = f"Flight {number}" if number.isdigit() else number or "Flight"
+    return join_present(" ", label, _format_route(origin, destination))
 
 
 def format_journey_title(category: PlanCategory, origin: str, destination: str) -> str:

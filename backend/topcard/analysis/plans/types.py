@@ -38,6 +38,8 @@ class PlanCategory(StrEnum):
         return _KIND_BY_CATEGORY.get(self, PlanKind.RESERVATION)
 
 
+JOURNEY_CATEGORIES = (PlanCategory.FLIGHT, PlanCategory.TRAIN, PlanCategory.BUS)
+
 _KIND_BY_CATEGORY = {
     PlanCategory.MEETING: PlanKind.MEETING,
     PlanCategory.MEAL: PlanKind.MEETING,

@@ -1,8 +1,8 @@
 """Reads a cancellation or a new time that refers to an earlier plan."""
 
-from topcard.analysis.plans.prose.arrangements import implies_evening, list_proposed_times
 from topcard.analysis.plans.prose.document import Document
 from topcard.analysis.plans.prose.flights import find_flight_numbers
+from topcard.analysis.plans.prose.proposed_times import implies_evening, list_proposed_times
 from topcard.analysis.plans.prose.wording import CHANGE
 from topcard.analysis.plans.types import PlanAmendment
 from topcard.analysis.time_expressions import DayKind

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 
 from topcard.analysis.plans.prose.document import Document
-from topcard.analysis.plans.prose.routes import RouteEnd, find_route
+from topcard.analysis.plans.prose.routes import RouteEnd, find_route, has_airport_codes
 from topcard.analysis.plans.prose.wording import SUPERSEDED_TIME_PREFIX
 from topcard.analysis.plans.titles import format_flight_title
 from topcard.analysis.plans.types import MAX_PLANS_PER_MESSAGE, ExtractedPlan, PlanCategory
@@ -17,6 +17,8 @@ MAX_HEADING_LENGTH = 160
 _FLIGHT_NUMBER = re.compile(
     r"\b(?P<airline>(?![AP]M|NO|ID|AT|ON|TO|OF|IN|KG|PC)[A-Z]{2}|(?:[A-Z]\d|\d[A-Z])(?= |\d{3}))"
     r" ?(?P<number>\d{1,4})\b(?![:./-]\d)"
+    r"|\b(?i:flight(?: #| no\.?| number)?:?) ?(?P<bare_number>\d{2,4})\b"
+    r"(?![:./-]\d| of| [A-Z][a-z]{2})"
 )
 _OTHER_NUMBER_PREFIX = re.compile(
     r"\b(?:operated (?:by|as)|gate|seat|terminal|ref\w*|code|confirmation|booking)\b[^\n.]{0,3}\Z"
@@ -45,7 +47,10 @@ def find_flight_numbers(document: Document) -> list[str]:
 
 
 def find_flights(document: Document) -> list[ExtractedPlan]:
-    if not document.contains_any("flight", "boarding pass"):
+    # Trains have such numbers too, so a text that never says "flight" must give airport codes.
+    if not document.contains_any("flight", "boarding pass") and not (
+        document.contains_any("depart") and has_airport_codes(document.text)
+    ):
         return []
     plans_by_key: dict[tuple[str | None, date], ExtractedPlan] = {}
     for segment in _split_into_segments(document):
@@ -71,7 +76,8 @@ def _find_mentions(document: Document) -> list[_Segment]:
         start, end = document.find_sentence_span(match.start(), match.end())
         if mentions and start <= mentions[-1].start:
             start = match.start()
-        mentions.append(_Segment(f"{match['airline']} {match['number']}", start, end))
+        number = match["bare_number"] or f"{match['airline']} {match['number']}"
+        mentions.append(_Segment(number, start, end))
     return mentions
 
 

@@ -46,6 +46,11 @@ def find_route(text: str, user_zone: ZoneInfo) -> tuple[RouteEnd, RouteEnd]:
     return _find_city(_ORIGIN, text, user_zone), _find_city(_DESTINATION, text, user_zone)
 
 
+def has_airport_codes(text: str) -> bool:
+    codes = [code for code in _BRACKETED_CODE.findall(text) if not _RESERVED_WORDS.fullmatch(code)]
+    return sum(find_airport(code) is not None for code in set(codes)) >= 2
+
+
 def _build_end(airport: Airport) -> RouteEnd:
     return RouteEnd(airport.city, airport.time_zone, airport)
 

@@ -16,11 +16,13 @@ MAX_STAY_DURATION = timedelta(days=90)
 DEFAULT_CHECK_OUT_TIME = time(11)
 
 _LODGING = re.compile(r"\b(?:hotel|hostel|stay|nights?|room|apartment|guests?)\b", re.IGNORECASE)
-_CHECK_IN = re.compile(r"\b(?:check(?:ing)?[- ]?in|arriv(?:al|e|ing))\b", re.IGNORECASE)
-_CHECK_OUT = re.compile(r"\b(?:check(?:ing)?[- ]?out|depart(?:ure|ing)?)\b", re.IGNORECASE)
+_STAY_FROM = r"(?:stay|room)\b[^\n]{0,60}? from"
+_CHECK_IN = re.compile(rf"\b(?:check(?:ing)?[- ]?in|arriv(?:al|e|ing)|{_STAY_FROM})\b", re.I)
+_CHECK_OUT = re.compile(rf"\b(?:check(?:ing)?[- ]?out|depart(?:ure|ing)?|{_STAY_FROM})\b", re.I)
 _HOTEL_NAME = re.compile(
     rf"^(?i:hotel|property|accommodation)(?i: name)?: ?(\S.{{1,80}})"
-    rf"|\b(?i:stay|staying|booking|reservation|room|confirmed|booked) at (?:the )?({PROPER_NAME})",
+    rf"|\b(?i:stay|staying|booking|reservation|room|confirmed|booked) at (?:the )?({PROPER_NAME})"
+    rf"|\b(?i:choosing|staying with) (?:the )?({PROPER_NAME})|^((?:Hotel|Hostel) {PROPER_NAME})",
     re.MULTILINE,
 )
 _CITY = re.compile(rf"(?:\bin|,) (?:[\d-]{{4,8}} )?({PROPER_NAME})")
@@ -33,21 +35,22 @@ class _LabelledDay:
 
 
 def find_stays(document: Document) -> list[ExtractedPlan]:
-    if not document.contains_any("check-out", "check out", "checkout", "checking out", "depart"):
+    if not document.contains_any(
+        "check-out", "check out", "checkout", "checking out", "depart", "your stay", "your room"
+    ):
         return []
     is_booking = document.is_cancellation or CONFIRMATION.search(document.text)
     if not is_booking or not _LODGING.search(document.text):
         return []
     check_in = _find_labelled_day(document, _CHECK_IN)
-    check_out = _find_labelled_day(document, _CHECK_OUT)
-    if check_in is None or check_out is None:
-        return []
-    if not timedelta() < check_out.day - check_in.day <= MAX_STAY_DURATION:
+    check_out = check_in and _find_labelled_day(document, _CHECK_OUT, after=check_in.day)
+    if check_in is None or check_out is None or check_out.day - check_in.day > MAX_STAY_DURATION:
         return []
     name_match = _HOTEL_NAME.search(document.text)
     name = name_match[name_match.lastindex or 1] if name_match else document.sender_name
     address = find_address(document.text)
-    city = _find_city(document, f"{address or ''}\n{document.subject}")
+    name_line = document.text[name_match.start() :].partition("\n")[0] if name_match else ""
+    city = _find_city(document, f"{address or ''}\n{document.subject}\n{name_line}")
     zone = find_city_zone(city or "", document.user_zone) or document.user_zone
     if check_in.clock_time is None:
         start = datetime.combine(check_in.day, time(), zone)
@@ -73,19 +76,30 @@ def find_stays(document: Document) -> list[ExtractedPlan]:
     ]
 
 
-def _find_labelled_day(document: Document, label: re.Pattern[str]) -> _LabelledDay | None:
-    """Return the first date after `label`, with the first time after any of its mentions."""
+def _find_labelled_day(
+    document: Document, label: re.Pattern[str], after: date = date.min
+) -> _LabelledDay | None:
+    """Return the first date later than `after` that follows `label`, with the label's time."""
     day, clock_time = None, None
     for match in label.finditer(document.text):
-        line_end = document.find_sentence_span(match.start(), match.end())[1]
-        following = [entry for entry in document.expressions if entry.start >= match.end()][:2]
+        following = [entry for entry in document.expressions if entry.start >= match.end()][:3]
         if not following or following[0].start - match.end() > MAX_LABEL_DISTANCE:
             continue
-        if len(following) > 1 and (following[1].day or following[1].start > line_end):
-            following.pop()
-        dates = [entry.day for entry in following if entry.day_kind is DayKind.CALENDAR]
-        times = [entry.clock_time for entry in following if not entry.is_time_approximate]
-        day = day or next(iter(dates), None)
+        # A table row or a range puts the check-in date before the check-out date.
+        first, *others = [
+            entry for entry in following if not entry.day or entry.day > after
+        ] or following
+        line_end = document.find_sentence_span(first.start, first.end)[1]
+        same_line_clocks = [
+            entry for entry in others[:1] if not entry.day and entry.start < line_end
+        ]
+        if first.day_kind is DayKind.CALENDAR and first.day and first.day > after:
+            day = day or first.day
+        times = (
+            entry.clock_time
+            for entry in (first, *same_line_clocks)
+            if not entry.is_time_approximate
+        )
         clock_time = clock_time or next(filter(None, times), None)
     return _LabelledDay(day, clock_time) if day else None
 

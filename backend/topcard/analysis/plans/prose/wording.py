@@ -14,7 +14,8 @@ PROPER_NAME = (
 """Source of a case-sensitive pattern for a name such as "Osteria Verde"."""
 
 CONFIRMATION = re.compile(
-    r"\b(?:confirm(?:ed|ation)|booked|reserved|you(?:'re| are) (?:registered|going|all set)"
+    r"\b(?:confirm(?:ed|ation| your (?:stay|booking|reservation|appointment))"
+    r"|booked|reserved|you(?:'re| are) (?:registered|going|all set)"
     r"|your (?:\w+ ){0,2}(?:reservation|booking|appointment|e-?ticket|tickets?|itinerary) "
     r"(?!now|today\b|online)|record locator|booking (?:ref|code|number))",
     re.IGNORECASE,
@@ -47,7 +48,7 @@ _REPLACEMENT = re.compile(r"\b(?:re-?booked|rescheduled|moved) (?:you |it )?(?:t
 _REFERENCE = re.compile(
     r"\b(?i:confirmation|booking|reservation|record locator|pnr|reference|ref|itinerary)"
     r"(?i: (?:number|code|no|reference|ref|id))?(?i: is| is still| remains)?[\s:#*(.]{1,8}"
-    r"(?P<code>(?=[A-Z-]{0,12}\d)[A-Z0-9][A-Z0-9-]{3,18}[A-Z0-9]|[A-Z]{6})\b(?![.:/]\d)"
+    r"(?P<code>(?!20\d\d\b)(?=[A-Z-]{0,12}\d)[A-Z0-9][A-Z0-9-]{2,18}[A-Z0-9]|[A-Z]{6})\b(?![.:/]\d)"
 )
 _LABEL_WORDS = {"NUMBER", "STATUS", "CHANGE", "UPDATE", "FLIGHT", "TICKET", "POLICY"}
 _LOCATION_LINE = re.compile(
