@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { Card } from '@/lib/api/types';
 import { getCardRef, getThreadKey } from '@/lib/triage/cards';

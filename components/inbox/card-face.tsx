@@ -39,6 +39,8 @@ export const CardFace = memo(function CardFace({ card, acceptsPress }: CardFaceP
   const showsHint = useViewStore((state) => !state.hasSeenGestureHint);
   const senderName = getSenderName(card);
   const subject = getSubject(card);
+  // The subject gives up a line so that the Copy or Add button stays on the card.
+  const hasControls = card.login_code !== null || card.plans.length > 0;
   const hasSummary = !card.login_code && card.summary !== '' && card.summary !== card.subject;
 
   function performSpokenAction({ nativeEvent: { actionName } }: AccessibilityActionEvent) {
@@ -93,7 +95,7 @@ export const CardFace = memo(function CardFace({ card, acceptsPress }: CardFaceP
           <Text
             testID="card-subject"
             variant={isCompact ? 'heading' : 'title'}
-            numberOfLines={isCompact ? 2 : 3}
+            numberOfLines={(isCompact ? 2 : 3) - Number(hasControls)}
             maxFontSizeMultiplier={1.4}
           >
             {subject}

@@ -13,6 +13,7 @@ import {
   selectListPages,
   useListStore,
 } from '@/lib/stores/list-store';
+import { useAccounts } from '@/lib/stores/profile-store';
 import { useSyncStates } from '@/lib/stores/sync-states';
 import { getThreadKey } from '@/lib/triage/cards';
 import { mergeListSources } from '@/lib/triage/list-pages';
@@ -23,6 +24,7 @@ const MIN_ROW_COUNT = 20;
 /** Loads and follows the List of one account, or of all accounts for null. */
 export function useListCards(accountId: string | null) {
   const isOnline = useIsOnline();
+  const accounts = useAccounts();
   const pages = useListStore((state) => selectListPages(state, accountId));
   const unfilteredPages = useListStore((state) => selectListPages(state, null));
   const workingSet = useCardsStore((state) => state.cards);
@@ -39,13 +41,13 @@ export function useListCards(accountId: string | null) {
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }, [accountId, startReload]);
 
-  const serverCards = useMemo(
-    () =>
-      mergeListSources(pages ?? unfilteredPages, workingSet.values(), isOnline).filter(
-        (card) => accountId === null || card.account_id === accountId,
-      ),
-    [accountId, isOnline, pages, unfilteredPages, workingSet],
-  );
+  const serverCards = useMemo(() => {
+    // Loaded pages may still hold the mail of an account that has been removed.
+    const accountIds = accountId === null ? accounts.map(({ id }) => id) : [accountId];
+    return mergeListSources(pages ?? unfilteredPages, workingSet.values(), isOnline).filter(
+      (card) => accountIds.includes(card.account_id),
+    );
+  }, [accountId, accounts, isOnline, pages, unfilteredPages, workingSet]);
   // An archived card stays, with its pending marker, for as long as Gmail still has it.
   const cards = useMemo(
     () =>

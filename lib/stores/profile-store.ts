@@ -43,10 +43,14 @@ export function useAccount(accountId: string | null): Account | undefined {
   return useProfileStore((state) => selectAccounts(state).find(({ id }) => id === accountId));
 }
 
+/** Changes that a `/me` response which is already in flight may not include yet. */
+const pendingChanges = new Set<PreferenceChanges>();
+
 /** Refetches `/me`, and reports the phone's time zone when the server has another one. */
 export const refreshProfile = coalesceCalls(async () => {
   const profile = await fetchProfile();
-  useProfileStore.setState({ profile });
+  const preferences = Object.assign({}, profile.preferences, ...pendingChanges);
+  useProfileStore.setState({ profile: { ...profile, preferences } });
   const time_zone = getTimeZone();
   if (profile.preferences.time_zone !== time_zone) {
     await patchPreferences({ time_zone }).catch(ignoreApiError);
@@ -62,18 +66,20 @@ function mergePreferences(changes: PreferenceChanges): void {
 /** Shows `changes` at once. If the request fails, reverts them and rejects with the ApiError. */
 export async function updatePreferences(changes: PreferenceChanges): Promise<void> {
   const previous = useProfileStore.getState().profile?.preferences ?? {};
+  pendingChanges.add(changes);
   mergePreferences(changes);
   try {
     await patchPreferences(changes);
   } catch (error) {
+    pendingChanges.delete(changes);
     mergePreferences(
       Object.fromEntries(Object.entries(previous).filter(([key]) => key in changes)),
     );
     throw error;
   }
-  // A refresh that was already in flight may have brought the old values back.
-  mergePreferences(changes);
-  refreshProfile().catch(ignoreApiError);
+  void refreshProfile()
+    .catch(ignoreApiError)
+    .finally(() => pendingChanges.delete(changes));
 }
 
 export async function updateAccount(accountId: string, changes: AccountChanges): Promise<void> {

@@ -72,6 +72,20 @@ it('reports the time zone when the server has another one', async () => {
   expect(request?.body).toEqual({ time_zone: getTimeZone() });
 });
 
+it('keeps a changed preference when an older profile response arrives', async () => {
+  const app = await startSignedInApp();
+  let respond = (_profile: unknown) => {};
+  app.routes['GET /me'] = () => new Promise((resolve) => (respond = resolve));
+  await emitServerEvent('account_changed');
+  await updatePreferences({ done_action: 'mark_read' });
+
+  respond(buildProfile());
+  await flushPromises();
+
+  expect(useProfileStore.getState().profile?.preferences.done_action).toBe('mark_read');
+  respond(buildProfile());
+});
+
 it('reverts a preference that the server did not save', async () => {
   const app = await startSignedInApp();
   app.routes['PATCH /preferences'] = failWith(503);

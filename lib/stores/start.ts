@@ -9,7 +9,7 @@ import { getServices } from '@/lib/services/registry';
 
 import { flushActions } from './action-queue';
 import { sendActionsNow, sendDueActions, stopSending } from './action-sender';
-import { refreshCards, restoreCards } from './cards-store';
+import { refreshCards, restoreCards, useCardsStore } from './cards-store';
 import { refreshProfile, selectAccounts, useProfileStore } from './profile-store';
 import { restoreQueue } from './queue-store';
 import { clearSession, restoreSession, useSessionStore } from './session-store';
@@ -101,7 +101,11 @@ function startSynchronizing(token: string): () => void {
     subscribeToEvent('mail_changed', () => void refreshCards().catch(ignoreApiError)),
     subscribeToEvent('account_changed', () => void refreshProfile().catch(ignoreApiError)),
     network.subscribe((isOnline) => {
-      if (isOnline) void sendActionsNow(({ errorCode }) => errorCode !== null);
+      if (!isOnline) return;
+      // A refresh that failed offline says nothing about the server.
+      useCardsStore.setState({ hasRefreshFailed: false });
+      refreshAll();
+      void sendActionsNow(({ errorCode }) => errorCode !== null);
     }),
     clock.subscribe(() => void sendDueActions()),
     watchAccounts(),

@@ -2,7 +2,7 @@ import type { Card, CardRef } from '@/lib/api/types';
 
 import { getCardRef } from './cards';
 
-/** The most cards that the server accepts in one `clear_bundle` action. */
+/** Keeps one `clear_bundle` request well within the request timeout. */
 const MAX_CLEAR_COUNT = 500;
 
 export interface SenderGroup {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildCard } from '@/test/factories';
 import { TEST_NOW } from '@/test/fake-clock';
