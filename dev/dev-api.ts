@@ -12,6 +12,16 @@ export type MailboxMessage = {
   received_at: string;
 };
 
+type EventTime = { date?: string; dateTime?: string };
+
+export type CalendarEvent = {
+  id: string;
+  summary: string;
+  start: EventTime;
+  end: EventTime;
+  attendees?: { email: string; responseStatus: string }[];
+};
+
 type ServerClock = { offset_seconds: number };
 
 const client = create({ baseURL: `${devApiUrl}/dev`, timeout: 30_000 });
@@ -39,6 +49,10 @@ export async function fetchSampleKinds(): Promise<string[]> {
 export async function fetchMessages(address: string, query: string): Promise<MailboxMessage[]> {
   const path = `${getMailboxPath(address)}/messages`;
   return (await client.get<MailboxMessage[]>(path, { params: { query } })).data;
+}
+
+export async function fetchCalendarEvents(address: string): Promise<CalendarEvent[]> {
+  return (await client.get<CalendarEvent[]>(`${getMailboxPath(address)}/events`)).data;
 }
 
 export async function deliverSample(address: string, kind: string): Promise<void> {

@@ -15,6 +15,7 @@ import { makeStyles } from '@/lib/theme/make-styles';
 
 import { fetchMailboxes } from '../dev-api';
 import { areControlsHidden } from '../dev-settings';
+import { CalendarView } from './calendar-view';
 import { ChipOptions } from './chip-options';
 import { DemoActions } from './demo-actions';
 import { MailboxView } from './mailbox-view';
@@ -22,6 +23,7 @@ import { MailboxView } from './mailbox-view';
 const PAGES = [
   { value: 'actions', label: 'Controls' },
   { value: 'mailbox', label: 'Fake Gmail' },
+  { value: 'calendar', label: 'Calendar' },
 ] as const;
 
 /** A tab at the top edge, above the header's controls, that opens the demo panel. */
@@ -51,7 +53,7 @@ export function DemoControls() {
 }
 
 function DemoPanel({ onDone }: { onDone: () => void }) {
-  const [page, setPage] = useState<'actions' | 'mailbox'>('actions');
+  const [page, setPage] = useState<(typeof PAGES)[number]['value']>('actions');
   const [selectedAddress, setSelectedAddress] = useState<string>();
   const {
     data: mailboxes,
@@ -73,11 +75,9 @@ function DemoPanel({ onDone }: { onDone: () => void }) {
         selected={address}
         onPress={setSelectedAddress}
       />
-      {page === 'actions' ? (
-        <DemoActions address={address} onDone={onDone} />
-      ) : (
-        <MailboxView address={address} />
-      )}
+      {page === 'actions' && <DemoActions address={address} onDone={onDone} />}
+      {page === 'mailbox' && <MailboxView address={address} />}
+      {page === 'calendar' && <CalendarView address={address} />}
     </View>
   );
 }
