@@ -200,6 +200,14 @@ def test_flight_table_in_html_gives_one_plan_for_each_leg():
     assert [format_time(plan.start) for plan in plans] == ["22 18:05 EST", "28 11:20 WET"]
 
 
+def test_stay_in_sentences_has_its_check_in_time():
+    text = "Your room is confirmed. Check-in is on 23 January from 15:00.\nCheck-out 26 January"
+
+    [plan] = extract_from_text(text)
+
+    assert (format_time(plan.start), plan.end.day) == ("23 15:00 EST", 26)
+
+
 def test_stay_is_in_the_zone_of_its_city():
     text = (
         "Your stay at Casa Azul is confirmed.\nCheck-in: 23 January 2027 from 15:00\n"

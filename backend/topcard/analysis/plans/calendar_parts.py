@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from datetime import UTC, date, datetime, time, timedelta, tzinfo
 from zoneinfo import ZoneInfo
 
-from icalendar import Calendar, Component, vCalAddress, vDDDLists, vDDDTypes, vRecur
+from icalendar import Calendar, Component, vCalAddress, vDDDLists, vRecur
 from icalendar.parser import Contentlines
 
 from topcard.analysis.plans.categories import find_category
@@ -97,7 +97,11 @@ def read_calendar_parts(parts: Sequence[str], user_zone: ZoneInfo) -> CalendarCo
             plans.extend(_read_calendar(part, user_zone))
         except _PARSE_ERRORS:
             has_error = True
-    unique_plans = tuple({_get_event_key(plan): plan for plan in plans}.values())
+    plans_by_key: dict[object, ExtractedPlan] = {}
+    for plan in plans:
+        # The first copy is the inline part, which carries the scheduling method.
+        plans_by_key.setdefault(_get_event_key(plan), plan)
+    unique_plans = tuple(plans_by_key.values())
     return CalendarContent(
         unique_plans[:MAX_PLANS_PER_MESSAGE], is_malformed=has_error and not plans
     )
@@ -176,12 +180,9 @@ def _read_entry(
     uid = normalize_field(str(event.get("UID", "")))
     organizer = next(iter(_read_addresses(event, "ORGANIZER")), None)
     sequence = event.get("SEQUENCE")
-    stamp = event.get("DTSTAMP")
-    has_stamp = isinstance(stamp, vDDDTypes)
     return CalendarEntry(
         uid=uid,
         sequence=max(0, min(sequence, MAX_SEQUENCE)) if isinstance(sequence, int) else 0,
-        stamped_at=resolver.resolve_time(stamp.dt, None) if has_stamp else None,
         recurrence=_read_recurrence(event, resolver, is_all_day=is_all_day),
         recurrence_id=resolver.read_time(event, "RECURRENCE-ID"),
         organizer=organizer,

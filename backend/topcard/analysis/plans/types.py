@@ -55,7 +55,6 @@ class CalendarEntry:
 
     uid: str
     sequence: int = 0
-    stamped_at: datetime | None = None
     recurrence: tuple[str, ...] = ()
     """RRULE and EXDATE lines."""
     recurrence_id: datetime | None = None

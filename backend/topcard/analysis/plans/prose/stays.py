@@ -16,7 +16,7 @@ MAX_STAY_DURATION = timedelta(days=90)
 DEFAULT_CHECK_OUT_TIME = time(11)
 
 _LODGING = re.compile(r"\b(?:hotel|hostel|stay|nights?|room|apartment|guests?)\b", re.IGNORECASE)
-_STAY_FROM = r"(?:stay|room)\b[^\n]{0,60}? from"
+_STAY_FROM = r"(?:stay|room)\b[^\n.\d]{0,60}? from"
 _CHECK_IN = re.compile(rf"\b(?:check(?:ing)?[- ]?in|arriv(?:al|e|ing)|{_STAY_FROM})\b", re.I)
 _CHECK_OUT = re.compile(rf"\b(?:check(?:ing)?[- ]?out|depart(?:ure|ing)?|{_STAY_FROM})\b", re.I)
 _HOTEL_NAME = re.compile(

@@ -53,7 +53,7 @@ _REFERENCE = re.compile(
 _LABEL_WORDS = {"NUMBER", "STATUS", "CHANGE", "UPDATE", "FLIGHT", "TICKET", "POLICY"}
 _LOCATION_LINE = re.compile(
     r"^[-*• ]{0,3}(?:where|location|venue|place|address)[* ]{0,2}(?::|\n| (?=\d))[* ]{0,3}\n?"
-    r"(?P<place>\S.{1,150})",
+    r"(?P<place>[^\W_].{1,150})",
     re.IGNORECASE | re.MULTILINE,
 )
 _STREET_ADDRESS = re.compile(
