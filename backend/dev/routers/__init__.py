@@ -2,7 +2,7 @@
 
 from fastapi import APIRouter
 
-from dev.routers import calendar, clock, faults, mailboxes, messages, reset, sign_in
+from dev.routers import calendar, clock, faults, mailboxes, messages, reset, sign_in, unsubscribe
 
 router = APIRouter(prefix="/dev", tags=["dev"])
 router.include_router(calendar.router)
@@ -12,3 +12,4 @@ router.include_router(mailboxes.router)
 router.include_router(messages.router)
 router.include_router(reset.router)
 router.include_router(sign_in.router)
+router.include_router(unsubscribe.router)
