@@ -601,6 +601,37 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_reminder_pending"),
     )
     op.create_table(
+        "unsubscriptions",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum("one_click", "email", name="unsubscribemethod", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "outcome",
+            sa.Enum(
+                "accepted",
+                "refused",
+                "unreachable",
+                "unconfirmed",
+                name="unsubscribeoutcome",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_unsubscriptions_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("account_id", "address", name=op.f("pk_unsubscriptions")),
+    )
+    op.create_table(
         "malformed_invites",
         sa.Column("account_id", sa.Uuid(), nullable=False),
         sa.Column("message_id", sa.Text(), nullable=False),
@@ -775,6 +806,7 @@ def downgrade() -> None:
     op.drop_table("plan_amendments")
     op.drop_table("message_bodies")
     op.drop_table("malformed_invites")
+    op.drop_table("unsubscriptions")
     op.drop_index(
         op.f("ix_threads_snoozed_until"),
         table_name="threads",

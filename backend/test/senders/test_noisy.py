@@ -73,9 +73,9 @@ def test_mail_before_the_period_is_not_counted(user, clock):
 
 def test_options_come_from_the_newest_message_with_a_header(user, clock):
     user.receive_email(**build_newsletter("https://digest.example/expired"))
-    clock.advance(timedelta(hours=1))
+    clock.advance_time(timedelta(hours=1))
     user.receive_email(**build_newsletter(UNSUBSCRIBE_URL))
-    clock.advance(timedelta(hours=1))
+    clock.advance_time(timedelta(hours=1))
     user.receive_email(**build_newsletter())
 
     [sender] = user.get_json("/senders/noisy")["senders"]

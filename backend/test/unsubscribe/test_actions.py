@@ -138,7 +138,7 @@ def test_email_that_never_appears_in_sent_is_unconfirmed(user, message, clock):
     user.mailbox.inject_fault("messages.send", drops_connection=True)
     action_id = str(uuid4())
     post_unsubscribe(user, message, "email", id=action_id)
-    clock.advance(timedelta(minutes=1))
+    clock.advance_time(timedelta(minutes=1))
 
     assert get_outcome(post_unsubscribe(user, message, "email", id=action_id)) == "unconfirmed"
     assert user.mailbox.sent_messages == []
