@@ -14,6 +14,7 @@ from dev.environment import DevEnvironment
 from dev.routers import router
 from test.fakes.clock import OffsetClock
 from test.fakes.google import FakeGoogle
+from test.fakes.unsubscribe import FakeUnsubscribeNetwork
 from topcard.analysis.builtin.model import BuiltinModel
 from topcard.app import create_app
 from topcard.config import Config
@@ -50,7 +51,13 @@ def run_dev_app(
     provider = google.create_provider(
         f"{public_url}/auth/callback", authorization_url=f"{public_url}/dev/sign-in/consent"
     )
-    services = Services(clock, provider, BuiltinModel(), create_push_service=ConsolePushService)
+    services = Services(
+        clock,
+        provider,
+        BuiltinModel(),
+        FakeUnsubscribeNetwork(),
+        create_push_service=ConsolePushService,
+    )
     app = create_app(config, services)
     app.include_router(router)
     public_host = re.escape(urlsplit(public_url).hostname or "")

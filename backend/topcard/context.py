@@ -17,6 +17,7 @@ from topcard.clock import Clock
 from topcard.config import Config
 from topcard.google.interfaces import GoogleProvider
 from topcard.notifications.push import PushService, SocketPushService
+from topcard.unsubscribe.network import UnsubscribeNetwork
 
 
 @dataclass(frozen=True)
@@ -24,6 +25,7 @@ class Services:
     clock: Clock
     google: GoogleProvider
     language_model: LanguageModel
+    unsubscribe_network: UnsubscribeNetwork
     create_push_service: Callable[[Engine], PushService] = SocketPushService
 
 

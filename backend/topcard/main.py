@@ -22,6 +22,7 @@ from topcard.google.provider import GoogleApiProvider
 from topcard.logs import configure_logging
 from topcard.migrations import upgrade_database
 from topcard.serving import serve_app
+from topcard.unsubscribe.network import SystemUnsubscribeNetwork
 
 logger = logging.getLogger("topcard.main")
 
@@ -52,7 +53,8 @@ def create_production_app(config: ProductionConfig) -> FastAPI:
         f"{str(config.public_url).rstrip('/')}/auth/callback",
         clock,
     )
-    return create_app(config, Services(clock, google, _create_language_model(config)))
+    services = Services(clock, google, _create_language_model(config), SystemUnsubscribeNetwork())
+    return create_app(config, services)
 
 
 def _create_language_model(config: ProductionConfig) -> LanguageModel:

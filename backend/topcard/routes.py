@@ -13,9 +13,11 @@ from topcard.preferences import router as preferences
 from topcard.reading import router as reading
 from topcard.replies import router as replies
 from topcard.search import router as search
+from topcard.senders import router as senders
 from topcard.sync import router as sync
 from topcard.triage import action_router as triage_actions
 from topcard.triage import router as triage
+from topcard.unsubscribe import router as unsubscribe
 
 router = APIRouter(responses={"4XX": {"model": ErrorResponse}, 503: {"model": ErrorResponse}})
 
@@ -29,6 +31,8 @@ router.include_router(preferences.router)
 router.include_router(reading.router)
 router.include_router(replies.router)
 router.include_router(search.router)
+router.include_router(senders.router)
 router.include_router(sync.router)
 router.include_router(triage.router)
 router.include_router(triage_actions.router)
+router.include_router(unsubscribe.router)

@@ -12,6 +12,7 @@ from cryptography.fernet import Fernet
 from fastapi.testclient import TestClient
 
 from test.fakes.google import FakeGoogle
+from test.fakes.unsubscribe import FakeUnsubscribeNetwork
 from test.support.user import SignedInUser
 from topcard.analysis.builtin.model import BuiltinModel
 from topcard.analysis.language_model import LanguageModel
@@ -45,6 +46,7 @@ def build_services(google: FakeGoogle, language_model: LanguageModel | None = No
         clock=google.clock,
         google=google.create_provider("http://testserver/auth/callback"),
         language_model=language_model or BuiltinModel(),
+        unsubscribe_network=FakeUnsubscribeNetwork(),
     )
 
 

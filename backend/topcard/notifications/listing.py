@@ -16,7 +16,7 @@ from topcard.notifications.models import Notification
 from topcard.notifications.schemas import NotificationKind, NotificationList
 from topcard.notifications.wording import format_reminder_id
 from topcard.preferences.service import get_preferences
-from topcard.senders.models import Sender
+from topcard.senders.models import IS_SENDER_SILENCED, Sender
 from topcard.todos.models import Todo
 from topcard.triage.cards import THREAD_SENDER_JOIN, THREAD_TODO_JOIN
 from topcard.triage.stack import build_awaiting_triage_condition
@@ -34,7 +34,7 @@ def list_notifications(context: AppContext, user_id: UUID) -> NotificationList:
                 Thread,
                 Todo.due_at,
                 build_awaiting_triage_condition(preferences.done_action, now),
-                Sender.muted_at.is_not(None),
+                IS_SENDER_SILENCED,
             )
             .outerjoin(
                 Thread,
@@ -51,12 +51,14 @@ def list_notifications(context: AppContext, user_id: UUID) -> NotificationList:
 
     result = NotificationList(notifications=[], withdrawn_ids=[])
     notified_threads: set[Thread] = set()
-    for notification, thread, todo_due_at, is_awaiting_triage, is_muted in rows:
+    for notification, thread, todo_due_at, is_awaiting_triage, is_silenced in rows:
         if notification.thread_id is None or thread is None:
             is_current = notification.thread_id is None
         elif notification.kind == NotificationKind.MAIL:
             is_superseded = thread in notified_threads
-            is_current = is_awaiting_triage and not (is_muted or is_superseded or thread.opened_at)
+            is_current = is_awaiting_triage and not (
+                is_silenced or is_superseded or thread.opened_at
+            )
             notified_threads.add(thread)
         elif notification.kind == NotificationKind.LOGIN_CODE:
             is_current = is_awaiting_triage

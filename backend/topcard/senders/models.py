@@ -25,3 +25,6 @@ class Sender(Base):
     """Whether the user has ever sent mail to the address; None until that is known."""
     received_count: Mapped[int] = mapped_column(default=0)
     sent_count: Mapped[int] = mapped_column(default=0)
+
+
+IS_SENDER_SILENCED = Sender.muted_at.is_not(None) | Sender.blocked_at.is_not(None)

@@ -7,7 +7,7 @@ from fastapi import APIRouter
 from topcard.auth.dependencies import UserId
 from topcard.context import AppContext, Context
 from topcard.preferences.service import get_preferences
-from topcard.senders.service import apply_unmute_action
+from topcard.senders.muting import apply_unmute_action
 from topcard.triage import operations
 from topcard.triage.action_schemas import (
     CardAction,

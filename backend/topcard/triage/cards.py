@@ -18,6 +18,7 @@ from topcard.senders.models import Sender
 from topcard.todos.models import Todo, TodoStatus
 from topcard.triage.priority import resolve_priority, resolve_reason
 from topcard.triage.schemas import Card, CardState, CardTodo, Contact, LoginCode, ProposedDue
+from topcard.unsubscribe.options import build_unsubscribe_options
 
 LOGIN_CODE_LIFETIME = timedelta(minutes=10)
 
@@ -98,11 +99,7 @@ def _build_card(
         priority=priority,
         priority_override=thread.priority_override,
         reason=resolve_reason(thread, message, sender),
-        state=(
-            CardState.MUTED
-            if is_muted and thread.state == ThreadState.NEW
-            else CardState(thread.state)
-        ),
+        state=_resolve_state(thread, sender),
         snoozed_until=thread.snoozed_until,
         todo=CardTodo.model_validate(todo) if todo else None,
         proposed_due=_build_proposed_due(message),
@@ -115,11 +112,19 @@ def _build_card(
         message_count=thread.message_count,
         attachment_names=[entry["name"] for entry in message.attachments if entry["name"]],
         has_written_to_sender=bool(sender.has_written_to),
-        can_unsubscribe=bool(message.unsubscribe_url or message.unsubscribe_mailto),
+        unsubscribe_options=build_unsubscribe_options(message, account),
         plans=thread_plans.plans,
         has_malformed_invite=thread_plans.has_malformed_invite,
         reply=compute_reply_defaults(message, account),
     )
+
+
+def _resolve_state(thread: Thread, sender: Sender) -> CardState:
+    if thread.state == ThreadState.NEW and sender.blocked_at is not None:
+        return CardState.BLOCKED
+    if thread.state == ThreadState.NEW and sender.muted_at is not None:
+        return CardState.MUTED
+    return CardState(thread.state)
 
 
 def _build_proposed_due(message: Message) -> ProposedDue | None:

@@ -12,6 +12,7 @@ from topcard.analysis.types import RankReason
 from topcard.plans.schemas import PlanSuggestion
 from topcard.replies.recipients import ReplyDefaults
 from topcard.schemas import GmailId, Schema
+from topcard.unsubscribe.schemas import UnsubscribeOptions
 
 MAX_LOOKUP_COUNT = 100
 
@@ -22,6 +23,7 @@ class CardState(StrEnum):
     LATER = "later"
     TODO = "todo"
     MUTED = "muted"
+    BLOCKED = "blocked"
 
 
 class Contact(Schema):
@@ -72,7 +74,7 @@ class Card(Schema):
     message_count: int
     attachment_names: list[str]
     has_written_to_sender: bool
-    can_unsubscribe: bool
+    unsubscribe_options: UnsubscribeOptions | None
     plans: list[PlanSuggestion]
     has_malformed_invite: bool
     reply: ReplyDefaults

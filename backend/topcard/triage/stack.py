@@ -13,7 +13,7 @@ from topcard.context import AppContext
 from topcard.messages.models import Thread, ThreadState
 from topcard.preferences.models import DoneAction
 from topcard.preferences.service import get_preferences
-from topcard.senders.models import Sender
+from topcard.senders.models import IS_SENDER_SILENCED, Sender
 from topcard.todos.models import Todo
 from topcard.triage.activity import count_day_actions
 from topcard.triage.cards import THREAD_SENDER_JOIN, THREAD_TODO_JOIN, format_card_version
@@ -23,7 +23,7 @@ from topcard.triage.window import get_window_start
 
 
 def build_awaiting_triage_condition(done_action: DoneAction, now: datetime) -> ColumnElement[bool]:
-    """The condition on `Thread` under which new mail is in the Stack, unless it is muted."""
+    """The condition on `Thread` under which new mail is in the Stack, unless it is silenced."""
     condition = (
         (Thread.state == ThreadState.NEW)
         & Thread.is_in_inbox
@@ -64,7 +64,7 @@ def _list_entries(
         .outerjoin(Todo, THREAD_TODO_JOIN)
         .where(Thread.account_id.in_(account_ids))
     )
-    is_new = build_awaiting_triage_condition(done_action, now) & Sender.muted_at.is_(None)
+    is_new = build_awaiting_triage_condition(done_action, now) & ~IS_SENDER_SILENCED
     has_todo = Todo.due_at.is_not(None)
     # Three disjoint branches, each of which has its own index; an OR would scan the mailbox.
     rows = session.connection().execute(
