@@ -29,9 +29,12 @@ export async function generateCards(app: App, mailbox: Mailbox, count: number): 
   }));
 }
 
-/** Serves `stackCards` as the working set and `listCards` as the List, which skips a long sync. */
+/**
+ * Serves `stackCards` as the working set and `listCards` as the List, which skips a long sync.
+ * An action removes its card from the working set.
+ */
 export async function serveCards(page: Page, stackCards: Card[], listCards: Card[]): Promise<void> {
-  const entries = stackCards.map(({ account_id, thread_id, version, priority, received_at }) => ({
+  let entries = stackCards.map(({ account_id, thread_id, version, priority, received_at }) => ({
     account_id,
     thread_id,
     version,
@@ -43,6 +46,11 @@ export async function serveCards(page: Page, stackCards: Card[], listCards: Card
   await page.route('**/stack', (route) =>
     route.fulfill({ headers: HEADERS, json: { entries, today } }),
   );
+  await page.route('**/actions/*', (route) => {
+    const card: ThreadRef = route.request().postDataJSON().card;
+    entries = entries.filter(({ thread_id }) => thread_id !== card.thread_id);
+    return route.fulfill({ headers: HEADERS, status: 204 });
+  });
   await page.route('**/cards/lookup', (route) => {
     const threads: ThreadRef[] = route.request().postDataJSON().threads;
     const threadIds = new Set(threads.map(({ thread_id }) => thread_id));
