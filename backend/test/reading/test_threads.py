@@ -115,7 +115,7 @@ def test_remote_image_is_blocked_by_default(user):
     body = get_last_body(user, user.receive_email(html=REMOTE_IMAGE))
 
     assert body["has_remote_images"]
-    assert "tracker.example" not in body["content"]["html"]
+    assert "tracker.example" not in repr(body)
 
 
 def test_remote_image_is_kept_on_request(user):
