@@ -8,7 +8,7 @@ import {
   openTopCard,
   TRACKER_ORIGIN,
   waitForCachedThread,
-} from './reading-mail';
+} from './support/reading';
 import { buildRequestEmail, expect, test } from './support';
 
 const getScreen = (page: Page) => page.getByTestId('thread-screen');

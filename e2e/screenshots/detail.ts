@@ -1,4 +1,4 @@
-import { buildNewsletterHtml, deliverThread, openTopCard } from '../reading-mail';
+import { buildNewsletterHtml, deliverThread, openTopCard } from '../support/reading';
 import { buildRequestEmail, captureScreenshots, expect, test } from '../support';
 
 test('a thread and its sheets', async ({ app, mailbox, page }) => {

@@ -1,6 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
-import { buildRequestEmail, type Email, type Mailbox, type Message } from './support';
+import { buildRequestEmail, type Email } from './emails';
+import type { Mailbox, Message } from './mailbox';
+import { getTopCard } from './stack';
 
 export const TRACKER_ORIGIN = 'https://tracker.example';
 
@@ -62,7 +64,7 @@ export function buildNewsletterHtml(storyCount: number): string {
 
 /** Opens the email from the Stack, where it must be the top card. */
 export async function openTopCard(page: Page, subject: string): Promise<void> {
-  await page.getByTestId('top-card').getByText(subject, { exact: true }).click();
+  await getTopCard(page).getByText(subject, { exact: true }).click();
   await expect(page.getByTestId('thread-screen')).toBeVisible();
 }
 
