@@ -158,7 +158,9 @@ test('an unconfirmed send waits for the user to send it again', async ({ app, ma
 });
 
 test('a forward carries the original attachment and a new one', async ({ app, mailbox, page }) => {
-  await mailbox.deliver(buildSentEmail(mailbox.address, 'Tom Weber <tom@example.com>'));
+  await mailbox.deliver(
+    buildSentEmail(mailbox.address, 'Tom Weber <tom@example.com>', { age_minutes: 60 }),
+  );
   const message = await mailbox.deliver(
     buildRequestEmail({ attachments: [{ name: 'budget.csv' }] }),
   );

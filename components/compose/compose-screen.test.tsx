@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { writeCachedThread } from '@/lib/reading/thread-cache';
 import { retryAction } from '@/lib/stores/action-queue';
 import { getDrafts } from '@/lib/stores/draft-store';
 import { getActions } from '@/lib/stores/queue-store';
@@ -17,6 +18,7 @@ import { failWith } from '@/test/fake-api';
 import { buildPickedFile } from '@/test/fake-file-picker';
 import { getFakeServices } from '@/test/fake-services';
 import { getCurrentRoute, renderScreen } from '@/test/render';
+import { buildThread } from '@/test/thread-factories';
 
 import { ComposeScreen } from './compose-screen';
 
@@ -142,6 +144,15 @@ describe('writing', () => {
 
     expect(screen.getByText(/Gmail allows 25 MB/)).toBeOnTheScreen();
     expect(getDrafts()).toMatchObject([{ text: DRAFT_TEXT, files: [] }]);
+  });
+
+  test('replies to an opened thread outside the Stack while the server is down', async () => {
+    const card = buildCard({ reply: { ...CARD.reply, to: [TOM] } });
+    await writeCachedThread(buildThread({ card }));
+
+    await openCompose({ threadId: card.thread_id, messageId: card.message_id });
+
+    expect(await screen.findByText('Reply to Tom Weber')).toBeOnTheScreen();
   });
 
   test('offers Retry when the email cannot be loaded', async () => {

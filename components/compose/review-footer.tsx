@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Panel } from '@/components/ui/panel';
@@ -45,7 +45,6 @@ export function ReviewFooter({ editor, dictation, onSend }: ReviewFooterProps) {
           disabled={isPending}
           style={styles.voice}
           {...pressableProps}
-          onPress={Keyboard.dismiss}
         />
         <Button
           label={t('send')}

@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
-import { hasUserContent } from '@/lib/compose/draft';
+import { hasUserContent, isReply } from '@/lib/compose/draft';
 import { deleteDraft } from '@/lib/stores/draft-store';
 import { showToast } from '@/lib/stores/toast-store';
 
 import { AttachButton } from './attachments';
+import { getRecipientName } from './send-draft';
 import type { DraftEditor } from './use-draft-editor';
 
 export function ReviewHeader({ editor }: { editor: DraftEditor }) {
@@ -18,6 +19,10 @@ export function ReviewHeader({ editor }: { editor: DraftEditor }) {
   const [isDiscarding, setIsDiscarding] = useState(false);
   const { draft, closeDraft } = editor;
   const hasContent = hasUserContent(draft);
+  const title =
+    isReply(draft.mode) && !draft.text
+      ? t('title.replyTo', { name: getRecipientName(draft) })
+      : t(`title.${draft.mode}`);
 
   // Covers the close button, the back gesture and Android's back button alike.
   useEffect(
@@ -39,7 +44,7 @@ export function ReviewHeader({ editor }: { editor: DraftEditor }) {
     <>
       <Header
         leading="close"
-        title={t(`title.${draft.mode}`)}
+        title={title}
         actions={
           <>
             {hasContent && (

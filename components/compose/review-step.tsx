@@ -65,7 +65,7 @@ export function ReviewStep({ editor, dictation, focusesText }: ReviewStepProps) 
               message={t(`notice.${notice.kind}`, { instruction: notice.instruction })}
             />
           )}
-          {!isTypingText && !dictation.isActive && <QuickChanges editor={editor} />}
+          {keyboardHeight === 0 && !dictation.isActive && <QuickChanges editor={editor} />}
           <ReviewFooter editor={editor} dictation={dictation} onSend={send.requestSend} />
         </>
       }

@@ -12,6 +12,7 @@ import {
   type Draft,
 } from '@/lib/compose/draft';
 import { toggleReplyAll } from '@/lib/compose/recipients';
+import { readCachedThread } from '@/lib/reading/thread-cache';
 import { useIdentities } from '@/lib/stores/address-book-store';
 import { useStoredCard } from '@/lib/stores/displayed-cards';
 import { useEditableDrafts } from '@/lib/stores/draft-store';
@@ -39,7 +40,17 @@ export function useInitialDraft(params: ComposeParams) {
   const savedDraft = findSavedDraft(useEditableDrafts(), params);
   const identities = useIdentities();
   const isOnline = useIsOnline();
-  const card = useStoredCard(accountId, threadId);
+  const storedCard = useStoredCard(accountId, threadId);
+  // A thread outside the Stack is on the phone only if it has been opened.
+  const cachedThread = useQuery({
+    queryKey: ['compose-thread', accountId, threadId],
+    queryFn:
+      threadId && !storedCard
+        ? () => readCachedThread({ account_id: accountId, thread_id: threadId })
+        : skipToken,
+    gcTime: 0,
+  });
+  const card = storedCard ?? cachedThread.data?.card;
   const messageId = params.messageId ?? card?.message_id;
   const isCardMessage = card !== undefined && card.message_id === messageId;
 
@@ -74,5 +85,9 @@ export function useInitialDraft(params: ComposeParams) {
 
   const draft = resolvedDraft ?? buildDraft();
   if (draft && !resolvedDraft) setResolvedDraft(draft);
-  return { draft, hasFailed: isUnreachable || !messageId, retry: query.refetch };
+  return {
+    draft,
+    hasFailed: (isUnreachable || !messageId) && !cachedThread.isFetching,
+    retry: query.refetch,
+  };
 }

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, flushPromises } from '@/test/app-data';
+import { advanceTime, flushPromises, setAppState, startSignedInApp } from '@/test/app-data';
 import { getFakeServices } from '@/test/fake-services';
 import { renderScreen } from '@/test/render';
 
@@ -80,6 +80,18 @@ test('says when nothing was heard', async () => {
   fireEvent(button, 'pressOut');
 
   expect(screen.getByText(/Nothing was heard/)).toBeOnTheScreen();
+});
+
+test('drops the Settings prompt after the permission is granted there', async () => {
+  await startSignedInApp();
+  getFakeServices().speech.setPermission('denied');
+  const { speech } = await renderRecorder();
+  expect(screen.getByText('Open Settings')).toBeOnTheScreen();
+
+  speech.setPermission('granted');
+  await setAppState('active');
+
+  expect(screen.queryByText('Open Settings')).toBeNull();
 });
 
 test('releases the microphone when the screen closes', async () => {

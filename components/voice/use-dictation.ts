@@ -45,9 +45,10 @@ export function useDictation({ onText, hints = [] }: DictationOptions): Dictatio
 
   useEffect(() => {
     async function refreshPermission() {
-      const isDenied = (await services.speech.getPermission()) === 'denied';
-      if (isDenied) setProblem('denied');
-      else setProblem((current) => (current === 'denied' ? null : current));
+      const permission = await services.speech.getPermission();
+      if (permission === 'denied') setProblem('denied');
+      if (permission === 'granted')
+        setProblem((current) => (current === 'denied' ? null : current));
     }
     void refreshPermission();
     const subscription = AppState.addEventListener('change', (state) => {

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import type { PressableProps } from 'react-native';
+import { Keyboard, type PressableProps } from 'react-native';
 
 import { useServices } from '@/lib/services/context';
 
@@ -41,6 +41,8 @@ export function useHoldToTalk(dictation: Dictation): HoldToTalk {
         setIsHeld(false);
         if (!isStartingTap) dictation.stop();
       },
+      // After the release, because hiding the keyboard moves the button from under the finger.
+      onPress: () => Keyboard.dismiss(),
       accessibilityActions: [{ name: 'activate' }],
       onAccessibilityAction: () => (dictation.isActive ? dictation.stop() : dictation.start()),
     },

@@ -52,11 +52,19 @@ def test_reply_all_adds_everyone_else_once(user):
 def test_address_book_ranks_people_by_mail_sent_to_them(user):
     for address in ("ana@example.com", "tom@example.com", "tom@example.com"):
         user.receive_email(sender="alex@example.com", to=address, labels={"SENT"})
-    user.receive_email(sender="stranger@example.org")
 
     contacts = user.get_json("/compose/address-book")["contacts"]
 
     assert list_addresses(contacts) == ["tom@example.com", "ana@example.com"]
+
+
+def test_address_book_has_people_who_wrote_but_no_mailing_list(user):
+    user.receive_email(sender="ana@example.org")
+    user.receive_email(sender="news@example.org", headers={"List-Id": "<news.example.org>"})
+
+    contacts = user.get_json("/compose/address-book")["contacts"]
+
+    assert list_addresses(contacts) == ["ana@example.org"]
 
 
 def test_address_book_has_the_signature_as_text(user):

@@ -2,20 +2,28 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import exists, func, select
 from sqlalchemy.orm import Session
 
 from topcard.accounts.access import open_gmail
 from topcard.accounts.models import Account
 from topcard.accounts.queries import get_account, list_accounts
+from topcard.analysis.types import RankReason
 from topcard.context import AppContext
 from topcard.google.errors import GoogleError
+from topcard.messages.models import Message
 from topcard.mime.text import convert_html_to_text
 from topcard.replies.recipients import Correspondent
 from topcard.replies.schemas import AddressBook, Identity
 from topcard.senders.models import Sender
 
 MAX_CONTACT_COUNT = 1000
+PERSONAL_MAIL_REASONS = (
+    RankReason.ASKS_YOU,
+    RankReason.SENT_TO_YOU,
+    RankReason.COPIED,
+    RankReason.GROUP_MESSAGE,
+)
 
 
 def load_address_book(context: AppContext, user_id: UUID) -> AddressBook:
@@ -27,12 +35,17 @@ def load_address_book(context: AppContext, user_id: UUID) -> AddressBook:
 
 
 def _list_contacts(session: Session, user_id: UUID) -> list[Correspondent]:
+    has_sent_personal_mail = exists().where(
+        Message.account_id == Sender.account_id,
+        Message.sender_address == Sender.address,
+        Message.reason.in_(PERSONAL_MAIL_REASONS),
+        Sender.address != Account.email,
+    )
     rows = session.execute(
         select(Sender.address, func.max(Sender.name).label("name"))
         .join(Account, Account.id == Sender.account_id)
-        .where(
-            Account.user_id == user_id, Sender.has_written_to.is_(True), Sender.blocked_at.is_(None)
-        )
+        .where(Account.user_id == user_id, Sender.blocked_at.is_(None))
+        .where(Sender.has_written_to.is_(True) | has_sent_personal_mail)
         .group_by(Sender.address)
         .order_by(func.sum(Sender.sent_count).desc(), Sender.address)
         .limit(MAX_CONTACT_COUNT)

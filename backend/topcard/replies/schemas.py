@@ -32,7 +32,7 @@ class Identity(Schema):
 class AddressBook(Schema):
     identities: list[Identity]
     contacts: list[Correspondent]
-    """The people that the user has written to, most frequent first."""
+    """The people that the user exchanges mail with, the most often written to first."""
 
 
 class SourceAttachment(Schema):
