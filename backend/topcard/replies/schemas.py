@@ -5,14 +5,13 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 
 from topcard.actions.schemas import ActionRequest
-from topcard.analysis.drafting.types import RevisionStatus
+from topcard.analysis.drafting.types import MAX_DRAFT_LENGTH, RevisionStatus
 from topcard.mime.builder import normalize_address
 from topcard.replies.recipients import Correspondent, ReplyDefaults
 from topcard.schemas import GmailId, Schema, ShortText
 
 MAX_RECIPIENT_COUNT = 100
 MAX_SUBJECT_LENGTH = 500
-MAX_BODY_LENGTH = 50_000
 MAX_SPEECH_LENGTH = 5_000
 MAX_ATTACHMENT_COUNT = 20
 
@@ -67,7 +66,7 @@ class DraftRequest(DraftingRequest):
 
 
 class ReviseRequest(DraftingRequest):
-    text: str = Field(max_length=MAX_BODY_LENGTH)
+    text: str = Field(max_length=MAX_DRAFT_LENGTH)
     instruction: Speech
 
 
@@ -105,6 +104,6 @@ class SendAction(ActionRequest):
     to: list[SendRecipient] = Field(min_length=1, max_length=MAX_RECIPIENT_COUNT)
     cc: list[SendRecipient] = Field(max_length=MAX_RECIPIENT_COUNT)
     subject: str = Field(max_length=MAX_SUBJECT_LENGTH)
-    text: str = Field(max_length=MAX_BODY_LENGTH)
+    text: str = Field(max_length=MAX_DRAFT_LENGTH)
     source: SendSource | None
     upload_ids: list[UUID] = Field(max_length=MAX_ATTACHMENT_COUNT)

@@ -122,6 +122,12 @@ def test_absent_text_leaves_the_draft(instruction):
     )
 
 
+def test_change_that_outgrows_the_length_limit_is_declined():
+    revision = revise_draft("go " * 5000, "change go to proceed", CONTEXT)
+
+    assert revision.status is RevisionStatus.NOT_UNDERSTOOD
+
+
 @settings(derandomize=True, max_examples=400, deadline=None)
 @given(st.lists(st.sampled_from(INSTRUCTION_WORDS.split()), max_size=7))
 def test_draft_changes_exactly_when_the_status_is_revised(words):

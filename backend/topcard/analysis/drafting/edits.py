@@ -116,7 +116,7 @@ def replace_text(letter: Letter, old: str, new: str, context: DraftContext) -> L
     pattern = re.compile(build_phrase_pattern(values.pop() if len(values) == 1 else old), re.I)
 
     def get_replacement(match: re.Match[str]) -> str:
-        preceding = match.string[: match.start()].rstrip(" ")
+        preceding = match.string[max(match.start() - 3, 0) : match.start()].rstrip(" ")
         starts_sentence = preceding[-1:] in {"", ".", "?", "!", "\n"}
         is_name = match[0].istitle() and " " not in new and not get_value_kind(match[0].lower())
         return capitalize_first(replacement) if starts_sentence or is_name else replacement

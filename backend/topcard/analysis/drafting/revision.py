@@ -10,8 +10,11 @@ from topcard.analysis.drafting.disfluency import clean_transcript
 from topcard.analysis.drafting.edits import add_text, remove_text, replace_text
 from topcard.analysis.drafting.letter import Letter, format_letter, parse_letter
 from topcard.analysis.drafting.tone import make_formal, make_friendly, shorten_letter
-from topcard.analysis.drafting.types import DraftContext, Revision, RevisionStatus
+from topcard.analysis.drafting.types import MAX_DRAFT_LENGTH, DraftContext, Revision, RevisionStatus
 from topcard.analysis.drafting.words import get_value_kind, get_word
+
+MAX_INSTRUCTION_PART_COUNT = 4
+MAX_REPLACEMENT_READING_COUNT = 4
 
 POLITE_PREFIX = re.compile(
     r"^(?:(?:ok|okay|now|no|oh|and|so|actually|please|just|can you|could you|let's),? ){0,4}", re.I
@@ -64,13 +67,18 @@ class InstructionNotUnderstoodError(Exception):
 def revise_draft(draft: str, instruction: str, context: DraftContext) -> Revision:
     """Apply every part of `instruction`, or none of it."""
     original = letter = parse_letter(draft, context.author_name)
-    for part in NEXT_INSTRUCTION.split(" ".join(clean_transcript(instruction))):
+    parts = NEXT_INSTRUCTION.split(" ".join(clean_transcript(instruction)))
+    if len(parts) > MAX_INSTRUCTION_PART_COUNT:
+        return Revision(RevisionStatus.NOT_UNDERSTOOD, draft)
+    for part in parts:
         try:
             revised = apply_instruction(letter, part, context)
         except InstructionNotUnderstoodError:
             return Revision(RevisionStatus.NOT_UNDERSTOOD, draft)
         if revised is None:
             return Revision(RevisionStatus.TEXT_NOT_FOUND, draft)
+        if len(format_letter(revised)) > MAX_DRAFT_LENGTH:
+            return Revision(RevisionStatus.NOT_UNDERSTOOD, draft)
         letter = revised
     if letter == original:
         return Revision(RevisionStatus.NOTHING_TO_CHANGE, draft)
@@ -110,7 +118,9 @@ def list_replacements(command: str) -> list[tuple[str, str]]:
         return [(f"the {kind}", match[1])]
     if match := REPLACE.fullmatch(command):
         phrases = match[1]
-        separators = reversed(list(REPLACE_SEPARATOR.finditer(phrases)))
+        separators = reversed(
+            list(REPLACE_SEPARATOR.finditer(phrases))[:MAX_REPLACEMENT_READING_COUNT]
+        )
         return [(phrases[: item.start()], phrases[item.end() :]) for item in separators]
     if match := OLD_BEFORE_NEW.fullmatch(command):
         return [(match[1], match[2])]

@@ -3,6 +3,8 @@
 from dataclasses import dataclass
 from enum import StrEnum
 
+MAX_DRAFT_LENGTH = 20_000
+
 
 @dataclass(frozen=True, slots=True)
 class DraftContext:
