@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
@@ -9,7 +9,7 @@ import { ErrorState } from '@/components/ui/empty-state';
 import { ignoreApiError } from '@/lib/api/client';
 import { refreshCards, useCardsStore } from '@/lib/stores/cards-store';
 import { dismissGestureHint } from '@/lib/stores/view-store';
-import { createCardItem, type DeckItem } from '@/lib/triage/deck';
+import { getCardItem, type DeckItem } from '@/lib/triage/deck';
 import type { Stack } from '@/lib/triage/stack-order';
 import type { SwipeDirection } from '@/lib/triage/swipe';
 
@@ -53,7 +53,7 @@ export function StackView({ stack, accountId }: { stack: Stack; accountId: strin
 
   const shownBundle = useFrozenCards(bundle, cards.length === 0 && syncProgressText === null);
   const items = useMemo((): DeckItem[] => {
-    const cardItems = cards.map(createCardItem);
+    const cardItems = cards.map(getCardItem);
     if (shownBundle.length === 0) return cardItems;
     return [...cardItems, { type: 'bundle', key: 'bundle', cards: shownBundle }];
   }, [cards, shownBundle]);
@@ -63,12 +63,16 @@ export function StackView({ stack, accountId }: { stack: Stack; accountId: strin
   const dragProgress = useSharedValue(0);
   const onSwipe = useSwipeHandler(bundle.length);
 
+  // A new next card mounts in a later render, which keeps it off the frame of a swipe or a cold
+  // start. After an entrance, the next card is the previous top, which has to stay on screen.
+  const showsNext = useDeferredValue(next?.key, '') === next?.key || entrance !== null;
+
   const isLoading = !top && (syncProgressText !== null || !hasLoaded);
   const hasFailed = isLoading && !hasLoaded && hasRefreshFailed;
   const isEmpty = !top && !isLoading;
   // Bottom to top. One keyed list keeps each card mounted as its position changes.
   const layers = [
-    ...(next ? [{ item: next, position: 'next', edge: null } as const] : []),
+    ...(next && showsNext ? [{ item: next, position: 'next', edge: null } as const] : []),
     ...(top ? [{ item: top, position: 'top', edge: entrance } as const] : []),
     ...[...leaving].reverse().map((layer) => ({ ...layer, position: 'leaving' }) as const),
   ];

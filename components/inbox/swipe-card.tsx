@@ -1,4 +1,4 @@
-import { memo, useCallback, useDeferredValue, useEffect, useLayoutEffect, useRef } from 'react';
+import { memo, useCallback, useEffect, useLayoutEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -59,8 +59,6 @@ export const SwipeCard = memo(function SwipeCard({
   const depth = useSharedValue(isNext ? 1 : 0);
   const tilt = useReducedMotion() ? 0 : TILT_DEGREES_PER_POINT;
   const releasedAt = useRef(-Infinity);
-  // A swipe mounts a new next card. Filling it in a later render keeps it off the swipe's frame.
-  const hasContent = useDeferredValue(true, !isNext) || !isNext;
 
   const handleDragStart = useCallback(() => onDraggingChange(true), [onDraggingChange]);
   const handleRelease = useCallback(
@@ -122,22 +120,20 @@ export const SwipeCard = memo(function SwipeCard({
         style={[styles.card, !isTop && styles.inert, animatedStyle]}
       >
         <CardSurface>
-          {hasContent &&
-            (item.type === 'card' ? (
-              <CardFace card={item.card} acceptsPress={acceptsPress} />
-            ) : (
-              <BundleFace cards={item.cards} acceptsPress={acceptsPress} />
-            ))}
+          {item.type === 'card' ? (
+            <CardFace card={item.card} acceptsPress={acceptsPress} />
+          ) : (
+            <BundleFace cards={item.cards} acceptsPress={acceptsPress} />
+          )}
         </CardSurface>
-        {hasContent &&
-          directions.map((direction) => (
-            <SwipeFeedback
-              key={direction}
-              direction={direction}
-              motion={motion}
-              isBundle={item.type === 'bundle'}
-            />
-          ))}
+        {directions.map((direction) => (
+          <SwipeFeedback
+            key={direction}
+            direction={direction}
+            motion={motion}
+            isBundle={item.type === 'bundle'}
+          />
+        ))}
       </Animated.View>
     </GestureDetector>
   );

@@ -1,13 +1,13 @@
 import { act, renderHook } from '@testing-library/react-native';
 
-import { createCardItem, type DeckItem } from '@/lib/triage/deck';
+import { getCardItem, type DeckItem } from '@/lib/triage/deck';
 import { buildCard } from '@/test/factories';
 import { TestProviders } from '@/test/render';
 
 import { useDeck } from './use-deck';
 
 it('keeps the dragged card on top even when it leaves the Stack', () => {
-  const [dragged, arrival] = [createCardItem(buildCard()), createCardItem(buildCard())];
+  const [dragged, arrival] = [getCardItem(buildCard()), getCardItem(buildCard())];
   const { result, rerender } = renderHook((items: DeckItem[]) => useDeck(items), {
     initialProps: [dragged],
     wrapper: TestProviders,

@@ -1,5 +1,6 @@
 import type { Card } from '@/lib/api/types';
 import { getReturnTime } from '@/lib/triage/cards';
+import { memoizeByIdentity } from '@/lib/triage/memoize';
 import { compareByRank } from '@/lib/triage/stack-order';
 
 import { createRecordStorage } from './record-storage';
@@ -12,7 +13,6 @@ const MAX_CACHED_CARD_COUNT = 2_000;
 const BUCKET_COUNT = 32;
 
 const storage = createRecordStorage<Card[]>('cards', 1);
-const storedLengths = new WeakMap<Card, number>();
 let storedBuckets = new Map<string, Card[]>();
 
 onSignOut(() => {
@@ -27,11 +27,7 @@ function getBucketId(card: Card): string {
   return String(hash % BUCKET_COUNT);
 }
 
-function getStoredLength(card: Card): number {
-  const length = storedLengths.get(card) ?? JSON.stringify(card).length;
-  storedLengths.set(card, length);
-  return length;
-}
+const getStoredLength = memoizeByIdentity((card: Card) => JSON.stringify(card).length);
 
 /** Returns the scheduled cards, then the best ranked, within the limits; never a login code. */
 function selectCacheableCards(cards: readonly Card[]): Card[] {

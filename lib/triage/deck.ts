@@ -2,6 +2,7 @@
 import type { Card } from '@/lib/api/types';
 
 import { getReturnTime, getThreadKey } from './cards';
+import { memoizeByIdentity } from './memoize';
 import type { QueuedAction } from './queued-action';
 import type { SwipeDirection } from './swipe';
 
@@ -30,14 +31,16 @@ export interface Deck {
 const MAX_EXIT_COUNT = 20;
 
 /** A new message in the thread makes a different item. */
-export function createCardItem(card: Card): DeckItem {
-  return { type: 'card', key: `${getThreadKey(card)}/${card.message_id}`, card };
-}
+export const getCardItem = memoizeByIdentity((card: Card): DeckItem => ({
+  type: 'card',
+  key: `${getThreadKey(card)}/${card.message_id}`,
+  card,
+}));
 
 /** Undo brings an item back unchanged, whereas a Later that has ended has a new return time. */
-function getExitKey(item: DeckItem): string {
-  return item.type === 'card' ? `${item.key}/${getReturnTime(item.card)}` : item.key;
-}
+const getExitKey = memoizeByIdentity((item: DeckItem) =>
+  item.type === 'card' ? `${item.key}/${getReturnTime(item.card)}` : item.key,
+);
 
 export function createDeck(items: readonly DeckItem[]): Deck {
   const [top, next] = items;

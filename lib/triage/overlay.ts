@@ -1,6 +1,7 @@
 import type { Card, CardRef, Preferences } from '@/lib/api/types';
 
 import { getSenderKey, getThreadKey } from './cards';
+import { memoizeByIdentity } from './memoize';
 import type { QueuedAction } from './queued-action';
 
 export type DoneAction = Preferences['done_action'];
@@ -9,6 +10,11 @@ export type DoneAction = Preferences['done_action'];
 export type Overlay = (card: Card) => Card;
 
 const UNSCHEDULED = { snoozed_until: null, todo: null } as const;
+
+const getOrderKeys = memoizeByIdentity((card: Card) => ({
+  threadKey: getThreadKey(card),
+  senderKey: getSenderKey(card.account_id, card.sender.address),
+}));
 
 /** A message that arrived after the action brings the card back, so the action must not hide it. */
 function showsMessage(card: Card, ref: CardRef | null): boolean {
@@ -103,8 +109,9 @@ export function createOverlay(actions: readonly QueuedAction[], doneAction: Done
   if (actionsByKey.size === 0) return (card) => card;
 
   return (card) => {
-    const threadActions = actionsByKey.get(getThreadKey(card));
-    const senderActions = actionsByKey.get(getSenderKey(card.account_id, card.sender.address));
+    const { threadKey, senderKey } = getOrderKeys(card);
+    const threadActions = actionsByKey.get(threadKey);
+    const senderActions = actionsByKey.get(senderKey);
     if (!threadActions && !senderActions) return card;
     return [...new Set([...(threadActions ?? []), ...(senderActions ?? [])])]
       .sort((left, right) => left.sequence - right.sequence)

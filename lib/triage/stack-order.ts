@@ -1,6 +1,7 @@
 import type { Card, Priority } from '@/lib/api/types';
 
 import { getReturnTime } from './cards';
+import { memoizeByIdentity } from './memoize';
 
 type Rankable = Pick<Card, 'priority' | 'received_at' | 'thread_id'>;
 
@@ -13,17 +14,7 @@ export interface Stack {
 
 const PRIORITY_RANKS: Record<Priority, number> = { high: 0, important: 1, normal: 2, low: 3 };
 
-// Every swipe sorts the Stack again; parsing dates in the comparator would dominate that cost.
-const receivedTimes = new WeakMap<Rankable, number>();
-
-export function getReceivedTime(card: Rankable): number {
-  let time = receivedTimes.get(card);
-  if (time === undefined) {
-    time = Date.parse(card.received_at);
-    receivedTimes.set(card, time);
-  }
-  return time;
-}
+export const getReceivedTime = memoizeByIdentity((card: Rankable) => Date.parse(card.received_at));
 
 export function compareByRecency(left: Rankable, right: Rankable): number {
   return (
