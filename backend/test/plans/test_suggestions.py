@@ -117,6 +117,18 @@ def test_new_time_in_prose_moves_only_the_named_leg(
     assert get_starts(list_plans()) == [ORIGINAL_START, "2027-01-28T13:45:00Z"]
 
 
+def test_rebooking_on_the_same_route_replaces_the_flight(
+    receive_booking, receive_verified_email, list_plans
+):
+    receive_booking()
+
+    receive_verified_email(
+        text="Booking K7Q2LM: new flight NW 490 leaves Boston for Lisbon on 23 January at 9:00."
+    )
+
+    assert [plan["title"] for plan in list_plans()] == ["NW 490 Boston → Lisbon"]
+
+
 def test_cancellation_in_prose_cancels_every_leg(user, receive_booking, receive_verified_email):
     message = receive_booking(build_flight_reservation(), RETURN_FLIGHT)
 

@@ -109,5 +109,8 @@ def _is_same_leg(stated: Plan, stored: Plan) -> bool:
         return stated.start_city in (None, stored.start_city) or stored.start_city is None
     if stated.title == stored.title or (stated.leg == stored.leg and "-" in stated.leg):
         return True
+    cities = (stated.start_city, stated.end_city)
+    if all(cities) and cities == (stored.start_city, stored.end_city):
+        return True
     has_route = all("-" in plan.leg for plan in (stated, stored))
     return not has_route and abs(stated.starts_at - stored.starts_at) <= MAX_JOURNEY_SHIFT

@@ -72,6 +72,8 @@ def _apply_prose(stored: Plan, stated: Plan, user_zone: ZoneInfo) -> None:
     is_new_location = stated.location and stated.location not in (stored.location or "")
     if is_new_location and not stored.is_structured:
         stored.title, stored.location = stated.title, stated.location
+    if stated.flight_number not in (None, stored.flight_number) and stated.end_city:
+        stored.title, stored.flight_number = stated.title, stated.flight_number
     has_moved = stored.starts_at != previous_start
     stored.is_cancelled = stated.is_cancelled or (stored.is_cancelled and not has_moved)
 
