@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import type { Thread } from '@/lib/api/threads';
 import { writeCachedThread } from '@/lib/reading/thread-cache';
 import { retryAction } from '@/lib/stores/action-queue';
 import { getDrafts } from '@/lib/stores/draft-store';
@@ -29,8 +30,9 @@ const CARD = buildCard({
   reply: { from_address: 'design@harbor.example', to: [PRIYA], others: [TOM] },
 });
 
-async function openCompose(params: object = {}) {
+async function openCompose(params: object = {}, cachedThread?: Thread) {
   const app = await startSignedInApp([CARD]);
+  if (cachedThread) await writeCachedThread(cachedThread);
   Object.assign(app.routes, {
     'GET /compose/address-book': () => ({ identities: [], contacts: [TOM] }),
     'GET /compose/source': failWith(503),
@@ -148,9 +150,11 @@ describe('writing', () => {
 
   test('replies to an opened thread outside the Stack while the server is down', async () => {
     const card = buildCard({ reply: { ...CARD.reply, to: [TOM] } });
-    await writeCachedThread(buildThread({ card }));
 
-    await openCompose({ threadId: card.thread_id, messageId: card.message_id });
+    await openCompose(
+      { threadId: card.thread_id, messageId: card.message_id },
+      buildThread({ card }),
+    );
 
     expect(await screen.findByText('Reply to Tom Weber')).toBeOnTheScreen();
   });
