@@ -262,3 +262,22 @@ test('clearing the Bundle’s list leaves mail that arrived after it opened', as
   await mailbox.expectLabels(arrival, { present: ['INBOX'] });
   await expect(getTopCard(page)).toContainText('Arrival');
 });
+
+test('with reduced motion, a dragged card follows the pointer without tilting', async ({
+  app,
+  mailbox,
+  page,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await deliverThreeEmails(mailbox);
+  await app.signIn(mailbox);
+  await expectTopSubject(page, 'First');
+
+  await page.mouse.move(120, 400);
+  await page.mouse.down();
+  await page.mouse.move(300, 400, { steps: 10 });
+  await expect(getTopCard(page)).toHaveCSS('transform', /^matrix\(1, 0, 0, 1, 1\d\d/);
+  await page.mouse.up();
+
+  await expectTopSubject(page, 'Second');
+});

@@ -12,7 +12,7 @@ import type { Edge } from '@/lib/triage/deck';
 import type { Vector } from '@/lib/triage/swipe';
 
 export const RETURN_SPRING = { mass: 1, stiffness: 320, damping: 28 };
-export const MAX_EXIT_DURATION_MS = 340;
+export const MAX_EXIT_DURATION_MS = 280;
 const MIN_EXIT_DURATION_MS = 160;
 const FADE_DURATION_MS = 220;
 /** How far a card rises as it fades, in points. */

@@ -26,6 +26,8 @@ const TILT_DEGREES_PER_POINT = 0.055;
 /** How much smaller the next card is until a drag uncovers it. */
 const NEXT_CARD_SHRINKAGE = 0.04;
 const PROMOTION_DURATION_MS = 180;
+/** The margin covers the frames before the exit animation starts. */
+const UNMOUNT_DELAY_MS = MAX_EXIT_DURATION_MS + 120;
 /** A press that ends this soon after a drag is the drag's own release. */
 const PRESS_SUPPRESSION_MS = 100;
 
@@ -97,7 +99,7 @@ export const SwipeCard = memo(function SwipeCard({
 
   useEffect(() => {
     if (!exitEdge) return;
-    const timer = setTimeout(() => onExited(item.key), MAX_EXIT_DURATION_MS);
+    const timer = setTimeout(() => onExited(item.key), UNMOUNT_DELAY_MS);
     return () => clearTimeout(timer);
   }, [exitEdge, item.key, onExited]);
 

@@ -117,3 +117,12 @@ test('loading and failure', async ({ app, mailbox, page }) => {
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreenshots(page, 'inbox/error');
 });
+
+for (const kind of ['login_code', 'flight_change', 'invite']) {
+  test(`a ${kind} card`, async ({ app, mailbox, page }) => {
+    await app.signIn(mailbox);
+    await mailbox.deliverSample(kind);
+    await expect(getTopCard(page)).toBeVisible();
+    await captureScreenshots(page, `inbox/card-${kind.replace('_', '-')}`);
+  });
+}
