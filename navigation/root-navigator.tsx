@@ -10,6 +10,8 @@ import { ThreadScreen } from '@/components/detail/thread-screen';
 import { BundleScreen } from '@/components/inbox/bundle-screen';
 import { CardSheets } from '@/components/mail/card-sheets';
 import { NotificationHost } from '@/components/notifications/notification-host';
+import { MutedAndBlockedScreen } from '@/components/senders/muted-and-blocked-screen';
+import { SenderSheets } from '@/components/senders/sender-sheets';
 import { AccountScreen } from '@/components/settings/account-screen';
 import { PlanScreen } from '@/components/settings/plan-screen';
 import { PrivacyScreen } from '@/components/settings/privacy-screen';
@@ -68,10 +70,12 @@ export function RootNavigator() {
             <Stack.Screen name="AccountSettings" component={AccountScreen} />
             <Stack.Screen name="PrivacySettings" component={PrivacyScreen} />
             <Stack.Screen name="PlanSettings" component={PlanScreen} />
+            <Stack.Screen name="MutedAndBlocked" component={MutedAndBlockedScreen} />
           </>
         )}
       </Stack.Navigator>
       <CardSheets />
+      <SenderSheets />
       {isReady && isSignedIn && isOnboarded && <NotificationHost />}
     </NavigationContainer>
   );

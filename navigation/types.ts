@@ -27,6 +27,7 @@ export type RootStackParamList = {
   AccountSettings: { accountId: string };
   PrivacySettings: undefined;
   PlanSettings: undefined;
+  MutedAndBlocked: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

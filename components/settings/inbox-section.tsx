@@ -7,6 +7,7 @@ import {
   useHasInstantNotifications,
 } from '@/components/notifications/instant-notifications';
 import { NotificationPermissionBanner } from '@/components/notifications/permission-banner';
+import { MutedAndBlockedRow } from '@/components/senders/muted-and-blocked-row';
 import { Group } from '@/components/ui/panel';
 import { SectionLabel } from '@/components/ui/section-label';
 import { SwitchRow } from '@/components/ui/switch-row';
@@ -63,6 +64,7 @@ export function InboxSection({ preferences }: { preferences: Preferences }) {
           value={preferences.auto_calendar}
           onChange={(value) => savePreferences({ auto_calendar: value })}
         />
+        <MutedAndBlockedRow />
         <ChoiceRow
           icon="dark-mode"
           tone="violet"
