@@ -6,14 +6,11 @@ import unicodedata
 from pathlib import PurePosixPath
 from uuid import UUID
 
-from topcard.accounts.access import open_gmail
 from topcard.context import AppContext
 from topcard.errors import NotFoundError
-from topcard.google.errors import TransientError
-from topcard.google.interfaces import MessageFormat
 from topcard.messages.queries import get_user_message
 from topcard.mime.types import Attachment
-from topcard.sync.fetched import parse_fetched_message
+from topcard.sync.on_demand import fetch_message
 
 GENERIC_CONTENT_TYPE = "application/octet-stream"
 MAX_FILE_STEM_BYTES = 150
@@ -25,13 +22,7 @@ def fetch_attachments(
     context: AppContext, account_id: UUID, message_id: str
 ) -> tuple[Attachment, ...]:
     """Return every attached part, inline images included. The caller has authorised the account."""
-    with open_gmail(context, account_id) as gmail:
-        batch = gmail.get_messages([message_id], MessageFormat.RAW)
-    if batch.failed_ids:
-        raise TransientError(f"Gmail did not return message {message_id}.")
-    if not batch.messages:
-        raise NotFoundError(f"Message {message_id} does not exist.")
-    return parse_fetched_message(batch.messages[0]).parsed.attachments
+    return fetch_message(context, account_id, message_id).parsed.attachments
 
 
 def load_attachment(

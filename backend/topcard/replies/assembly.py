@@ -4,22 +4,18 @@ from dataclasses import dataclass
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from topcard.accounts.access import open_gmail
 from topcard.accounts.models import Account
 from topcard.context import AppContext
-from topcard.errors import AppError, NotFoundError
-from topcard.google.errors import TransientError
+from topcard.errors import AppError
 from topcard.google.interfaces import GmailClient, MessageFormat
 from topcard.messages.models import Message, MessageBody
 from topcard.mime.builder import OutgoingMessage
-from topcard.mime.limits import UnreadableMessageError
-from topcard.mime.parser import parse_message
 from topcard.mime.types import Address, Attachment
 from topcard.preferences.service import get_time_zone
 from topcard.replies.bodies import Body, build_body, build_forward_quote, build_reply_quote
 from topcard.replies.schemas import SendAction, SendSource, SourceRelation
 from topcard.replies.uploads import check_attachment_size, read_uploads
-from topcard.sync.on_demand import cache_messages
+from topcard.sync.on_demand import cache_messages, fetch_message
 
 
 class UnknownSenderAddressError(AppError):
@@ -96,22 +92,16 @@ def _load_forwarded_content(
     context: AppContext, source: SendSource, time_zone: ZoneInfo
 ) -> SourceContent:
     """Read the message from Gmail, since the cache holds no attachment content."""
-    with open_gmail(context, source.account_id) as gmail:
-        batch = gmail.get_messages([source.message_id], MessageFormat.RAW)
-    if batch.failed_ids:
-        raise TransientError(f"Gmail did not return message {source.message_id}.")
-    if not batch.messages:
-        raise NotFoundError(f"Message {source.message_id} does not exist.")
-    try:
-        message = parse_message(batch.messages[0].content)
-    except UnreadableMessageError as error:
-        raise UnreadableSourceError(str(error)) from None
+    fetched = fetch_message(context, source.account_id, source.message_id)
+    if not fetched.is_readable:
+        raise UnreadableSourceError(f"Message {source.message_id} cannot be parsed.")
+    message = fetched.parsed
     images = [item for item in message.attachments if item.is_inline]
     files = [item for item in message.attachments if not item.is_inline]
     kept_files = [
         item for index, item in enumerate(files) if index not in source.omitted_attachment_indexes
     ]
     return SourceContent(
-        quote=build_forward_quote(message, batch.messages[0].received_at.astimezone(time_zone)),
+        quote=build_forward_quote(message, fetched.source.received_at.astimezone(time_zone)),
         attachments=(*images, *kept_files),
     )

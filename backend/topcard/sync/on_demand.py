@@ -6,13 +6,25 @@ from uuid import UUID
 from topcard.accounts.access import open_gmail
 from topcard.accounts.queries import lock_account
 from topcard.context import AppContext
+from topcard.errors import NotFoundError
 from topcard.google.errors import NotFoundError as GoogleNotFoundError
 from topcard.google.errors import TransientError
 from topcard.google.interfaces import MessageFormat
 from topcard.messages.models import Thread
 from topcard.messages.queries import find_messages
-from topcard.sync.fetched import parse_fetched_message
+from topcard.sync.fetched import FetchedMessage, parse_fetched_message
 from topcard.sync.ingest import ingest_messages
+
+
+def fetch_message(context: AppContext, account_id: UUID, message_id: str) -> FetchedMessage:
+    """Read the whole message from Gmail, with its attachments, without caching it."""
+    with open_gmail(context, account_id) as gmail:
+        batch = gmail.get_messages([message_id], MessageFormat.RAW)
+    if batch.failed_ids:
+        raise TransientError(f"Gmail did not return message {message_id}.")
+    if not batch.messages:
+        raise NotFoundError(f"Message {message_id} does not exist.")
+    return parse_fetched_message(batch.messages[0])
 
 
 def cache_messages(
