@@ -39,7 +39,7 @@ export const CardFace = memo(function CardFace({ card, acceptsPress }: CardFaceP
   const showsHint = useViewStore((state) => !state.hasSeenGestureHint);
   const senderName = getSenderName(card);
   const subject = getSubject(card);
-  // The subject gives up a line so that the Copy or Add button stays on the card.
+  // The subject and summary give up lines so that the Copy or Add button stays on the card.
   const hasControls = card.login_code !== null || card.plans.length > 0;
   const hasSummary = !card.login_code && card.summary !== '' && card.summary !== card.subject;
 
@@ -102,7 +102,10 @@ export const CardFace = memo(function CardFace({ card, acceptsPress }: CardFaceP
           </Text>
           {hasSummary && (
             <View style={[styles.summary, isCompact && styles.compactSummary]}>
-              <Text variant={isCompact ? 'bodyMedium' : 'summary'} numberOfLines={5}>
+              <Text
+                variant={isCompact ? 'bodyMedium' : 'summary'}
+                numberOfLines={isCompact && hasControls ? 2 : 5}
+              >
                 {card.summary}
               </Text>
             </View>
