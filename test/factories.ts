@@ -38,7 +38,7 @@ export function buildCard(overrides: Partial<Card> = {}): Card {
     message_count: 1,
     attachment_names: [],
     has_written_to_sender: false,
-    can_unsubscribe: false,
+    unsubscribe_options: null,
     plans: [],
     has_malformed_invite: false,
     reply: {

@@ -6,6 +6,7 @@ import { clearBundle } from '@/components/mail/card-commands';
 import { groupByDay } from '@/components/mail/day-sections';
 import { MailRow } from '@/components/mail/mail-row';
 import { SectionedList } from '@/components/mail/sectioned-list';
+import { SenderShortcut } from '@/components/senders/sender-shortcut';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
@@ -64,7 +65,9 @@ export function BundleScreen() {
         sections={sections}
         getKey={getThreadKey}
         renderItem={(card) => (
-          <MailRow card={card} syncState={syncStates.get(getThreadKey(card))} />
+          <SenderShortcut card={card}>
+            <MailRow card={card} syncState={syncStates.get(getThreadKey(card))} />
+          </SenderShortcut>
         )}
       />
     </Screen>

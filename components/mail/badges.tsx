@@ -40,11 +40,13 @@ function DueBadge({ dueAt, now }: { dueAt: string; now: Date }) {
   return <Badge icon="event" label={label} />;
 }
 
-/** Shows a Todo's due date, a Later time or Muted; nothing for any other card. */
+/** Shows a Todo's due date, a Later time, Muted or Blocked; nothing for any other card. */
 export function StateBadge({ card, now }: { card: Card; now: Date }) {
   const { t } = useTranslation('inbox');
   if (card.state === 'todo' && card.todo) return <DueBadge dueAt={card.todo.due_at} now={now} />;
   if (card.state === 'muted') return <Badge icon="notifications-off" label={t('badge.muted')} />;
+  if (card.state === 'blocked')
+    return <Badge tone="danger" icon="block" label={t('badge.blocked')} />;
   if (card.state !== 'later' || !card.snoozed_until) return null;
   const hasReturned = new Date(card.snoozed_until) <= now;
   const label = hasReturned ? t('badge.returned') : formatDayAndTime(card.snoozed_until, now);

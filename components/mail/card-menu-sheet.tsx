@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { SenderMenuRows } from '@/components/senders/sender-menu-rows';
 import { Avatar } from '@/components/ui/avatar';
 import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
@@ -85,6 +86,7 @@ export function CardMenuSheet({ card, onApplied, onClose }: CardSheetProps) {
           onPress={createHandler(restoreToStack)}
         />
       )}
+      <SenderMenuRows card={card} onSelect={onClose} />
     </Sheet>
   );
 }

@@ -62,6 +62,7 @@ export const MailRow = memo(function MailRow({
     card.is_starred && t('badge.starred'),
     hasAttachments && t('badge.attachment'),
     card.state === 'muted' && t('badge.muted'),
+    card.state === 'blocked' && t('badge.blocked'),
     card.state === 'later' && t('action.later'),
     card.state === 'todo' && t('action.todo'),
     syncState && t(`badge.${syncState}`),

@@ -65,6 +65,14 @@ function applyAction(card: Card, action: QueuedAction, doneAction: DoneAction): 
       return isTarget || card.state === 'new' ? { ...card, ...UNSCHEDULED, state: 'muted' } : card;
     case 'unmute':
       return card.state === 'muted' ? { ...card, state: 'new' } : card;
+    case 'mute_sender':
+      return card.state === 'new' ? { ...card, state: 'muted' } : card;
+    case 'block':
+      return card.todo || card.state === 'done'
+        ? card
+        : { ...card, ...UNSCHEDULED, state: 'blocked' };
+    case 'unblock':
+      return card.state === 'blocked' ? { ...card, state: 'new' } : card;
     case 'set_priority': {
       const { priority } = action.payload;
       if (!priority) return { ...card, priority_override: null };
