@@ -1,4 +1,4 @@
-import { openTopCard } from './reading-mail';
+import { openTopCard } from './support/reading';
 import { buildRequestEmail, buildSentEmail, expect, test, type App, type Mailbox } from './support';
 import {
   attachFile,

@@ -1,4 +1,4 @@
-import { openTopCard } from '../reading-mail';
+import { openTopCard } from '../support/reading';
 import { buildRequestEmail, captureScreenshots, expect, test } from '../support';
 import {
   attachFile,
