@@ -6,10 +6,12 @@ from uuid import UUID
 from topcard.accounts.queries import lock_account
 from topcard.context import AppContext
 from topcard.google.interfaces import GmailClient, MessageReference
+from topcard.leases import LEASE_DURATION
 from topcard.sync.fetch_queue import fetch_next_batch
 from topcard.sync.listing import enqueue_listing, list_window
 from topcard.sync.models import SyncState
 from topcard.sync.progress import publish_sync_progress
+from topcard.sync.schedule import request_backfill
 
 FIRST_PAGE_SIZE = 100
 FIRST_BATCH_QUOTA_UNITS = 900
@@ -34,5 +36,10 @@ def start_first_sync(context: AppContext, account_id: UUID, gmail: GmailClient) 
         state.history_id = history_id
         account.alias_addresses = alias_addresses
         enqueue_listing(session, account_id, listing, context.get_now())
-    fetch_next_batch(context, account_id, gmail, FIRST_BATCH_QUOTA_UNITS)
-    publish_sync_progress(context, account_id)
+        # Takes effect only if this process dies before it requests the backfill below.
+        state.next_backfill_at = context.get_now() + LEASE_DURATION
+    try:
+        fetch_next_batch(context, account_id, gmail, FIRST_BATCH_QUOTA_UNITS)
+        publish_sync_progress(context, account_id)
+    finally:
+        request_backfill(context, account_id)

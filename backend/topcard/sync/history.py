@@ -10,6 +10,7 @@ from topcard.accounts.queries import lock_account
 from topcard.context import AppContext
 from topcard.events.publish import EventType, publish_event
 from topcard.google.interfaces import ChangeKind, History, HistoryChange, MessageFormat
+from topcard.leases import LEASE_DURATION
 from topcard.messages.label_changes import delete_cached_messages, set_cached_labels
 from topcard.messages.labels import INBOX, NON_MAIL_LABELS, SENT
 from topcard.messages.models import Message, Thread
@@ -24,14 +25,17 @@ _RETURNED_MAIL_RANK = 1_000_000_000
 
 def apply_history(
     context: AppContext, account_id: UUID, start_history_id: str, history: History
-) -> None:
-    """The changes and the new cursor commit together, so each change applies exactly once."""
+) -> int:
+    """Return how many fetches were queued.
+
+    The changes and the new cursor commit together, so each change applies exactly once.
+    """
     now = context.get_now()
     with context.begin_transaction() as session:
         account = lock_account(session, account_id)
         state = session.get_one(SyncState, account_id)
         if state.history_id != start_history_id:
-            return  # A concurrent poll has applied these changes.
+            return 0  # A concurrent poll has applied these changes.
         state.history_id = history.history_id
 
         changed_ids = {change.message_id for change in history.changes}
@@ -45,11 +49,15 @@ def apply_history(
 
         mark_fetches_stale(session, account_id, changed_ids)
         requests = _plan_fetches(session, account_id, changes, cached, now)
-        enqueue_fetches(session, account_id, requests, now)
+        fetch_count = enqueue_fetches(session, account_id, requests, now)
+        if fetch_count > 0 and state.next_backfill_at is None:
+            # Takes effect only if this process dies before it has fetched the arrivals.
+            state.next_backfill_at = now + LEASE_DURATION
         has_deleted = delete_cached_messages(session, account_id, deleted_ids)
         has_relabelled = set_cached_labels(session, _replay_label_changes(changes, cached))
         if has_deleted or has_relabelled:
             publish_event(session, account.user_id, EventType.MAIL_CHANGED)
+        return fetch_count
 
 
 def _replay_label_changes(

@@ -22,6 +22,9 @@ from topcard.sync.analysis import AnalyzedMessage, analyze_messages, build_unrea
 from topcard.sync.fetched import FetchedMessage
 from topcard.sync.storage import adds_information, store_message
 
+# Bounds how long a swipe or a login code waits for the account lock during a sync.
+MESSAGES_PER_TRANSACTION = 5
+
 logger = logging.getLogger(__name__)
 
 
@@ -43,11 +46,12 @@ def ingest_messages(
     for _, entries in groupby(staged_messages, key=lambda entry: entry[0]):
         stage = [fetched for _, fetched in entries]
         analyzed_messages = analyze_messages(context, account_id, gmail, stage)
-        with context.begin_transaction() as session:
-            account = lock_account(session, account_id)
-            for analyzed in analyzed_messages:
-                _store_or_degrade(context, session, account, analyzed)
-            publish_event(session, account.user_id, EventType.MAIL_CHANGED)
+        for start in range(0, len(analyzed_messages), MESSAGES_PER_TRANSACTION):
+            with context.begin_transaction() as session:
+                account = lock_account(session, account_id)
+                for analyzed in analyzed_messages[start : start + MESSAGES_PER_TRANSACTION]:
+                    _store_or_degrade(context, session, account, analyzed)
+                publish_event(session, account.user_id, EventType.MAIL_CHANGED)
 
 
 def _get_stage_index(fetched: FetchedMessage) -> int:

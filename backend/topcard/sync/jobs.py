@@ -27,7 +27,7 @@ from topcard.sync.listing import enqueue_listing, list_window
 from topcard.sync.models import SyncState
 from topcard.sync.progress import publish_sync_progress
 from topcard.sync.resync import resync_account
-from topcard.sync.schedule import IDLE_POLL_INTERVAL, get_poll_interval
+from topcard.sync.schedule import IDLE_POLL_INTERVAL, get_poll_interval, request_backfill
 
 # Arrivals beyond this budget go to the backfill, which leaves the quota reserve alone.
 ARRIVAL_QUOTA_UNITS = 600
@@ -96,16 +96,12 @@ def _follow_history(
         return
     if history.history_id == history_id:
         return
-    apply_history(context, account_id, history_id, history)
+    if apply_history(context, account_id, history_id, history) == 0:
+        return
     try:
         fetch_next_batch(context, account_id, gmail, ARRIVAL_QUOTA_UNITS, arrivals_only=True)
     finally:
-        with context.begin_transaction() as session:
-            session.execute(
-                update(SyncState)
-                .where(SyncState.account_id == account_id)
-                .values(next_backfill_at=context.get_now())
-            )
+        request_backfill(context, account_id)
 
 
 def _backfill_account(context: AppContext, state: SyncState, gmail: GmailClient) -> datetime | None:

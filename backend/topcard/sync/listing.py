@@ -47,7 +47,6 @@ def enqueue_listing(
     uncached_requests = [request for request in requests if request.message_id not in cached]
     state = session.get_one(SyncState, account_id)
     state.listed_count += enqueue_fetches(session, account_id, uncached_requests, now)
-    state.next_backfill_at = now
 
 
 def _plan_fetches(listing: WindowListing) -> list[FetchRequest]:

@@ -1,4 +1,4 @@
-"""When each account is polled."""
+"""When each account is polled and backfilled."""
 
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -40,6 +40,15 @@ def request_poll(context: AppContext, user_id: UUID) -> None:
             update(SyncState)
             .where(_belongs_to_active_account(user_id))
             .values(next_poll_at=func.least(SyncState.next_poll_at, context.get_now()))
+        )
+
+
+def request_backfill(context: AppContext, account_id: UUID) -> None:
+    with context.begin_transaction() as session:
+        session.execute(
+            update(SyncState)
+            .where(SyncState.account_id == account_id)
+            .values(next_backfill_at=context.get_now())
         )
 
 
