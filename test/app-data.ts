@@ -95,6 +95,7 @@ export async function startSignedInApp(cards: Card[] = [], profile: Profile = bu
     },
     'GET /inbox': () => ({ cards: server.cards, next_cursor: null }),
     'GET /actions': () => ({ actions: [] }),
+    'GET /senders': () => ({ senders: [] }),
     'POST /actions/done': ({ body }) => {
       const key = getThreadKey(body.card as CardRef);
       server.cards = server.cards.filter((card) => getThreadKey(card) !== key);

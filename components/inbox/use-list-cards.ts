@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
 import { useIsOnline } from '@/hooks/use-is-online';
+import { ignoreApiError } from '@/lib/api/client';
 import { subscribeToEvent } from '@/lib/realtime/events';
 import { useCardsStore } from '@/lib/stores/cards-store';
 import { coalesceCalls } from '@/lib/stores/coalesce-calls';
@@ -36,7 +37,13 @@ export function useListCards(accountId: string | null) {
   const { mutate: startReload } = reload;
   useEffect(() => {
     const refresh = coalesceCalls(() => refreshList(accountId));
-    const unsubscribers = ['ready', 'mail_changed'].map((type) => subscribeToEvent(type, refresh));
+    // Clearing the backlog changes the older pages, which a refresh keeps.
+    const reloadQuietly = coalesceCalls(() => reloadList(accountId).catch(ignoreApiError));
+    const unsubscribers = [
+      subscribeToEvent('ready', refresh),
+      subscribeToEvent('mail_changed', refresh),
+      subscribeToEvent('backlog_changed', reloadQuietly),
+    ];
     startReload();
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }, [accountId, startReload]);
