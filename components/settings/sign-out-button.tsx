@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/banner';
+import { useEditableDrafts } from '@/lib/stores/draft-store';
 import { useQueueStore } from '@/lib/stores/queue-store';
 import { signOut } from '@/lib/stores/session-store';
 
@@ -12,6 +13,7 @@ export function SignOutButton() {
     (state) =>
       state.actions.filter(({ status, isSilent }) => status !== 'sent' && !isSilent).length,
   );
+  const draftCount = useEditableDrafts().length;
 
   return (
     <DestructiveAction
@@ -23,6 +25,9 @@ export function SignOutButton() {
     >
       {waitingCount > 0 && (
         <Banner icon="cloud-off" message={t('signOut.waiting', { count: waitingCount })} />
+      )}
+      {draftCount > 0 && (
+        <Banner icon="drafts" message={t('signOut.drafts', { count: draftCount })} />
       )}
     </DestructiveAction>
   );
