@@ -1,3 +1,5 @@
+import re
+
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
@@ -97,6 +99,20 @@ def test_pronoun_for_a_third_party_is_kept(transcript, expected):
 )
 def test_self_correction_replaces_what_was_said(transcript, expected):
     assert draft_body(transcript) == expected
+
+
+@pytest.mark.parametrize(
+    "transcript",
+    [
+        "i am away on monday no tuesday is also bad",
+        "sorry i meant to reply sooner",
+        "please check whether she signed the form",
+        "plus one from me",
+        "like i said we need more time",
+    ],
+)
+def test_words_that_only_resemble_a_correction_or_filler_are_kept(transcript):
+    assert re.findall(r"\w+", draft_body(transcript).lower()) == transcript.split()
 
 
 def test_spoken_punctuation_becomes_marks():

@@ -73,6 +73,7 @@ def test_addition_can_go_first():
     ("instruction", "expected_body"),
     [
         ("remove the part about the slides", "Thursday at 3 works, and I'll book a room."),
+        ("drop the slides part", "Thursday at 3 works, and I'll book a room."),
         ("delete the last sentence", "Thursday at 3 works, and I'll book a room."),
         ("don't mention booking a room", "Thursday at 3 works.\n\nCan you bring the slides?"),
         ("take out at 3", "Thursday works, and I'll book a room.\n\nCan you bring the slides?"),
@@ -96,6 +97,16 @@ def test_removal_takes_only_the_named_part(instruction, expected_body):
 )
 def test_replacement_changes_only_the_named_text(instruction, old, new):
     assert revise(instruction) == DRAFT.replace(old, new)
+
+
+def test_time_is_told_apart_from_other_numbers():
+    assert (
+        revise("change the time to 3 pm", "See you at 2 in room 4.") == "See you at 3 pm in room 4."
+    )
+
+
+def test_thanks_can_be_the_text_to_remove():
+    assert revise("drop the thanks", "Thanks for the update. I agree.") == "I agree."
 
 
 def test_two_instructions_are_applied_in_order():

@@ -47,7 +47,7 @@ PREAMBLE = compile_phrases(
 )
 SAY = compile_phrases(
     "(?:reply|respond|answer|write back|write)(?: to (?:her|him|them))?"
-    " (?:saying|and say|to say|that|with)|reply(?= yes| no)|say(?! hi| hello)|mention|explain that"
+    " (?:saying|and say|to say|that|with)|reply(?= yes| no)|say(?! hi| hello| what)|mention|explain that"
     "|add that|point out"
 )
 ASK_COMPLEMENTS = INDIRECT_QUESTION_WORDS | {"for", "about"}
@@ -66,9 +66,7 @@ def match_directive(tokens: Sequence[str], index: int, names: Collection[str]) -
         act, index = SpeechAct.TELL, index + 3
     elif length := match_phrase(SAY, tokens, index):
         act, index, target = SpeechAct.TELL, index + length, ""
-    elif (verb == "ask" and target in ASK_COMPLEMENTS) or (
-        verb in {"see", "check"} and target in {"if", "whether"} and following in {"she", "he"}
-    ):
+    elif verb == "ask" and target in ASK_COMPLEMENTS:
         act, index, target = SpeechAct.ASK, index + 1, ""
     elif verb in {"apologize", "apologise"} and target in {"for", "that"}:
         act, index, target = SpeechAct.APOLOGIZE, index + 1, ""

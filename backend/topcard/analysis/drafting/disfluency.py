@@ -5,10 +5,12 @@ import re
 from topcard.analysis.drafting.words import (
     DETERMINERS,
     PARAGRAPH_BREAK,
+    PREPOSITIONS,
     TIME_SUFFIXES,
     compile_phrases,
     get_value_kind,
     get_word,
+    is_finite_verb,
     match_phrase,
     normalize_word,
     parse_word_set,
@@ -140,9 +142,20 @@ def correct_tokens(spoken: list[str], remaining: list[str]) -> tuple[list[str], 
         window = CORRECTION_WINDOW_TOKEN_COUNT
         return replace_value(spoken, repair, window) or replace_phrase(spoken, repair, window)
     if length := length or match_phrase(WEAK_CORRECTION, remaining, 0):
+        if is_new_statement(spoken, remaining[length:]):
+            return None
         window = 2 if get_word(spoken, len(spoken) - 1) in TIME_SUFFIXES else 1
         return replace_value(spoken, remaining[length:], window)
     return None
+
+
+def is_new_statement(spoken: list[str], following: list[str]) -> bool:
+    """Return True for "not on Monday, no, Tuesday is also bad", which corrects nothing."""
+    is_spoken_complete = get_word(spoken, len(spoken) - 2) in PREPOSITIONS
+    words = (normalize_word(token) for token in following)
+    return is_spoken_complete and is_finite_verb(
+        next((word for word in words if get_value_kind(word) is None), "")
+    )
 
 
 def replace_value(

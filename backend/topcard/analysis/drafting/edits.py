@@ -28,14 +28,15 @@ TOPIC = re.compile(
 )
 CLAUSE_SEPARATOR = re.compile(r", (?:and|but|so) ")
 DAY_PATTERN = rf"\b(?:{'|'.join(sorted(WEEKDAYS))}|today|tomorrow)\b"
-TIME_PATTERN = r"\b\d{1,2}(?::\d\d)?(?: ?[ap]m\b)?(?!\w)|\bnoon\b"
+NUMBER_PATTERN = r"\b\d{1,2}(?::\d\d)?(?: ?[ap]m\b)?(?!\w)|\bnoon\b"
+TIME_PATTERN = rf"(?:(?<=\bat )|(?=\d[\d:]{{0,4}} ?[ap]m\b))(?:{NUMBER_PATTERN})"
 MONTH_PATTERN = rf"\b(?-i:{'|'.join(sorted(month.title() for month in MONTHS))})\b"
 VALUE_PATTERNS = {
     "day": DAY_PATTERN,
     "date": DAY_PATTERN,
     "month": MONTH_PATTERN,
     "time": TIME_PATTERN,
-    "number": TIME_PATTERN,
+    "number": NUMBER_PATTERN,
 }
 STEM_LENGTH = 5
 
@@ -61,7 +62,7 @@ def remove_text(letter: Letter, target: str) -> Letter | None:
     elif topic := TOPIC.fullmatch(target):
         body = remove_topic(paragraphs, topic[1])
     elif target.startswith("the ") and not name.startswith("word"):
-        body = remove_topic(paragraphs, name)
+        body = remove_topic(paragraphs, re.sub(" (?:part|bit|line|sentence)$", "", name))
     else:
         body = remove_phrase(paragraphs, re.sub("^the words? ", "", target))
     return None if body == letter.body else replace(letter, body=body)

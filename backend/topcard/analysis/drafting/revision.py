@@ -19,7 +19,7 @@ MAX_REPLACEMENT_READING_COUNT = 4
 POLITE_PREFIX = re.compile(
     r"^(?:(?:ok|okay|now|no|oh|and|so|actually|please|just|can you|could you|let's),? ){0,4}", re.I
 )
-POLITE_SUFFIX = re.compile(r"(?:,? (?:please|thanks|instead))?[.?!]?$", re.I)
+POLITE_SUFFIX = re.compile(r"(?:,? (?:please|instead)|, thanks)?[.?!]?$", re.I)
 TONE_PREFIX = (
     r"(?:(?:make|keep) (?:it|this|that|the \w+) |(?:it's|that's|it is|this is|it sounds|be) )?"
     r"(?:sound )?(?:a (?:little )?bit |a little |a lot |much |even |slightly |way )?"
