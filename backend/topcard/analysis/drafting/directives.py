@@ -47,8 +47,8 @@ PREAMBLE = compile_phrases(
 )
 SAY = compile_phrases(
     "(?:reply|respond|answer|write back|write)(?: to (?:her|him|them))?"
-    " (?:saying|and say|to say|that|with)|reply(?= yes| no)|say(?! hi| hello| what)|mention|explain that"
-    "|add that|point out"
+    " (?:saying|and say|to say|that|with)|reply(?= yes| no)|say(?! hi| hello| what)"
+    "|mention|explain that|add that|point out"
 )
 ASK_COMPLEMENTS = INDIRECT_QUESTION_WORDS | {"for", "about"}
 

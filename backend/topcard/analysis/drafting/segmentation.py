@@ -24,7 +24,8 @@ from topcard.analysis.drafting.words import (
 )
 
 TOPIC_CHANGE = compile_phrases(
-    "(?:oh )?(?:and )?(?:also|by the way|one more thing|another thing|plus(?= i| we| can| could| the)|anyway)|oh and"
+    "(?:oh )?(?:and )?(?:also|by the way|one more thing|another thing"
+    "|plus(?= i| we| can| could| the)|anyway)|oh and"
 )
 SPOKEN_LEAD_IN = compile_phrases(
     "(?:(?:ok|okay|alright|well|yeah|right|oh) ){0,2}(?:so(?! sorry| glad| far| happy)|oh|and)"
