@@ -65,6 +65,30 @@ def upgrade() -> None:
     op.create_index(op.f("ix_accounts_credential_id"), "accounts", ["credential_id"], unique=False)
     op.create_index(op.f("ix_accounts_user_id"), "accounts", ["user_id"], unique=False)
     op.create_table(
+        "backlog_runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column(
+            "phase",
+            sa.Enum("count", "clear", "undo", name="runphase", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "done_action",
+            sa.Enum("archive", "mark_read", name="doneaction", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("counted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("review_page_count", sa.Integer(), nullable=False),
+        sa.Column("run_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_backlog_runs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_backlog_runs")),
+    )
+    op.create_index(op.f("ix_backlog_runs_user_id"), "backlog_runs", ["user_id"], unique=False)
+    op.create_table(
         "preferences",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -202,6 +226,60 @@ def upgrade() -> None:
     op.create_index(op.f("ix_actions_account_id"), "actions", ["account_id"], unique=False)
     op.create_index(
         op.f("ix_actions_user_id_created_at"), "actions", ["user_id", "created_at"], unique=False
+    )
+    op.create_table(
+        "backlog_accounts",
+        sa.Column("run_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "failure",
+            sa.Enum(
+                "reauth_needed",
+                "unavailable",
+                "refused",
+                name="accountfailure",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "verified_phase",
+            sa.Enum("count", "clear", "undo", name="runphase", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_backlog_accounts_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["run_id"],
+            ["backlog_runs.id"],
+            name=op.f("fk_backlog_accounts_run_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("run_id", "account_id", name=op.f("pk_backlog_accounts")),
+    )
+    op.create_index(
+        op.f("ix_backlog_accounts_account_id"), "backlog_accounts", ["account_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_backlog_accounts_due_at"), "backlog_accounts", ["due_at"], unique=False
+    )
+    op.create_table(
+        "backlog_kept_threads",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_backlog_kept_threads_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("account_id", "thread_id", name=op.f("pk_backlog_kept_threads")),
     )
     op.create_table(
         "messages",
@@ -632,6 +710,90 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("account_id", "address", name=op.f("pk_unsubscriptions")),
     )
     op.create_table(
+        "backlog_threads",
+        sa.Column("run_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Text(), nullable=False),
+        sa.Column("message_ids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("listing_index", sa.Integer(), nullable=False),
+        sa.Column("signals", sa.Integer(), nullable=False),
+        sa.Column(
+            "exclusion",
+            sa.Enum(
+                "starred",
+                "scheduled",
+                "kept",
+                "handled",
+                "undecided",
+                "rest",
+                name="category",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("review_index", sa.Integer(), nullable=True),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "login_code",
+                "reply_to_you",
+                "asks_you",
+                "deadline",
+                "invite",
+                "booking",
+                "security_alert",
+                "frequent_correspondent",
+                "correspondent",
+                "starred",
+                "gmail_important",
+                "sent_to_you",
+                "copied",
+                "group_message",
+                "receipt",
+                "automated",
+                "mailing_list",
+                "promotion",
+                "social",
+                "unreadable",
+                "override",
+                "often_opened",
+                "often_skipped",
+                name="rankreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "decision",
+            sa.Enum("keep", "clear", name="reviewdecision", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column(
+            "clear_state",
+            sa.Enum(
+                "pending",
+                "sending",
+                "cleared",
+                "restored",
+                name="clearstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["run_id", "account_id"],
+            ["backlog_accounts.run_id", "backlog_accounts.account_id"],
+            name=op.f("fk_backlog_threads_run_id_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "run_id", "account_id", "thread_id", name=op.f("pk_backlog_threads")
+        ),
+    )
+    op.create_table(
         "malformed_invites",
         sa.Column("account_id", sa.Uuid(), nullable=False),
         sa.Column("message_id", sa.Text(), nullable=False),
@@ -806,6 +968,7 @@ def downgrade() -> None:
     op.drop_table("plan_amendments")
     op.drop_table("message_bodies")
     op.drop_table("malformed_invites")
+    op.drop_table("backlog_threads")
     op.drop_table("unsubscriptions")
     op.drop_index(
         op.f("ix_threads_snoozed_until"),
@@ -850,6 +1013,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_messages_account_id_thread_id"), table_name="messages")
     op.drop_index(op.f("ix_messages_account_id_sender_address_received_at"), table_name="messages")
     op.drop_table("messages")
+    op.drop_table("backlog_kept_threads")
+    op.drop_index(op.f("ix_backlog_accounts_due_at"), table_name="backlog_accounts")
+    op.drop_index(op.f("ix_backlog_accounts_account_id"), table_name="backlog_accounts")
+    op.drop_table("backlog_accounts")
     op.drop_index(op.f("ix_actions_user_id_created_at"), table_name="actions")
     op.drop_index(op.f("ix_actions_account_id"), table_name="actions")
     op.drop_table("actions")
@@ -867,6 +1034,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_search_queries_created_at"), table_name="search_queries")
     op.drop_table("search_queries")
     op.drop_table("preferences")
+    op.drop_index(op.f("ix_backlog_runs_user_id"), table_name="backlog_runs")
+    op.drop_table("backlog_runs")
     op.drop_index(op.f("ix_accounts_user_id"), table_name="accounts")
     op.drop_index(op.f("ix_accounts_credential_id"), table_name="accounts")
     op.drop_table("accounts")

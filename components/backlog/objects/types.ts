@@ -1,0 +1,3 @@
+import type { IllustrationColors } from '@/constants/theme';
+
+export type DrawingProps = { colors: IllustrationColors };
