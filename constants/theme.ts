@@ -97,10 +97,40 @@ function buildTones(
   };
 }
 
+const lightIllustrationColors = {
+  paper: '#FFFFFF',
+  paperTint: '#BBD5FD',
+  paperEdge: '#9DBFF7',
+  white: '#FFFFFF',
+  cream: '#FFF4DC',
+  glass: '#D5E8FF',
+  ink: '#1F2937',
+  charcoal: '#374151',
+  amber: '#FBBF52',
+  amberShade: '#F2A63B',
+  red: '#EF5350',
+  redShade: '#CF3B3B',
+  green: '#4CBB72',
+  greenShade: '#2E9457',
+  brown: '#B9794A',
+  brownShade: '#96592F',
+};
+
+export type IllustrationColors = typeof lightIllustrationColors;
+
+const darkIllustrationColors: IllustrationColors = {
+  ...lightIllustrationColors,
+  paper: '#E3ECFA',
+  paperTint: '#A3C2F3',
+  paperEdge: '#6C93D1',
+  charcoal: '#7C8AA1',
+};
+
 export type Theme = {
   scheme: 'light' | 'dark';
   colors: Colors;
   tones: Record<Tone, ToneColors>;
+  illustration: IllustrationColors;
   /** Values for the `boxShadow` style. */
   shadows: Record<'control' | 'card' | 'floating' | 'glow', string>;
 };
@@ -109,6 +139,7 @@ export const lightTheme: Theme = {
   scheme: 'light',
   colors: lightColors,
   tones: buildTones(lightColors, lightAccountTones),
+  illustration: lightIllustrationColors,
   shadows: {
     control: '0 1px 3px rgba(15, 23, 42, 0.14)',
     card: '0 10px 24px rgba(15, 23, 42, 0.10)',
@@ -121,6 +152,7 @@ export const darkTheme: Theme = {
   scheme: 'dark',
   colors: darkColors,
   tones: buildTones(darkColors, darkAccountTones),
+  illustration: darkIllustrationColors,
   shadows: {
     control: '0 1px 3px rgba(0, 0, 0, 0.40)',
     card: '0 10px 24px rgba(0, 0, 0, 0.35)',

@@ -5,6 +5,7 @@ import { useMemo, useState } from 'react';
 import { ConsentRefusedScreen } from '@/components/auth/consent-refused-screen';
 import { OnboardingScreen } from '@/components/auth/onboarding-screen';
 import { WelcomeScreen } from '@/components/auth/welcome-screen';
+import { BacklogRunScreen } from '@/components/backlog/run-screen';
 import { ComposeScreen } from '@/components/compose/compose-screen';
 import { ThreadScreen } from '@/components/detail/thread-screen';
 import { BundleScreen } from '@/components/inbox/bundle-screen';
@@ -66,6 +67,7 @@ export function RootNavigator() {
             <Stack.Screen name="Thread" component={ThreadScreen} />
             <Stack.Screen name="Compose" component={ComposeScreen} />
             <Stack.Screen name="Bundle" component={BundleScreen} />
+            <Stack.Screen name="BacklogRun" component={BacklogRunScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="AccountSettings" component={AccountScreen} />
             <Stack.Screen name="PrivacySettings" component={PrivacyScreen} />

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { CleanUpScreen } from '@/components/cleanup/clean-up-screen';
 import { InboxScreen } from '@/components/inbox/inbox-screen';
 import { PlansScreen } from '@/components/plans/plans-screen';
 import { TodosScreen } from '@/components/todos/todos-screen';
@@ -15,6 +16,7 @@ export function TabNavigator() {
       <Tab.Screen name="Inbox" component={InboxScreen} />
       <Tab.Screen name="Todos" component={TodosScreen} />
       <Tab.Screen name="Plans" component={PlansScreen} />
+      <Tab.Screen name="CleanUp" component={CleanUpScreen} />
     </Tab.Navigator>
   );
 }

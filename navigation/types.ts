@@ -5,7 +5,7 @@ export type TabParamList = {
   Inbox: undefined;
   Todos: { segment?: 'todos' | 'later' | 'recent' } | undefined;
   Plans: undefined;
-  CleanUp: undefined;
+  CleanUp: { segment?: 'backlog' | 'senders' } | undefined;
 };
 
 export type RootStackParamList = {
@@ -23,6 +23,7 @@ export type RootStackParamList = {
     draftId?: string;
   };
   Bundle: undefined;
+  BacklogRun: { runId: string };
   Settings: undefined;
   AccountSettings: { accountId: string };
   PrivacySettings: undefined;

@@ -20,6 +20,7 @@ const DESTINATIONS: (keyof RootStackParamList)[] = [
   'Thread',
   'Compose',
   'Bundle',
+  'BacklogRun',
   'Settings',
   'AccountSettings',
   'PrivacySettings',

@@ -10,6 +10,7 @@ from apscheduler.executors.pool import ThreadPoolExecutor
 from apscheduler.schedulers.background import BackgroundScheduler
 
 from topcard.auth.jobs import delete_expired_sign_ins
+from topcard.backlog.jobs import advance_next_run, delete_expired_runs
 from topcard.context import AppContext
 from topcard.notifications.jobs import purge_expired_codes, push_next_notification
 from topcard.plans.jobs import delete_expired_plans, sync_next_plan
@@ -36,6 +37,8 @@ JOBS = (
     Job(send_later_reminders, interval_seconds=1),
     Job(purge_expired_codes, interval_seconds=1),
     Job(sync_next_plan, interval_seconds=0.5, max_thread_count=4),
+    Job(advance_next_run, interval_seconds=0.25, max_thread_count=4),
+    Job(delete_expired_runs, interval_seconds=3600),
     Job(delete_expired_plans, interval_seconds=3600),
     Job(run_next_follow_up, interval_seconds=1, max_thread_count=2),
     Job(delete_old_questions, interval_seconds=600),

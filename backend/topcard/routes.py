@@ -5,6 +5,7 @@ from fastapi import APIRouter
 from topcard import health
 from topcard.accounts import router as accounts
 from topcard.auth import router as auth
+from topcard.backlog import router as backlog
 from topcard.errors import ErrorResponse
 from topcard.events import router as events
 from topcard.notifications import router as notifications
@@ -23,6 +24,7 @@ router = APIRouter(responses={"4XX": {"model": ErrorResponse}, 503: {"model": Er
 
 router.include_router(accounts.router)
 router.include_router(auth.router)
+router.include_router(backlog.router)
 router.include_router(events.router)
 router.include_router(health.router)
 router.include_router(notifications.router)

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
+import { BacklogRow } from '@/components/backlog/backlog-row';
 import { Icon } from '@/components/ui/icon';
 import { Group, Panel } from '@/components/ui/panel';
 import { Row } from '@/components/ui/row';
@@ -88,6 +89,7 @@ export function InboxZero({ accountId, hiddenCount }: InboxZeroProps) {
           />
         </Group>
       )}
+      <BacklogRow accountId={accountId} />
     </ScrollView>
   );
 }

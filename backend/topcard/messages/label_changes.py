@@ -1,5 +1,6 @@
 """Applying label changes to cached mail. Callers hold the account lock."""
 
+from collections import defaultdict
 from collections.abc import Collection, Iterable
 from uuid import UUID
 
@@ -7,21 +8,21 @@ from sqlalchemy.orm import Session
 
 from topcard.messages.models import Message
 from topcard.messages.queries import find_messages
-from topcard.messages.threads import refresh_thread
+from topcard.messages.threads import refresh_relabelled_threads, refresh_thread
 
 
 def set_cached_labels(
     session: Session, new_labels: Iterable[tuple[Message, Collection[str]]]
 ) -> bool:
     """Give each message its labels, refresh the threads, and return whether any changed."""
-    changed_thread_keys = set()
+    changed_thread_ids = defaultdict[UUID, set[str]](set)
     for message, labels in new_labels:
         if set(labels) != set(message.labels):
             message.labels = sorted(labels)
-            changed_thread_keys.add((message.account_id, message.thread_id))
-    for account_id, thread_id in changed_thread_keys:
-        refresh_thread(session, account_id, thread_id)
-    return bool(changed_thread_keys)
+            changed_thread_ids[message.account_id].add(message.thread_id)
+    for account_id, thread_ids in changed_thread_ids.items():
+        refresh_relabelled_threads(session, account_id, thread_ids)
+    return bool(changed_thread_ids)
 
 
 def modify_cached_labels(

@@ -1,16 +1,18 @@
 """Keeps a thread's row in step with its messages. Callers hold the account lock."""
 
+from collections import defaultdict
 from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import Text, any_, literal, select, update
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
 from topcard.messages.labels import STARRED, UNREAD
 from topcard.messages.models import Message, Thread, ThreadState
 from topcard.messages.queries import list_thread_messages
-from topcard.todos.service import complete_todo, find_open_todo
+from topcard.todos.service import complete_todo, find_open_todo, list_open_todo_thread_ids
 
 
 def set_thread_state(
@@ -48,10 +50,35 @@ def refresh_thread(session: Session, account_id: UUID, thread_id: str) -> Thread
         session.add(thread)
         session.flush()
     else:
-        _follow_mailbox_change(session, thread, projection)
-        _copy_projection(projection, thread)
-        thread.revision += 1
+        _update_thread(session, thread, projection, find_open_todo(session, thread) is not None)
     return thread
+
+
+def refresh_relabelled_threads(
+    session: Session, account_id: UUID, thread_ids: Collection[str]
+) -> None:
+    """`refresh_thread` in a fixed number of queries, for threads whose labels alone changed."""
+    id_array = literal(list(thread_ids), ARRAY(Text))
+    messages_by_thread = defaultdict[str, list[Message]](list)
+    for message in session.scalars(
+        select(Message)
+        .where(Message.account_id == account_id, Message.thread_id == any_(id_array))
+        .order_by(Message.received_at, Message.id)
+    ):
+        messages_by_thread[message.thread_id].append(message)
+    threads = session.scalars(
+        select(Thread).where(Thread.account_id == account_id, Thread.id == any_(id_array))
+    ).all()
+    todo_thread_ids = list_open_todo_thread_ids(session, account_id)
+    for thread in threads:
+        projection = _project_messages(messages_by_thread[thread.id])
+        _update_thread(session, thread, projection, thread.id in todo_thread_ids)
+
+
+def _update_thread(session: Session, thread: Thread, projection: Thread, has_todo: bool) -> None:
+    _follow_mailbox_change(session, thread, projection, has_todo)
+    _copy_projection(projection, thread)
+    thread.revision += 1
 
 
 _PROJECTED_COLUMN_NAMES = (
@@ -94,7 +121,9 @@ def _project_messages(all_messages: list[Message]) -> Thread:
     )
 
 
-def _follow_mailbox_change(session: Session, thread: Thread, current: Thread) -> None:
+def _follow_mailbox_change(
+    session: Session, thread: Thread, current: Thread, has_todo: bool
+) -> None:
     """Apply what the step from `thread` to `current` means for the triage state."""
     has_newer_message = current.is_in_inbox and (
         (current.received_at, current.message_id) > (thread.received_at, thread.message_id)
@@ -116,7 +145,6 @@ def _follow_mailbox_change(session: Session, thread: Thread, current: Thread) ->
         set_thread_state(thread, ThreadState.NEW)
     elif was_handled:
         # A Todo is the user's own commitment, so archiving or answering does not end it.
-        has_todo = find_open_todo(session, thread) is not None
         if has_todo:
             set_thread_state(thread, ThreadState.TODO)
         elif thread.state == ThreadState.LATER:

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from topcard.accounts.queries import lock_account
+from topcard.backlog.queries import list_restored_message_ids
 from topcard.context import AppContext
 from topcard.events.publish import EventType, publish_event
 from topcard.google.interfaces import ChangeKind, History, HistoryChange, MessageFormat
@@ -99,6 +100,10 @@ def _plan_fetches(
             requests.setdefault(
                 message_id, FetchRequest(message_id, MessageFormat.METADATA, _RETURNED_MAIL_RANK)
             )
+    if any(not request.is_arrival for request in requests.values()):
+        # Undoing a Backlog run returns thousands of old messages, which the List loads on demand.
+        for message_id in list_restored_message_ids(session, account_id):
+            requests.pop(message_id, None)
     return list(requests.values())
 
 

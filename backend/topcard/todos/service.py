@@ -1,6 +1,7 @@
 """A thread's Todo. A thread has at most one, which a new due date replaces."""
 
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -13,6 +14,11 @@ def find_open_todo(session: Session, thread: Thread) -> Todo | None:
     """Return the thread's Todo while it is open or due."""
     todo = _find_todo(session, thread)
     return todo if todo is not None and todo.status != TodoStatus.DONE else None
+
+
+def list_open_todo_thread_ids(session: Session, account_id: UUID) -> set[str]:
+    query = select(Todo.thread_id).where(Todo.account_id == account_id)
+    return set(session.scalars(query.where(Todo.status != TodoStatus.DONE)))
 
 
 def save_todo(
