@@ -8,7 +8,7 @@ from evaluation.regression import compute_f1, fit_weights
 from topcard.analysis.builtin.request_cues import extract_request_features
 from topcard.analysis.builtin.requests import REQUEST_THRESHOLD, compute_request_probability
 
-L2_PENALTY = 2.0
+L2_PENALTY = 0.5
 BASELINE_F1 = 0.75
 TARGET_F1 = 0.76
 

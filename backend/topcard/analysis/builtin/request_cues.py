@@ -1,10 +1,13 @@
 """Grammatical and lexical cues that a sentence makes a request or a proposal."""
 
+import math
 import re
 
 from topcard.analysis.builtin.sentences import normalize_apostrophes
 
 MAX_SENTENCE_LENGTH = 400
+FEATURE_NORM = 2.0
+MIN_CUE_COUNT = 4
 
 _CONTACT_VERBS = "call|e-?mail|contact|reply|respond|phone|text|ping|write|fax|page|reach"
 _TASK_VERBS = (
@@ -13,9 +16,15 @@ _TASK_VERBS = (
     "|give|get|put|tell|ask|advise|verify|change|fix|keep|hold|pick|come|join|attend|register"
     "|rsvp|help|handle|follow|work|talk|discuss|meet|plan|use|try|go|find|remember|remind|let"
     "|start|stop|run|order|buy|leave|include|consider|think|save|copy|delete|cancel|renew"
+    "|select|choose|enter|apply|finish|begin|have a|open|create|install|post|invite|vote|note"
 )
 _LINK_VERBS = "click|visit|download|learn|see|view|shop|discover|enjoy|watch|browse|log"
 _ACTION_VERBS = f"{_CONTACT_VERBS}|{_TASK_VERBS}"
+_PROPOSAL_WORDS = "like|love|want(?:ed)?|need|hope|happy|should|can|could|let's"
+_MEETING_VERBS = (
+    "meet|discuss|talk|speak|get together|chat|visit|schedule|set up|go over|sit down|call"
+    "|have (?:lunch|dinner)"
+)
 _DAYS = "today|tomorrow|tonight|(?:mon|tues|wednes|thurs|fri|satur|sun)day|(?:next|this) week"
 _LEAD_WORDS = "(?:(?:and|also|so|then|just|now|but|or|ok|okay|otherwise|simply),? ){0,2}"
 _START = rf"^\W{{0,4}}{_LEAD_WORDS}"
@@ -89,6 +98,20 @@ _CUES = {
     "opinion": r"\b(?:you think|works?\W*$|any ?time|sound good)",
     "phone_request": r"\b(?:a (?:call|ring|shout|buzz)|to (?:speak|talk|meet)|discussion)\b",
     "hypothetical": r"\b(?:would|could|shall)\b",
+    "final_question": r"\?\W*$",
+    "indirect_question": r"\b(?:wondering|curious|wanted to (?:know|see|ask|check))",
+    "vocative_request": rf"^\w+ ?[,:-]+ ?(?:please|can|could|{_ACTION_VERBS})\b",
+    "advice": r"\b(?:may|might|will|'ll) want to\b|\b(?:i|we) (?:would )?(?:suggest|recommend)",
+    "necessity": r"\bneeds? to\b",
+    "meeting_proposal": rf"\b(?:{_PROPOSAL_WORDS})(?: to)? (?:\w+ )?(?:{_MEETING_VERBS})\b",
+    "contact_promise": r"\b(?:i|we)(?:'ll| will) (?:\w+ )?(?:call|give you|meet|contact|get back)",
+    "time_acceptance": r"\bworks? (?:\w+ )?for (?:me|you|us)",
+    "clock_time": r"\d ?[ap]\.?m|\d:\d\d",
+    "optional_offer": r"\bif you(?:'d| would| do not| don't| still){0,2} (?:like|want|wish)\b",
+    "speaker_offer": r"\blet (?:me|us) (?!know)",
+    "farewell": rf"look(?:ing)? forward|{_START}(?:see|talk (?:to|with)) you",
+    "negated_past": r"\b(?:did|would|have)(?: not|n't)\b",
+    "unfinished": r"[a-z,]\s*$",
     "marketing": r"\b(?:free|offers?|click|online|website|subscri\w+|receive)\b|!|\$|%",
 }
 _CUE_PATTERNS = {name: re.compile(pattern) for name, pattern in _CUES.items()}
@@ -96,4 +119,6 @@ _CUE_PATTERNS = {name: re.compile(pattern) for name, pattern in _CUES.items()}
 
 def extract_request_features(sentence: str) -> dict[str, float]:
     text = normalize_apostrophes(sentence[:MAX_SENTENCE_LENGTH]).lower()
-    return {name: 1.0 for name, pattern in _CUE_PATTERNS.items() if pattern.search(text)}
+    names = [name for name, pattern in _CUE_PATTERNS.items() if pattern.search(text)]
+    # A long sentence matches many cues by chance, so the vector is scaled to a constant norm.
+    return dict.fromkeys(names, FEATURE_NORM / math.sqrt(max(MIN_CUE_COUNT, len(names))))
