@@ -39,6 +39,8 @@ class DueDate:
     due_at: datetime
     phrase: str
     """The words of the email that gave the date, such as "by Thursday"."""
+    is_deadline: bool = False
+    """True when the email sets a limit ("by Friday") and does not just name a day."""
 
 
 class RankReason(StrEnum):
@@ -58,6 +60,7 @@ class RankReason(StrEnum):
     SENT_TO_YOU = "sent_to_you"
     COPIED = "copied"
     GROUP_MESSAGE = "group_message"
+    PROBLEM = "problem"
     RECEIPT = "receipt"
     AUTOMATED = "automated"
     MAILING_LIST = "mailing_list"

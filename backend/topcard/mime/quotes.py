@@ -2,6 +2,8 @@
 
 import re
 
+from topcard.mime.subject_prefixes import is_forward_subject
+
 _MAX_MARKER_CHARACTERS = 300
 _MAX_SIGNATURE_LINES = 15
 _HEADER_BLOCK_LINES = 7
@@ -30,7 +32,6 @@ _FORWARD_MARKER = re.compile(
     r"[-_: ]{1,40}",
     re.IGNORECASE,
 )
-_FORWARD_SUBJECT = re.compile(r"(?:fwd?|wg|tr|rv|enc|vb|转发|転送)\s?[:：]", re.IGNORECASE)
 _FROM_HEADER = re.compile(
     r"\*?(?:from|von|de|da|van|från|fra|od|от|发件人|寄件者|差出人|보낸 사람)\s?[:：]",
     re.IGNORECASE,
@@ -60,7 +61,7 @@ def split_quoted_text(text: str, subject: str = "") -> tuple[str, str]:
     lines = text.split("\n")
     stripped_lines = [line.strip() for line in lines]
     index = _find_history_index(stripped_lines)
-    is_forward = _FORWARD_SUBJECT.match(subject) or any(
+    is_forward = is_forward_subject(subject) or any(
         _is_forward_marker(line) for line in stripped_lines[: index + 1]
     )
     shown_text = "\n".join(lines[:index]).rstrip()
