@@ -11,6 +11,7 @@ import { ThreadScreen } from '@/components/detail/thread-screen';
 import { BundleScreen } from '@/components/inbox/bundle-screen';
 import { CardSheets } from '@/components/mail/card-sheets';
 import { NotificationHost } from '@/components/notifications/notification-host';
+import { SearchScreen } from '@/components/search/search-screen';
 import { MutedAndBlockedScreen } from '@/components/senders/muted-and-blocked-screen';
 import { SenderSheets } from '@/components/senders/sender-sheets';
 import { AccountScreen } from '@/components/settings/account-screen';
@@ -66,6 +67,7 @@ export function RootNavigator() {
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Thread" component={ThreadScreen} />
             <Stack.Screen name="Compose" component={ComposeScreen} />
+            <Stack.Screen name="Search" component={SearchScreen} />
             <Stack.Screen name="Bundle" component={BundleScreen} />
             <Stack.Screen name="BacklogRun" component={BacklogRunScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
