@@ -32,6 +32,7 @@ class Outcome:
     is_answerable: bool
     """False when the answer is on Wikipedia rather than in the mail."""
     is_answered: bool
+    has_headline: bool
     is_in_answer: bool
     is_in_headline: bool
 
@@ -48,10 +49,12 @@ def measure_figures(data_directory: Path) -> list[Figure]:
 
     ranks = [outcome.gold_rank for outcome in outcomes if outcome.gold_rank is not None]
     answerable = [outcome for outcome in outcomes if outcome.is_answerable]
+    missed = [each for each in answerable if each.is_answered and not each.is_in_answer]
     answer_counts = {
         "headline or sentence has the answer": sum(each.is_in_answer for each in answerable),
         "headline has the answer": sum(each.is_in_headline for each in answerable),
-        "wrong answer": sum(each.is_answered and not each.is_in_answer for each in answerable),
+        "wrong, with a headline": sum(each.has_headline for each in missed),
+        "passage without the answer": sum(not each.has_headline for each in missed),
         "no answer": sum(not each.is_answered for each in answerable),
     }
     unit = f"of {len(outcomes)}"
@@ -103,6 +106,7 @@ def ask_question(user: SignedInUser, gmail_ids: dict[str, str], row: Json) -> Ou
         gold_rank=next((rank for rank, each in enumerate(shown_ids) if each in gold_ids), None),
         is_answerable=not row["requires_wikipedia"],
         is_answered=question["answer"] is not None,
+        has_headline=bool(headline),
         is_in_answer=_contains_any(f"{headline} {answer['text']}", row["answers"]),
         is_in_headline=_contains_any(headline, row["answers"]),
     )

@@ -58,7 +58,9 @@ def parse_query(text: str, now: datetime, time_zone: ZoneInfo) -> ParsedQuery:
     period, free_text = extract_period(free_text, now, time_zone, is_past_only=asks_question)
     question = None
     if asks_question:
+        # In a question, quotes mark a title from memory rather than an exact phrase.
         quoted_texts = [clause.text for clause in clauses if clause.field == Field.ANY]
+        clauses = [clause for clause in clauses if clause.field != Field.ANY]
         question = parse_question(" ".join([free_text, *quoted_texts]))
     else:
         clauses += _parse_keywords(free_text, has_filter=bool(clauses or period))

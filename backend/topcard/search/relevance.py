@@ -1,43 +1,59 @@
-"""Orders a question's candidate messages by BM25 and by how close together its terms are."""
+"""Orders a question's candidate messages by BM25, with credit for adjacent terms and subjects."""
 
-from collections import Counter, defaultdict
-from collections.abc import Collection, Mapping
-from dataclasses import dataclass, field
+from collections import defaultdict
+from collections.abc import Collection, Iterator, Mapping, Sequence
+from itertools import pairwise
 
 from sqlalchemy import Text, any_, func, literal, select, true
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
 from topcard.analysis.answering.types import KeyTerm
+from topcard.analysis.answering.words import fold_word, stem_word
 from topcard.search.hits import MessageKey, select_keys
-from topcard.search.lexemes import Lexicon
+from topcard.search.lexemes import Field, Lexicon
 from topcard.search.models import SearchDocument
 
 BM25_K1 = 1.2
 BM25_B = 0.75
 TYPICAL_WORD_COUNT = 300
-WINDOW_WORD_COUNT = 40
-"""Terms within this many words count again, as evidence of one passage about the question."""
+
+# Each is relative to a match of the term's stem.
+SPELLING_FACTOR = 0.7
+SYNONYM_FACTOR = 0.4
+SUBJECT_FACTOR = 0.3
+ADJACENCY_FACTOR = 0.5
+MAX_ADJACENT_DISTANCE = 2
+
+Forms = frozenset[str]
+"""Stems or folded words, of which any one is a match."""
+_Positions = Mapping[str, list[int]]
+"""One message's word positions, by lexeme."""
 
 
-@dataclass(slots=True)
-class _Occurrences:
-    word_count: int = 0
-    positions: set[tuple[int, int]] = field(default_factory=set)
-    """Each word position, with the index of the term there."""
+def list_forms(term: KeyTerm) -> list[tuple[Forms, float]]:
+    """Return the ways in which a message can match `term`, each with its factor."""
+    return [
+        (frozenset({stem_word(term.word)}), 1),
+        (frozenset({fold_word(term.word)}), SPELLING_FACTOR),
+        (term.stems, SYNONYM_FACTOR),
+    ]
 
 
 def rerank_hits(
     session: Session,
     lexicon: Lexicon,
     keys: Collection[MessageKey],
-    term_weights: Mapping[KeyTerm, float],
+    terms: Sequence[KeyTerm],
+    weights: Mapping[Forms, float],
 ) -> list[MessageKey]:
-    term_indexes = {
-        lexicon.build_lexeme(stem): index
-        for index, term in enumerate(term_weights)
-        for stem in term.stems
-    }
+    """`weights` has the inverse document frequency of every entry of `list_forms`."""
+    lexemes = [
+        lexicon.build_lexeme(form, field)
+        for forms in weights
+        for form in forms
+        for field in (Field.ANY, Field.SUBJECT)
+    ]
     key_table = select_keys(keys)
     entries = func.unnest(SearchDocument.lexemes).table_valued("lexeme", "positions").lateral()
     rows = session.execute(
@@ -49,43 +65,51 @@ def rerank_hits(
             & (SearchDocument.message_id == key_table.c.message_id),
         )
         .join(entries, true())
-        .where(entries.c.lexeme == any_(literal(list(term_indexes), ARRAY(Text))))
+        .where(entries.c.lexeme == any_(literal(lexemes, ARRAY(Text))))
         .order_by(SearchDocument.received_at.desc(), SearchDocument.message_id)
     )
-    occurrences: defaultdict[MessageKey, _Occurrences] = defaultdict(_Occurrences)
-    for account_id, message_id, word_count, lexeme, positions in rows:
-        entry = occurrences[MessageKey(account_id, message_id)]
-        entry.word_count = word_count
-        entry.positions.update((position, term_indexes[lexeme]) for position in positions)
+    positions: defaultdict[MessageKey, dict[str, list[int]]] = defaultdict(dict)
+    word_counts = {}
+    for account_id, message_id, word_count, lexeme, lexeme_positions in rows:
+        key = MessageKey(account_id, message_id)
+        positions[key][lexeme] = lexeme_positions
+        word_counts[key] = word_count
 
-    weights = list(term_weights.values())
-    # The sort is stable, so the newer of two equal messages stays first.
-    return sorted(
-        occurrences,
-        key=lambda key: (
-            -_score_bm25(occurrences[key], weights) - _score_best_window(occurrences[key], weights)
-        ),
-    )
-
-
-def _score_bm25(occurrences: _Occurrences, weights: list[float]) -> float:
-    saturation = BM25_K1 * (1 - BM25_B + BM25_B * occurrences.word_count / TYPICAL_WORD_COUNT)
-    counts = Counter(term_index for _, term_index in occurrences.positions)
-    return sum(
-        weights[term_index] * count * (BM25_K1 + 1) / (count + saturation)
-        for term_index, count in counts.items()
-    )
-
-
-def _score_best_window(occurrences: _Occurrences, weights: list[float]) -> float:
-    last_positions: dict[int, int] = {}
-    best_score = 0.0
-    for position, term_index in sorted(occurrences.positions):
-        last_positions[term_index] = position
-        score = sum(
-            weights[index]
-            for index, last_position in last_positions.items()
-            if position - last_position < WINDOW_WORD_COUNT
+    def compute_score(key: MessageKey) -> float:
+        return sum(_score_terms(lexicon, terms, weights, positions[key], word_counts[key])) + sum(
+            _score_adjacent_terms(lexicon, terms, weights, positions[key])
         )
-        best_score = max(best_score, score)
-    return best_score
+
+    # The sort is stable, so the newer of two equal messages stays first.
+    return sorted(positions, key=compute_score, reverse=True)
+
+
+def _score_terms(
+    lexicon: Lexicon,
+    terms: Sequence[KeyTerm],
+    weights: Mapping[Forms, float],
+    positions: _Positions,
+    word_count: int,
+) -> Iterator[float]:
+    saturation = BM25_K1 * (1 - BM25_B + BM25_B * word_count / TYPICAL_WORD_COUNT)
+    for term in terms:
+        for forms, factor in list_forms(term):
+            count = sum(len(positions.get(lexicon.build_lexeme(form), ())) for form in forms)
+            is_in_subject = any(
+                lexicon.build_lexeme(form, Field.SUBJECT) in positions for form in forms
+            )
+            frequency = count * (BM25_K1 + 1) / (count + saturation)
+            yield weights[forms] * factor * (frequency + SUBJECT_FACTOR * is_in_subject)
+
+
+def _score_adjacent_terms(
+    lexicon: Lexicon,
+    terms: Sequence[KeyTerm],
+    weights: Mapping[Forms, float],
+    positions: _Positions,
+) -> Iterator[float]:
+    for stems in pairwise(stem_word(term.word) for term in terms):
+        first, second = (set(positions.get(lexicon.build_lexeme(stem), ())) for stem in stems)
+        distances = range(1, MAX_ADJACENT_DISTANCE + 1)
+        if any(position + distance in second for position in first for distance in distances):
+            yield ADJACENCY_FACTOR * min(weights[frozenset({stem})] for stem in stems)

@@ -1,6 +1,6 @@
 """Finds and ranks a user's cached messages for a parsed query."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
 from itertools import accumulate
@@ -9,14 +9,13 @@ from uuid import UUID
 from sqlalchemy import Float, Subquery, cast, func, literal
 from sqlalchemy.orm import Session
 
-from topcard.analysis.answering.evidence import OPTIONAL_TERM_FACTOR
 from topcard.analysis.answering.questions import list_required_terms
 from topcard.analysis.answering.types import KeyTerm, Question
 from topcard.search import corpus
 from topcard.search.hits import MessageKey, WeightedQueries, rank_candidates, sum_weights
 from topcard.search.lexemes import Field, Lexicon, join_all, join_any
 from topcard.search.parsing import Clause, ParsedQuery
-from topcard.search.relevance import rerank_hits
+from topcard.search.relevance import Forms, list_forms, rerank_hits
 
 SUBJECT_BONUS = 0.6
 SENDER_BONUS = 0.6
@@ -93,46 +92,40 @@ def _retrieve_for_question(
     session: Session, user_id: UUID, query: ParsedQuery, question: Question
 ) -> Retrieval:
     lexicon = Lexicon(user_id)
-    tsqueries = [lexicon.format_stems(term.stems) for term in question.terms]
-    statistics = corpus.measure_terms(session, user_id, tsqueries)
-    term_weights = dict(zip(question.terms, statistics.compute_weights(), strict=True))
-    ranking_weights = {
-        term: weight * (OPTIONAL_TERM_FACTOR if term.is_optional else 1)
-        for term, weight in term_weights.items()
-    }
-    weighted_queries = list(zip(tsqueries, ranking_weights.values(), strict=True))
+    terms = question.terms
+    all_forms = list(dict.fromkeys(forms for term in terms for forms, _ in list_forms(term)))
+    statistics = corpus.measure_terms(session, user_id, list(map(lexicon.format_stems, all_forms)))
+    weights = dict(zip(all_forms, statistics.compute_weights(), strict=True))
+    weighted_queries = [(lexicon.format_stems(term.stems), weights[term.stems]) for term in terms]
     filters = _format_clauses(lexicon, query.clauses)
 
     scans = [corpus.select_sample(user_id, query.period)]
     if statistics.message_count >= corpus.SAMPLE_SIZE:
-        selective_query = _format_selective_query(question, tsqueries, statistics)
-        tsquery = join_all([*filters, selective_query])
+        match_counts = dict(zip(all_forms, statistics.match_counts, strict=True))
+        tsquery = join_all([*filters, _format_selective_query(lexicon, question, match_counts)])
         scans.append(corpus.select_indexed_matches(user_id, query.period, tsquery))
-    hits: set[MessageKey] = set()
+    required_queries = [*filters, join_any(tsquery for tsquery, _ in weighted_queries)]
+    keys: set[MessageKey] = set()
     for candidates in scans:
         length_factor = 1 + cast(candidates.c.word_count, Float) / LENGTH_PENALTY_WORD_COUNT
         score = sum_weights(candidates, weighted_queries) / length_factor
-        hits.update(rank_candidates(session, candidates, [*filters, join_any(tsqueries)], score))
-    return Retrieval(rerank_hits(session, lexicon, hits, ranking_weights), term_weights)
+        keys.update(rank_candidates(session, candidates, required_queries, score))
+    hits = rerank_hits(session, lexicon, keys, terms, weights)
+    return Retrieval(hits, {term: weights[term.stems] for term in terms})
 
 
 def _format_selective_query(
-    question: Question, tsqueries: Sequence[str], statistics: corpus.Statistics
+    lexicon: Lexicon, question: Question, match_counts: Mapping[Forms, int]
 ) -> str:
     """Match the messages with any of the rarest terms, or with all of the required ones."""
-    by_rarity = sorted(zip(statistics.match_counts, tsqueries, strict=True))
-    totals = accumulate(count for count, _ in by_rarity)
+    by_rarity = sorted((term.stems for term in question.terms), key=match_counts.__getitem__)
+    totals = accumulate(match_counts[stems] for stems in by_rarity)
     rare_queries = [
-        tsquery
-        for (_, tsquery), total in zip(by_rarity, totals, strict=True)
+        lexicon.format_stems(stems)
+        for stems, total in zip(by_rarity, totals, strict=True)
         if total <= corpus.MAX_CANDIDATE_COUNT
     ]
-    required_terms = list_required_terms(question)
-    required_queries = [
-        tsquery
-        for term, tsquery in zip(question.terms, tsqueries, strict=True)
-        if term in required_terms
-    ]
+    required_queries = (lexicon.format_stems(term.stems) for term in list_required_terms(question))
     return join_any([*rare_queries, join_all(required_queries)])
 
 

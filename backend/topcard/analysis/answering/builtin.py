@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from topcard.analysis.answering.evidence import is_on_topic
 from topcard.analysis.answering.passages import Passage, score_passages
@@ -29,6 +29,8 @@ RECENCY_HALF_LIFE_DAYS = 60
 SUBJECT_PENALTY = 0.25
 QUESTION_PENALTY = 0.1
 MISSING_VALUE_PENALTY = 0.15
+PARTIAL_AMOUNT_PENALTY = 0.12
+MIN_TOTAL_SCORE = 0.6
 
 _SENTENCE_KINDS = frozenset({AnswerKind.STATEMENT, AnswerKind.THING, AnswerKind.PLACE})
 """The kinds that a sentence can answer although no value is recognised in it."""
@@ -36,6 +38,13 @@ _ASKS_FOR_SENDER_PATTERN = re.compile(
     r"who (?:sent|wrote|e-?mailed|asked|invited|mentioned|recommended|suggested|shared|said)\b",
     re.IGNORECASE,
 )
+_ASKS_FOR_REPORT_PATTERN = re.compile(r"\b(?:say|said|ask|want|need|wr[io]te)", re.IGNORECASE)
+_WHY_PATTERN = re.compile(r"why\b", re.IGNORECASE)
+_REASON_PATTERN = re.compile(
+    r"\b(?:because|reason|due to|owing to|so that|so (?:we|i|you)|in order to|since|caused?)\b",
+    re.IGNORECASE,
+)
+_TOTAL_PATTERN = re.compile(r"\b(?:total|amount due|charged)\b", re.IGNORECASE)
 _FIRST_PERSON_PATTERN = re.compile(r"\bI\b")
 
 
@@ -67,19 +76,35 @@ def _answer_from_passages(answer_input: AnswerInput) -> Answer | None:
 
 def _iterate_candidates(answer_input: AnswerInput) -> Iterator[_Candidate]:
     for index, source in enumerate(answer_input.sources):
-        passages, message_stems = score_passages(answer_input, source)
-        if not is_on_topic(answer_input, message_stems):
-            continue
         age_days = max(0, (answer_input.now - source.received_at).days)
         bonus = RETRIEVAL_BONUS / (index + 1)
         bonus += RECENCY_BONUS * 0.5 ** (age_days / RECENCY_HALF_LIFE_DAYS)
-        for passage in passages:
-            if passage.score < MIN_PASSAGE_SCORE:
+        for scored_passage in score_passages(answer_input, source):
+            passage = _promote_total(answer_input, scored_passage)
+            if not _is_evidence(answer_input, passage):
                 continue
             value = _extract_value(answer_input, source, passage.text)
             if value or _is_answer_by_itself(answer_input, passage):
                 score = passage.score + bonus - _compute_penalty(answer_input, passage, value)
                 yield _Candidate(score, index, passage.text, value)
+
+
+def _promote_total(answer_input: AnswerInput, passage: Passage) -> Passage:
+    """A receipt's total belongs to its whole message, however far it is from the terms."""
+    if answer_input.question.kind == AnswerKind.AMOUNT and _TOTAL_PATTERN.search(passage.text):
+        return replace(passage, score=max(passage.score, MIN_TOTAL_SCORE))
+    return passage
+
+
+def _is_evidence(answer_input: AnswerInput, passage: Passage) -> bool:
+    """A sentence that asks something proposes a time or a place, but states no other fact."""
+    may_be_proposal = answer_input.question.kind in (AnswerKind.TIME, AnswerKind.PLACE)
+    is_report = _ASKS_FOR_REPORT_PATTERN.search(answer_input.question.text) is not None
+    return (
+        passage.score >= MIN_PASSAGE_SCORE
+        and is_on_topic(answer_input, passage.context_stems)
+        and (may_be_proposal or is_report or not passage.text.endswith("?"))
+    )
 
 
 def _extract_value(answer_input: AnswerInput, source: Source, sentence: str) -> Value | None:
@@ -102,15 +127,19 @@ def _is_answer_by_itself(answer_input: AnswerInput, passage: Passage) -> bool:
         question.kind in _SENTENCE_KINDS
         and len(new_stems) >= MIN_NEW_WORD_COUNT
         and is_on_topic(answer_input, passage.nearby_stems)
+        and (not _WHY_PATTERN.match(question.text) or bool(_REASON_PATTERN.search(passage.text)))
     )
 
 
 def _compute_penalty(answer_input: AnswerInput, passage: Passage, value: Value | None) -> float:
-    lacks_value = value is None and answer_input.question.kind == AnswerKind.PLACE
+    kind = answer_input.question.kind
+    lacks_value = value is None and kind == AnswerKind.PLACE
+    is_partial_amount = kind == AnswerKind.AMOUNT and not _TOTAL_PATTERN.search(passage.text)
     return (
         SUBJECT_PENALTY * passage.is_subject
         + QUESTION_PENALTY * passage.text.endswith("?")
         + MISSING_VALUE_PENALTY * lacks_value
+        + PARTIAL_AMOUNT_PENALTY * is_partial_amount
     )
 
 

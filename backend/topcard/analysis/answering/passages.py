@@ -19,7 +19,11 @@ SYNONYM_CREDIT = 0.85
 HEADER_CREDIT = 0.7
 PREVIOUS_SENTENCE_CREDIT = 0.6
 NEXT_SENTENCE_CREDIT = 0.45
-MESSAGE_CREDIT = 0.3
+CONTEXT_CREDIT = 0.3
+
+SHORT_MESSAGE_SENTENCE_COUNT = 15
+CONTEXT_SENTENCE_COUNT = 3
+"""On each side. A short message is all context, but a long one covers several topics."""
 
 
 @dataclass(frozen=True, slots=True)
@@ -28,18 +32,22 @@ class Passage:
     score: float
     """From 0 to 1, which means that the sentence has every term."""
     nearby_stems: frozenset[str]
-    """Those of the sentence, its neighbours and the headers."""
+    """The question's stems in the sentence, its neighbours and the headers."""
+    context_stems: frozenset[str]
     is_subject: bool
 
 
-def score_passages(answer_input: AnswerInput, source: Source) -> tuple[list[Passage], set[str]]:
-    """Return the sentences in order, then the subject; and the stems of the whole message."""
+def score_passages(answer_input: AnswerInput, source: Source) -> list[Passage]:
+    """Return the sentences in order, and then the subject."""
+    question_stems = {stem for term in answer_input.question.terms for stem in term.stems}
     sentences = [*split_text(normalize_text(source.text)), get_topic(source.subject)]
     sentences = [sentence[:MAX_SENTENCE_LENGTH] for sentence in sentences]
-    stem_sets = [collect_stems(sentence) for sentence in sentences]
+    stem_sets = [collect_stems(sentence) & question_stems for sentence in sentences]
     plan_words = " ".join(map(list_plan_words, source.plans))
     header_stems = collect_header_stems(source) | collect_stems(plan_words)
-    message_stems = set(header_stems).union(*stem_sets)
+    header_stems &= question_stems
+    is_short = len(sentences) <= SHORT_MESSAGE_SENTENCE_COUNT
+    radius = len(sentences) if is_short else CONTEXT_SENTENCE_COUNT
     weights = {term: get_term_weight(answer_input, term) for term in answer_input.question.terms}
     total_weight = sum(weights.values()) or 1
 
@@ -48,6 +56,7 @@ def score_passages(answer_input: AnswerInput, source: Source) -> tuple[list[Pass
         is_subject = index == len(sentences) - 1
         previous_stems = stem_sets[index - 1] if index > 0 and not is_subject else frozenset()
         next_stems = stem_sets[index + 1] if index + 2 < len(sentences) else frozenset()
+        context_stems = header_stems.union(*stem_sets[max(0, index - radius) : index + radius + 1])
         credited_stems = [
             (SYNONYM_CREDIT, stems),
             (HEADER_CREDIT, header_stems),
@@ -57,11 +66,13 @@ def score_passages(answer_input: AnswerInput, source: Source) -> tuple[list[Pass
         score = sum(
             weight * _compute_credit(term, stems, credited_stems)
             for term, weight in weights.items()
-            if not term.stems.isdisjoint(message_stems)
+            if not term.stems.isdisjoint(context_stems)
         )
         nearby_stems = stems | header_stems | previous_stems | next_stems
-        passages.append(Passage(sentence, score / total_weight, nearby_stems, is_subject))
-    return passages, message_stems
+        passages.append(
+            Passage(sentence, score / total_weight, nearby_stems, context_stems, is_subject)
+        )
+    return passages
 
 
 def _compute_credit(
@@ -70,4 +81,4 @@ def _compute_credit(
     if stem_word(term.word) in own_stems:
         return 1
     credits = (credit for credit, stems in credited_stems if not term.stems.isdisjoint(stems))
-    return next(credits, MESSAGE_CREDIT)
+    return next(credits, CONTEXT_CREDIT)

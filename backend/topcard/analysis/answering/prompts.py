@@ -91,7 +91,7 @@ def _describe_source(answer_input: AnswerInput, source: Source, number: int) -> 
 
 def _select_excerpt(answer_input: AnswerInput, source: Source) -> str:
     """Return the best sentences that fit `MAX_EXCERPT_BYTES`, in their original order."""
-    passages, _ = score_passages(answer_input, source)
+    passages = score_passages(answer_input, source)
     sentences = [passage for passage in passages if not passage.is_subject]
     selected_indexes: list[int] = []
     byte_count = 0

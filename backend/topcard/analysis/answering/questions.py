@@ -37,7 +37,8 @@ _KIND_SOURCES = {
     rf"|{_WHAT}.* (?:date|deadline)\b|时候|時候|几点|幾點|いつ|何時",
     AnswerKind.PERCENTAGE: rf"{_WHAT}(?: \w+){{0,3}} (?:percent(?:age)?|discount)\b(?! code)",
     AnswerKind.DURATION: r"\bhow (?:long|old)\b",
-    AnswerKind.QUANTITY: r"\bhow many\b",
+    AnswerKind.QUANTITY: rf"\bhow many\b|{_WHAT}(?: \w+){{0,3}} "
+    r"(?:score|rating|size|count|capacity)\b",
     AnswerKind.AMOUNT: rf"\bhow much\b|{_WHAT}(?: \w+){{0,6}} "
     r"(?:price|cost|total|amount|fee|rent|balance|salary|pay|owe|worth)\b|多少钱|いくら",
     AnswerKind.PHONE: rf"{_WHAT}.* (?:phone|telephone|mobile|cell|fax)(?: number|$)",
@@ -64,15 +65,10 @@ def is_question(text: str) -> bool:
 def parse_question(text: str) -> Question:
     """The caller bounds the length of `text`."""
     folded = _fold_text(text)
-    kind = _classify_question(folded)
     terms = {term.stems: term for term in _iterate_terms(text)}
-    if terms and kind == AnswerKind.AMOUNT:
-        # "How much was it?" implies the word that tells a total from a receipt's other amounts.
-        implied_term = _build_term("total", is_name=False)
-        terms.setdefault(implied_term.stems, implied_term)
     return Question(
         text=text,
-        kind=kind,
+        kind=_classify_question(folded),
         terms=tuple(terms.values())[:MAX_TERM_COUNT],
         is_past_tense=_PAST_TENSE_PATTERN.search(folded) is not None,
     )

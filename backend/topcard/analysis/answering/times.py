@@ -15,18 +15,23 @@ _RECURRENCE_PATTERN = re.compile(
     re.IGNORECASE,
 )
 _MONTH_OR_YEAR_PATTERN = re.compile(
-    rf"\b(?:in|since|until|by|of) ((?:{MONTH},? )?(?:19|20)\d\d|{MONTH})\b", re.IGNORECASE
+    rf"\b(?:(?:in|since|until|by|of|for) )((?:(?:early|mid|late)[ -])?"
+    rf"(?:(?:{MONTH},? )?(?:19|20)\d\d|{MONTH}))\b",
+    re.IGNORECASE,
 )
 
 
 def find_time(answer_input: AnswerInput, source: Source, sentence: str) -> Value | None:
-    question = answer_input.question
+    question, zone = answer_input.question, answer_input.time_zone
     if recurrence := _RECURRENCE_PATTERN.search(sentence):
         return Value(recurrence[0], *recurrence.span())
-    expressions = find_time_expressions(sentence, source.received_at, answer_input.time_zone)
-    values = [_build_value(answer_input, sentence, expression) for expression in expressions] or [
-        Value(match[1], *match.span(1)) for match in _MONTH_OR_YEAR_PATTERN.finditer(sentence)
-    ]
+    received_on = source.received_at.astimezone(zone).date()
+    values = [
+        _build_value(answer_input, sentence, expression)
+        for expression in find_time_expressions(sentence, source.received_at, zone)
+        # What was already over when the email was written does not answer "When is...?".
+        if question.is_past_tense or (expression.day or received_on) >= received_on
+    ] or [Value(match[1], *match.span(1)) for match in _MONTH_OR_YEAR_PATTERN.finditer(sentence)]
     question_stems = collect_stems(question.text)
     values = [value for value in values if not collect_stems(value.text) <= question_stems]
     return choose_nearest_value(question, sentence, values) if values else None

@@ -63,6 +63,10 @@ _PATTERNS_BY_KIND = {
 _CALENDAR_WORD_PATTERN = re.compile(rf"(?:{MONTH}|{WEEKDAY})\b", re.IGNORECASE)
 _MONTH_NEAR_PATTERN = re.compile(rf"\b{MONTH}\b", re.IGNORECASE)
 _COUNT_PATTERN = re.compile(r"\d{1,3} [a-z]{2,20}s\b")
+_NOT_A_PERSON_PATTERN = re.compile(
+    r"['’]s\b|\d| of | & |\b(?:[A-Z]{2,}|Inc|Corp|Ltd|Company|Group|Team|Center|University)\b"
+)
+_THING_INTRODUCTION_PATTERN = re.compile(r"\b(?:the|an?|in|at|on|our|your) $", re.IGNORECASE)
 _NAME_KINDS = frozenset({AnswerKind.PERSON, AnswerKind.PLACE, AnswerKind.THING})
 
 
@@ -104,14 +108,31 @@ def _is_plausible(question: Question, sentence: str, value: Value) -> bool:
         return False
     if question.kind == AnswerKind.REFERENCE and _COUNT_PATTERN.match(sentence, value.start):
         return False
+    if value.text.lower() == "one" and not _precedes_term(question, sentence, value):
+        return False  # It is more often a pronoun than a count.
     if question.kind in (AnswerKind.QUANTITY, AnswerKind.REFERENCE):
         is_beside_month = _MONTH_NEAR_PATTERN.search(sentence, value.start - 10, value.end + 10)
         return not (value.text.isdigit() and len(value.text) <= 4 and is_beside_month)
     if question.kind not in _NAME_KINDS:
         return True
+    if question.kind == AnswerKind.PERSON and not _is_person_name(question, sentence, value):
+        return False
     words = split_words(value.text)
     # Any word is capitalised at the start of a sentence.
     is_ambiguous = value.start == 0 and len(words) == 1
     return not (
         is_ambiguous or words[0].lower() in STOP_WORDS or _CALENDAR_WORD_PATTERN.match(value.text)
     )
+
+
+def _is_person_name(question: Question, sentence: str, value: Value) -> bool:
+    return not (
+        _NOT_A_PERSON_PATTERN.search(value.text)
+        or _THING_INTRODUCTION_PATTERN.search(sentence, max(0, value.start - 6), value.start)
+        or collect_stems(value.text) & collect_stems(question.text)
+    )
+
+
+def _precedes_term(question: Question, sentence: str, value: Value) -> bool:
+    next_words = split_words(sentence[value.end :])[:3]
+    return any(stem_word(word) in term.stems for word in next_words for term in question.terms)
