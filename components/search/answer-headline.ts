@@ -1,0 +1,24 @@
+import { isSameYear } from 'date-fns';
+
+import type { SearchAnswer } from '@/lib/api/search';
+import { formatDate, formatTime } from '@/lib/format/dates';
+import { i18n } from '@/lib/i18n';
+
+/** Returns the value that was asked for, with a date in the phone's locale. */
+export function formatHeadline({ headline, time }: SearchAnswer, now: Date): string | null {
+  if (!time) return headline;
+  const day = formatDate(time.at, {
+    weekday: 'long',
+    day: 'numeric',
+    month: 'long',
+    year: isSameYear(time.at, now) ? undefined : 'numeric',
+    timeZone: time.time_zone,
+  });
+  if (!time.has_clock_time) return day;
+  const clockTime = formatTime(time.at, time.time_zone);
+  const isInOtherZone = clockTime !== formatTime(time.at);
+  return i18n.t('dates.dayAndTime', {
+    day,
+    time: isInOtherZone ? i18n.t('search:answer.otherZone', { time: clockTime }) : clockTime,
+  });
+}
