@@ -13,6 +13,7 @@ import { test as base, expect } from '@playwright/test';
 
 import { App } from './app';
 import { FakeGoogle, START_TIME } from './fake-google';
+import { installFontScale } from './font-scale';
 import type { Mailbox } from './mailbox';
 import { ServerClient } from './server-client';
 import { startServerProcess, type ServerProcess } from './server-process';
@@ -59,7 +60,7 @@ export const test = base.extend<Fixtures, { serverProcess: ServerProcess }>({
     await provide(await google.createMailbox({ address: 'alex@example.com' }));
   },
 
-  async app({ page, server, showDemoControls }, provide) {
+  async app({ page, server, showDemoControls }, provide, testInfo) {
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
     page.on('console', (message) => {
@@ -68,6 +69,7 @@ export const test = base.extend<Fixtures, { serverProcess: ServerProcess }>({
     });
     const app = new App(page, server);
     await app.install({ showDemoControls });
+    if (testInfo.project.name === 'screenshots') await installFontScale(page);
     await provide(app);
     await page.unrouteAll({ behavior: 'ignoreErrors' });
     expect(errors, 'errors in the browser console').toEqual([]);
