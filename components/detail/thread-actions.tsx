@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getShortTitle } from '@/components/mail/card-text';
 import { useCardActions } from '@/components/mail/use-card-actions';
+import { SenderMenuRows } from '@/components/senders/sender-menu-rows';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row, type RowProps } from '@/components/ui/row';
@@ -94,6 +95,7 @@ export function ThreadActions({ card, thread, onLeave }: ThreadControlProps) {
             onPress={createHandler(() => actions.mute(card, onLeave))}
           />
         )}
+        <SenderMenuRows isCompact card={card} onSelect={closeSheet} onSilenced={onLeave} />
         <MenuRow
           icon="delete-outline"
           tone="danger"
