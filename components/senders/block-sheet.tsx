@@ -103,5 +103,5 @@ function Fact({ icon, text }: { icon: IconName; text: string }) {
 const styles = StyleSheet.create({
   facts: { gap: spacing.md, marginBottom: spacing.sm },
   fact: { flexDirection: 'row', gap: spacing.md },
-  factText: { flex: 1 },
+  factText: { flex: 1, minWidth: 0 },
 });

@@ -62,13 +62,14 @@ test('handled, long and offline senders', async ({ app, mailbox, page }) => {
 
 test('loading, failed and empty', async ({ app, mailbox, page, server }) => {
   const sendersUrl = `${server.url}/senders{,/noisy}`;
-  const requestGate = Promise.withResolvers<void>();
-  await page.route(sendersUrl, (route) => requestGate.promise.then(() => route.abort()));
+  let failRequests = () => {};
+  const failure = new Promise<void>((resolve) => (failRequests = resolve));
+  await page.route(sendersUrl, (route) => failure.then(() => route.abort()));
   await app.signIn(mailbox);
   await openNoisySenders(page);
   await captureScreenshots(page, 'senders/noisy-loading');
 
-  requestGate.resolve();
+  failRequests();
   await captureWhenShown(page, 'That didn’t load', 'noisy-error');
 
   await page.unroute(sendersUrl);
