@@ -7,7 +7,10 @@ repository_directory=$PWD
 output_directory=$(mktemp -d)
 trap 'rm -rf "$output_directory"' EXIT
 
-npx expo export --platform ios --platform android --source-maps --no-bytecode \
+# The Hermes compiler has no Linux build for Arm.
+bytecode_option=''
+if [ "$(uname -sm)" = 'Linux aarch64' ]; then bytecode_option=--no-bytecode; fi
+npx expo export --platform ios --platform android --source-maps $bytecode_option \
   --output-dir dist/release-check >/dev/null
 for platform in ios android; do
   node -e '
