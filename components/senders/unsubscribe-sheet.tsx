@@ -35,16 +35,15 @@ export function UnsubscribeSheet({ sender, attempt, onSilenced }: UnsubscribeShe
   const outcomeText =
     attempt &&
     t(`outcome.${attempt.outcome}`, { date: formatShortDate(attempt.attempted_at, now) });
-  const outcomeBanner = outcomeText && <Banner icon="error" message={outcomeText} />;
-  const retryButton = attempt && sender.unsubscribe_options && (
-    <Button
-      variant="tinted"
-      label={t(attempt.outcome === 'accepted' ? 'action.unsubscribeAgain' : 'action.tryAgain')}
-      onPress={() => {
-        closeSenderSheet();
-        startUnsubscribe(sender, null, onSilenced);
-      }}
-    />
+  const retryAction = {
+    label: t(attempt?.outcome === 'accepted' ? 'action.unsubscribeAgain' : 'action.tryAgain'),
+    onPress() {
+      closeSenderSheet();
+      startUnsubscribe(sender, null, onSilenced);
+    },
+  };
+  const outcomeBanner = outcomeText && (
+    <Banner icon="error" message={outcomeText} action={retryAction} />
   );
   const sheetProps = {
     isOpen: true,
@@ -70,7 +69,6 @@ export function UnsubscribeSheet({ sender, attempt, onSilenced }: UnsubscribeShe
           <EmailField label={t('email.subject')} value={step.email.subject} />
           <EmailField label={t('email.body')} value={step.email.body} />
         </Group>
-        {retryButton}
       </ConfirmSheet>
     );
   }
@@ -90,13 +88,12 @@ export function UnsubscribeSheet({ sender, attempt, onSilenced }: UnsubscribeShe
         <Group>
           <Row icon="public" title={step.page.host} subtitle={t('page.detail')} />
         </Group>
-        {retryButton}
       </ConfirmSheet>
     );
   }
   return (
     <BlockSheet sender={sender} reason={outcomeText ?? t('block.noHeader')} onSilenced={onSilenced}>
-      {retryButton}
+      {attempt && sender.unsubscribe_options && <Button variant="tinted" {...retryAction} />}
     </BlockSheet>
   );
 }
