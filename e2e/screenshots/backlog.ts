@@ -46,13 +46,14 @@ test('reviewing, clearing and undoing the demo mail', async ({ app, google, page
 
 test('loading, failed and empty', async ({ app, mailbox, page, server }) => {
   const countUrl = `${server.url}/backlog/count`;
-  const requestGate = Promise.withResolvers<void>();
-  await page.route(countUrl, (route) => requestGate.promise.then(() => route.abort()));
+  let failRequests = () => {};
+  const failure = new Promise<void>((resolve) => (failRequests = resolve));
+  await page.route(countUrl, (route) => failure.then(() => route.abort()));
   await app.signIn(mailbox);
   await openCleanUp(page);
   await captureWhenShown(page, 'Counting your older email', 'loading');
 
-  requestGate.resolve();
+  failRequests();
   await captureWhenShown(page, 'That didn’t load', 'error');
 
   await page.unroute(countUrl);
@@ -86,7 +87,7 @@ test('Inbox zero, an expired account, offline and an outage', async ({
   await mailbox.clearFaults();
   await app.advanceClock({ minutes: 1 });
   await page.getByRole('button', { name: 'Close' }).click();
-  await captureWhenShown(page, '1 to decide on below', 'after-run');
+  await captureWhenShown(page, '1 to decide on', 'after-run');
 });
 
 test('marking read, with nothing to review', async ({ app, mailbox, page }) => {

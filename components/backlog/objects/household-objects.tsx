@@ -6,7 +6,7 @@ export function Mug({ colors }: DrawingProps) {
   return (
     <>
       <Path
-        d="M24-8c5-6-5-10 0-16s-1-7 0-7M40-8c5-6-5-10 0-16s-1-7 0-7"
+        d="M24-6q-5-4.5 0-9t0-9M40-6q-5-4.5 0-9t0-9"
         fill="none"
         stroke={colors.paperEdge}
         strokeWidth={2.2}
