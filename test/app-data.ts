@@ -11,6 +11,7 @@ import { startAppData } from '@/lib/stores/start';
 import { getThreadKey } from '@/lib/triage/cards';
 import { NO_DAY_COUNTS } from '@/lib/triage/day-counts';
 
+import { EMPTY_BACKLOG } from './backlog-factories';
 import { buildProfile } from './factories';
 import { installFakeApi } from './fake-api';
 import { getFakeServices } from './fake-services';
@@ -96,6 +97,8 @@ export async function startSignedInApp(cards: Card[] = [], profile: Profile = bu
     'GET /inbox': () => ({ cards: server.cards, next_cursor: null }),
     'GET /actions': () => ({ actions: [] }),
     'GET /senders': () => ({ senders: [] }),
+    'GET /backlog': () => EMPTY_BACKLOG,
+    'POST /backlog/count': () => EMPTY_BACKLOG,
     'POST /actions/done': ({ body }) => {
       const key = getThreadKey(body.card as CardRef);
       server.cards = server.cards.filter((card) => getThreadKey(card) !== key);
