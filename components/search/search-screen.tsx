@@ -58,6 +58,11 @@ function SearchSession({
     field.current?.focus();
   }
 
+  function switchToKeyboard() {
+    voice.switchToKeyboard();
+    field.current?.focus();
+  }
+
   function submitText(nextText: string) {
     const nextQuery = nextText.trim();
     setEntry({ text: nextText, trigger: 'submitted' });
@@ -117,7 +122,7 @@ function SearchSession({
   return (
     <Screen testID="search-screen" header={header}>
       {voice.isActive ? (
-        <ListeningPanel dictation={voice.dictation} onType={() => field.current?.focus()} />
+        <ListeningPanel dictation={voice.dictation} onType={switchToKeyboard} />
       ) : (
         <ScrollView
           keyboardShouldPersistTaps="handled"
