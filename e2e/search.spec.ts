@@ -51,7 +51,7 @@ test('a spoken question is answered when the speaker stops', async ({ app, mailb
   await mailbox.deliver(RENT_EMAIL);
   await app.signIn(mailbox);
 
-  await page.getByLabel('Ask', { exact: true }).click();
+  await page.getByRole('button', { name: 'Ask', exact: true }).click();
   await hearPhrase(page, 'when do I sign the lease');
 
   await expect(getHeadline(page)).toHaveText(/Wednesday,? 20 January/);
@@ -61,7 +61,7 @@ test('a denied microphone falls back to the keyboard', async ({ app, mailbox, pa
   await app.signIn(mailbox);
   await setMicrophonePermission(page, 'denied');
 
-  await page.getByLabel('Ask', { exact: true }).click();
+  await page.getByRole('button', { name: 'Ask', exact: true }).click();
 
   await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
   await expect(getSearchField(page)).toBeFocused();

@@ -15,10 +15,10 @@ export function formatHeadline({ headline, time }: SearchAnswer, now: Date): str
     timeZone: time.time_zone,
   });
   if (!time.has_clock_time) return day;
-  const clockTime = formatTime(time.at, time.time_zone);
-  const isInOtherZone = clockTime !== formatTime(time.at);
-  return i18n.t('dates.dayAndTime', {
-    day,
-    time: isInOtherZone ? i18n.t('search:answer.otherZone', { time: clockTime }) : clockTime,
-  });
+  return i18n.t('dates.dayAndTime', { day, time: formatTime(time.at, time.time_zone) });
+}
+
+/** Returns true when the headline's clock time is that of a place in another zone. */
+export function isInOtherZone({ time }: SearchAnswer): boolean {
+  return !!time?.has_clock_time && formatTime(time.at, time.time_zone) !== formatTime(time.at);
 }

@@ -10,7 +10,7 @@ import type { SearchAnswer } from '@/lib/api/search';
 import { useServices } from '@/lib/services/context';
 import { useTheme } from '@/lib/theme/use-theme';
 
-import { formatHeadline } from './answer-headline';
+import { formatHeadline, isInOtherZone } from './answer-headline';
 
 export function AnswerPanel({ answer }: { answer: SearchAnswer | null }) {
   const { t } = useTranslation('search');
@@ -25,10 +25,11 @@ export function AnswerPanel({ answer }: { answer: SearchAnswer | null }) {
   }
 
   const headline = formatHeadline(answer, now);
+  const label = t(isInOtherZone(answer) ? 'answer.otherZoneLabel' : 'answer.label');
   return (
     <Panel testID="answer" tone="primary" aria-live="polite" style={styles.panel}>
       <Text variant="label" tone="primary" style={styles.label}>
-        {t(headline ? 'answer.label' : 'answer.passageLabel')}
+        {headline ? label : t('answer.passageLabel')}
       </Text>
       {headline && (
         <Text role="heading" variant="title" selectable>

@@ -64,7 +64,7 @@ test('voice', async ({ app, mailbox, page }) => {
   await app.signIn(mailbox);
   // A stopped clock keeps the silence from ending the dictation between captures.
   await page.clock.install();
-  await page.getByLabel('Ask', { exact: true }).click();
+  await page.getByRole('button', { name: 'Ask', exact: true }).click();
   await expect(page.getByTestId('live-transcript')).toBeVisible();
   await captureScreenshots(page, 'search/listening');
 
@@ -76,7 +76,7 @@ test('voice', async ({ app, mailbox, page }) => {
   await page.clock.resume();
   await page.getByRole('button', { name: 'Back' }).click();
   await setMicrophonePermission(page, 'denied');
-  await page.getByLabel('Ask', { exact: true }).click();
+  await page.getByRole('button', { name: 'Ask', exact: true }).click();
   await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
   await captureScreenshots(page, 'search/microphone-denied');
 });

@@ -10,8 +10,8 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Subquery, cast, func, select
-from sqlalchemy.dialects.postgresql import TSQUERY
+from sqlalchemy import ColumnElement, FromClause, Select, Subquery, cast, func, select
+from sqlalchemy.dialects.postgresql import TSQUERY, TSVECTOR
 from sqlalchemy.orm import Session
 
 from topcard.search.models import SearchDocument
@@ -43,7 +43,7 @@ def match_query(lexemes: ColumnElement[str], tsquery: str) -> ColumnElement[bool
 
 def select_sample(user_id: UUID, period: Period | None = None) -> Subquery:
     return (
-        select(SearchDocument)
+        _select_candidates(SearchDocument.__table__)
         .where(SearchDocument.user_id == user_id, *_limit_to_period(period))
         .order_by(SearchDocument.received_at.desc())
         .limit(SAMPLE_SIZE)
@@ -58,7 +58,7 @@ def select_indexed_matches(user_id: UUID, period: Period | None, tsquery: str) -
     matches = select(SearchDocument).where(is_match).offset(0).subquery()
     is_in_period = _limit_to_period(period, matches.c.received_at)
     return (
-        select(matches)
+        _select_candidates(matches)
         .where(matches.c.user_id == user_id, *is_in_period)
         .order_by(matches.c.received_at.desc())
         .limit(MAX_CANDIDATE_COUNT)
@@ -86,6 +86,13 @@ def measure_terms(session: Session, user_id: UUID, tsqueries: Sequence[str]) -> 
         for tsquery, count in zip(tsqueries, sample_counts, strict=True)
     ]
     return Statistics(message_count, match_counts)
+
+
+def _select_candidates(documents: FromClause) -> Select[*tuple[object, ...]]:
+    columns = documents.c
+    # The concatenation decompresses a large vector once, rather than once for each `@@` on it.
+    lexemes = columns.lexemes.op("||", return_type=TSVECTOR)(cast("", TSVECTOR)).label("lexemes")
+    return select(*(column for column in columns if column.name != "lexemes"), lexemes)
 
 
 def _count_indexed_matches(session: Session, user_id: UUID, tsquery: str) -> int:

@@ -35,6 +35,7 @@ class Highlighter:
         words = [word for clause in clauses for word in clause.words]
         words += [character for term in terms if is_unspaced(term.word) for character in term.word]
         self._stems = {*map(stem_word, words), *(stem for term in terms for stem in term.stems)}
+        self._initials = {stem[:1] for stem in self._stems}
         self._prefixes = tuple(fold_word(each.words[-1]) for each in clauses if each.is_prefix)
 
     def find_words(self, text: str) -> list[str]:
@@ -53,7 +54,12 @@ class Highlighter:
         return ELLIPSIS + text[start : start + SNIPPET_LENGTH]
 
     def _is_match(self, word: str) -> bool:
-        return fold_word(word).startswith(self._prefixes) or stem_word(word) in self._stems
+        folded = fold_word(word)
+        # Stemming is slow, and never changes a word's first letter.
+        may_share_stem = folded[:1] in self._initials
+        return folded.startswith(self._prefixes) or (
+            may_share_stem and stem_word(word) in self._stems
+        )
 
 
 def build_matches(

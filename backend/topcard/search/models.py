@@ -23,6 +23,8 @@ class SearchDocument(Base):
         Index(
             None, "lexemes", postgresql_using="gin", postgresql_with={"gin_pending_list_limit": 256}
         ),
+        # Rows up to a page stay uncompressed, since every `@@` would decompress them again.
+        {"postgresql_with": {"toast_tuple_target": 8160}},
     )
 
     account_id: Mapped[UUID] = mapped_column(primary_key=True)

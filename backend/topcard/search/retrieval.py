@@ -104,7 +104,8 @@ def _retrieve_for_question(
         match_counts = dict(zip(all_forms, statistics.match_counts, strict=True))
         tsquery = join_all([*filters, _format_selective_query(lexicon, question, match_counts)])
         scans.append(corpus.select_indexed_matches(user_id, query.period, tsquery))
-    required_queries = [*filters, join_any(tsquery for tsquery, _ in weighted_queries)]
+    topic_stems = {stem for term in list_required_terms(question) for stem in term.stems}
+    required_queries = [*filters, lexicon.format_stems(topic_stems)]
     keys: set[MessageKey] = set()
     for candidates in scans:
         length_factor = 1 + cast(candidates.c.word_count, Float) / LENGTH_PENALTY_WORD_COUNT
