@@ -71,6 +71,12 @@ def test_recognises_keywords(text):
         ("When is recycling?", "Recycling is collected on Fridays.", "Fridays"),
         ("When does the museum reopen?", "The museum reopens in early May.", "early May"),
         ("When is the audit?", "As I said yesterday, the audit is on 3 March.", "3 March"),
+        ("When is the demo?", "The demo was moved from Tuesday to Thursday.", "Thursday"),
+        (
+            "The man who called has what phone number?",
+            "The man called: 617 555 0101.",
+            "617 555 0101",
+        ),
         ("房租是多少钱？", "下个月的房租是3500元。", "3500元"),
     ],
 )
@@ -88,6 +94,8 @@ def test_picks_out_the_value(question, text, expected):
         ("When is the party?", "The party will be great."),
         ("Why is the office closed?", "The office is closed, and the shop too."),
         ("Who manages payroll?", "Does Ines Duarte manage payroll?"),
+        ("Who else repaired the Volvo?", "I sold the Volvo. It was repaired twice."),
+        ("How many tickets are left?", "For tickets, call (800) 555-0101."),
         ("What is it?", "It is what it is, as Sam says."),
         ("How much is the piano lesson?", f"Piano for $900. {'More news here. ' * 30}A lesson."),
     ],

@@ -21,6 +21,8 @@ from topcard.analysis.answering.words import collect_stems
 from topcard.analysis.builtin.phrasing import ELLIPSIS, shorten_text
 
 MIN_PASSAGE_SCORE = 0.45
+MIN_OWN_CLAIM_SCORE = 0.95
+"""The sender answers "Who...?" only when a sentence with "I" has the whole question."""
 MIN_NEW_WORD_COUNT = 2
 """A sentence without a value must add this many words to the question to be an answer."""
 RETRIEVAL_BONUS = 0.1
@@ -83,7 +85,7 @@ def _iterate_candidates(answer_input: AnswerInput) -> Iterator[_Candidate]:
             passage = _promote_total(answer_input, scored_passage)
             if not _is_evidence(answer_input, passage):
                 continue
-            value = _extract_value(answer_input, source, passage.text)
+            value = _extract_value(answer_input, source, passage)
             if value or _is_answer_by_itself(answer_input, passage):
                 score = passage.score + bonus - _compute_penalty(answer_input, passage, value)
                 yield _Candidate(score, index, passage.text, value)
@@ -107,15 +109,16 @@ def _is_evidence(answer_input: AnswerInput, passage: Passage) -> bool:
     )
 
 
-def _extract_value(answer_input: AnswerInput, source: Source, sentence: str) -> Value | None:
-    question = answer_input.question
+def _extract_value(answer_input: AnswerInput, source: Source, passage: Passage) -> Value | None:
+    question, sentence = answer_input.question, passage.text
     if question.kind == AnswerKind.TIME:
         return find_time(answer_input, source, sentence)
     sender = Value(source.sender.name or source.sender.address, 0, 0)
     if _ASKS_FOR_SENDER_PATTERN.match(question.text):
         return sender
     value = find_value(question, sentence)
-    if question.kind == AnswerKind.PERSON and not value and _FIRST_PERSON_PATTERN.search(sentence):
+    is_own_claim = passage.score >= MIN_OWN_CLAIM_SCORE and _FIRST_PERSON_PATTERN.search(sentence)
+    if question.kind == AnswerKind.PERSON and not value and is_own_claim:
         return sender
     return value
 

@@ -85,13 +85,17 @@ def _fold_text(text: str) -> str:
 
 
 def _classify_question(folded: str) -> AnswerKind:
-    """The earliest match wins: "Who called when I was out?" asks for a person."""
+    """The opening question word wins, as in "Who called when I was out?".
+
+    Without one the last wins, because "The man who called has what number?" ends with it.
+    """
     starts = {
         kind: match.start()
         for kind, pattern in _KIND_PATTERNS.items()
         if (match := pattern.search(folded))
     }
-    return min(starts, key=starts.__getitem__, default=AnswerKind.STATEMENT)
+    choose = min if _QUESTION_START_PATTERN.match(folded) else max
+    return choose(starts, key=starts.__getitem__, default=AnswerKind.STATEMENT)
 
 
 def _iterate_terms(text: str) -> Iterator[KeyTerm]:

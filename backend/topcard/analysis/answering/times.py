@@ -14,17 +14,31 @@ _RECURRENCE_PATTERN = re.compile(
     rf"\b(?:(?:every|each) (?:other )?(?:{WEEKDAY}|day|week|month)|{WEEKDAY}(?<=day)s)\b",
     re.IGNORECASE,
 )
+_CHANGE_PATTERN = re.compile(
+    r"\b(?:mov|postpon|reschedul|push|delay|chang|extend)(?:ed|ing)\b.{0,120}?\b(?=to |until )",
+    re.IGNORECASE,
+)
 _MONTH_OR_YEAR_PATTERN = re.compile(
-    rf"\b(?:(?:in|since|until|by|of|for) )((?:(?:early|mid|late)[ -])?"
+    rf"\b(?:(?:in|since|until|by|of|for|to) )((?:(?:early|mid|late)[ -])?"
     rf"(?:(?:{MONTH},? )?(?:19|20)\d\d|{MONTH}))\b",
     re.IGNORECASE,
 )
 
 
 def find_time(answer_input: AnswerInput, source: Source, sentence: str) -> Value | None:
+    if change := _CHANGE_PATTERN.search(sentence):
+        # Blanks hide the old time of "moved from Tuesday to Thursday", and keep the offsets.
+        new_part = " " * change.end() + sentence[change.end() :]
+        if new_values := _list_times(answer_input, source, new_part):
+            return new_values[0]
+    values = _list_times(answer_input, source, sentence)
+    return choose_nearest_value(answer_input.question, sentence, values) if values else None
+
+
+def _list_times(answer_input: AnswerInput, source: Source, sentence: str) -> list[Value]:
     question, zone = answer_input.question, answer_input.time_zone
     if recurrence := _RECURRENCE_PATTERN.search(sentence):
-        return Value(recurrence[0], *recurrence.span())
+        return [Value(recurrence[0], *recurrence.span())]
     received_on = source.received_at.astimezone(zone).date()
     values = [
         _build_value(answer_input, sentence, expression)
@@ -33,8 +47,7 @@ def find_time(answer_input: AnswerInput, source: Source, sentence: str) -> Value
         if question.is_past_tense or (expression.day or received_on) >= received_on
     ] or [Value(match[1], *match.span(1)) for match in _MONTH_OR_YEAR_PATTERN.finditer(sentence)]
     question_stems = collect_stems(question.text)
-    values = [value for value in values if not collect_stems(value.text) <= question_stems]
-    return choose_nearest_value(question, sentence, values) if values else None
+    return [value for value in values if not collect_stems(value.text) <= question_stems]
 
 
 def format_time(answer_time: AnswerTime) -> str:

@@ -41,7 +41,7 @@ _SOURCES_BY_KIND: dict[AnswerKind, tuple[str, ...]] = {
     ),
     AnswerKind.PERCENTAGE: (f"({_PERCENTAGE})",),
     AnswerKind.DURATION: (rf"((?:{_NUMBER}|\ban?)[ -](?:business )?{_TIME_UNIT})",),
-    AnswerKind.QUANTITY: (rf"(?<!\w)({_NUMBER})(?![\d:/%]|[.,]\d|st|nd|rd|th| ?[AaPp]\.?[Mm]\b)",),
+    AnswerKind.QUANTITY: (rf"(?<![\w(])({_NUMBER})(?![\w:/%]|[.,-]\d| ?[AaPp]\.?[Mm]\b)",),
     AnswerKind.PHONE: (f"({_PHONE})",),
     AnswerKind.EMAIL_ADDRESS: (r"\b([\w.+-]{1,64}@[\w-]{1,63}(?:\.[\w-]{1,63}){1,4})",),
     AnswerKind.REFERENCE: (
