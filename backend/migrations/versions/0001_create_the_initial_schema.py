@@ -890,6 +890,7 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("account_id", "message_id", name=op.f("pk_search_documents")),
+        postgresql_with={"toast_tuple_target": 8160},
     )
     op.create_index(
         op.f("ix_search_documents_lexemes"),

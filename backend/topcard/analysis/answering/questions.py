@@ -6,11 +6,13 @@ from itertools import groupby, pairwise
 
 from topcard.analysis.answering.types import AnswerKind, KeyTerm, Question
 from topcard.analysis.answering.vocabulary import (
+    DETERMINERS,
     OPTIONAL_STEMS,
     STOP_WORDS,
     SYNONYMS_BY_STEM,
     UNSPACED_QUESTION_PATTERN,
     UNSPACED_STOP_PATTERN,
+    VAGUE_ADJECTIVES,
 )
 from topcard.analysis.answering.words import (
     fold_word,
@@ -110,10 +112,24 @@ def _iterate_terms(text: str) -> Iterator[KeyTerm]:
             for index, word in enumerate(words):
                 if fold_word(word) not in STOP_WORDS:
                     is_capitalized = index + part_index > 0 and word[0].isupper()
-                    yield _build_term(word, is_name=has_meaningful_case and is_capitalized)
+                    is_name = has_meaningful_case and is_capitalized
+                    yield _build_term(word, is_name, is_modifier=_is_modifier(words, index))
 
 
-def _build_term(word: str, *, is_name: bool) -> KeyTerm:
+def _is_modifier(words: list[str], index: int) -> bool:
+    """Return True for "phone" in "my phone bill", where it tells which bill is meant."""
+    if not 0 < index < len(words) - 1:
+        return False
+    previous_word, word, next_word = map(fold_word, words[index - 1 : index + 2])
+    return (
+        previous_word in DETERMINERS
+        and word not in VAGUE_ADJECTIVES
+        and next_word not in STOP_WORDS
+        and stem_word(next_word) not in OPTIONAL_STEMS
+    )
+
+
+def _build_term(word: str, is_name: bool, *, is_modifier: bool) -> KeyTerm:
     stem = stem_word(word)
     synonyms = () if is_name else SYNONYMS_BY_STEM.get(stem, ())
     return KeyTerm(
@@ -121,5 +137,5 @@ def _build_term(word: str, *, is_name: bool) -> KeyTerm:
         synonyms=synonyms,
         stems=frozenset({stem, *map(stem_word, synonyms)}),
         is_name=is_name,
-        is_optional=not is_name and stem in OPTIONAL_STEMS,
+        is_optional=stem in OPTIONAL_STEMS and not (is_name or is_modifier),
     )

@@ -62,11 +62,13 @@ _PATTERNS_BY_KIND = {
 }
 _CALENDAR_WORD_PATTERN = re.compile(rf"(?:{MONTH}|{WEEKDAY})\b", re.IGNORECASE)
 _MONTH_NEAR_PATTERN = re.compile(rf"\b{MONTH}\b", re.IGNORECASE)
+_UNIT_PATTERN = re.compile(f"[ -]{_TIME_UNIT}")
 _COUNT_PATTERN = re.compile(r"\d{1,3} [a-z]{2,20}s\b")
 _NOT_A_PERSON_PATTERN = re.compile(
-    r"['’]s\b|\d| of | & |\b(?:[A-Z]{2,}|Inc|Corp|Ltd|Company|Group|Team|Center|University)\b"
+    r"['’]s\b|\d| of | & |\b(?:Dear|Hi|Hello|Thanks)\b"
+    r"|\b(?:[A-Z]{2,}|Inc|Corp|Ltd|Company|Group|Team|Center|University)\b"
 )
-_THING_INTRODUCTION_PATTERN = re.compile(r"\b(?:the|an?|in|at|on|our|your) $", re.IGNORECASE)
+_THING_INTRODUCTION_PATTERN = re.compile(r"(?:\b(?:the|an?|in|at|on|our|your)|\d) $", re.IGNORECASE)
 _NAME_KINDS = frozenset({AnswerKind.PERSON, AnswerKind.PLACE, AnswerKind.THING})
 
 
@@ -108,8 +110,11 @@ def _is_plausible(question: Question, sentence: str, value: Value) -> bool:
         return False
     if question.kind == AnswerKind.REFERENCE and _COUNT_PATTERN.match(sentence, value.start):
         return False
-    if value.text.lower() == "one" and not _precedes_term(question, sentence, value):
-        return False  # It is more often a pronoun than a count.
+    # "One" is more often a pronoun, and "15 minutes" counts only minutes.
+    counts_other_thing = value.text.lower() == "one" or _UNIT_PATTERN.match(sentence, value.end)
+    is_count = question.kind == AnswerKind.QUANTITY
+    if is_count and counts_other_thing and not _precedes_term(question, sentence, value):
+        return False
     if question.kind in (AnswerKind.QUANTITY, AnswerKind.REFERENCE):
         is_beside_month = _MONTH_NEAR_PATTERN.search(sentence, value.start - 10, value.end + 10)
         return not (value.text.isdigit() and len(value.text) <= 4 and is_beside_month)
@@ -126,7 +131,9 @@ def _is_plausible(question: Question, sentence: str, value: Value) -> bool:
 
 
 def _is_person_name(question: Question, sentence: str, value: Value) -> bool:
-    return not (
+    """A name in a sentence that has none of the question's terms is someone else's."""
+    stems = collect_stems(sentence)
+    return any(term.stems & stems for term in question.terms) and not (
         _NOT_A_PERSON_PATTERN.search(value.text)
         or _THING_INTRODUCTION_PATTERN.search(sentence, max(0, value.start - 6), value.start)
         or collect_stems(value.text) & collect_stems(question.text)

@@ -20,6 +20,9 @@ STOP_WORDS = _parse_words(
     while who whom whose why will with would yet you your yours"""
 )
 
+DETERMINERS = _parse_words("my our the your")
+VAGUE_ADJECTIVES = _parse_words("last latest new next return total upcoming")
+
 OPTIONAL_STEMS = frozenset(
     stem_word(word)
     for word in _parse_words(
