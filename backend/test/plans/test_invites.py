@@ -4,7 +4,8 @@ from uuid import uuid4
 import pytest
 from icalendar import Calendar
 
-from test.factories.plans import build_calendar_attachment
+from test.factories.mail import build_email
+from test.factories.plans import build_calendar, build_calendar_attachment
 from topcard.mime.parser import parse_message
 
 START = datetime(2027, 1, 13, 19, tzinfo=UTC)
@@ -195,3 +196,31 @@ def test_malformed_invite_still_shows_its_email(user):
     card = user.get_card(user.receive_email(subject="Planning", attachments=[attachment]))
 
     assert (card["subject"], card["plans"], card["has_malformed_invite"]) == ("Planning", [], True)
+
+
+def test_invite_to_an_alias_is_imported_and_answered_from_the_alias(server, google):
+    mailbox = google.add_mailbox("sam@example.org", aliases=["team@work.example"])
+    invite = build_calendar_attachment(build_calendar(attendee="team@work.example"))
+    mailbox.deliver(build_email(to="team@work.example", attachments=[invite]))
+    user = server.sign_in(mailbox.address)
+    server.run_jobs()
+
+    user.apply_action(
+        "rsvp", plan_id=user.get_json("/plans")["plans"][0]["id"], response="accepted"
+    )
+
+    assert get_responses(mailbox.calendar.list_events()[0]) == {"sam@example.org": "accepted"}
+    assert "team@work.example" in mailbox.sent_messages[0].get_header("from")
+
+
+def test_change_to_an_imported_invite_moves_its_copy_and_keeps_its_color(
+    user, plan_id, receive_invite, calendar
+):
+    user.apply_action("add_plan", plan_id=plan_id)
+    calendar.edit_event(calendar.list_events()[0]["id"], colorId="5")
+    receive_invite(lines=MOVED_LINES, sequence=1)
+
+    user.apply_action("add_plan", plan_id=plan_id)
+
+    [event] = calendar.list_events()
+    assert (event["start"]["dateTime"], event["colorId"]) == ("2027-01-14T19:00:00+00:00", "5")

@@ -13,7 +13,12 @@ from topcard.google.calendar_interfaces import (
     InviteCopy,
 )
 from topcard.google.endpoints import ApiRequest, ApiResource, JsonObject
-from topcard.google.errors import ConflictError, NotFoundError, TransientError
+from topcard.google.errors import (
+    ConflictError,
+    NotFoundError,
+    PermissionDeniedError,
+    TransientError,
+)
 from topcard.google.executor import ApiExecutor
 
 CALENDAR_ID = "primary"
@@ -76,6 +81,8 @@ class CalendarApiClient:
             self._executor.execute_request(request)
         except ConflictError:
             raise TransientError("The event changed after it was read") from None
+        except PermissionDeniedError:
+            self._reimport_event(event.id, body)
 
     def import_invite(self, invite: InviteCopy) -> CalendarEvent:
         request = self._events.import_(calendarId=CALENDAR_ID, body=resources.format_invite(invite))
@@ -86,6 +93,12 @@ class CalendarApiClient:
         body = {"attendeesOmitted": True, "attendees": [resources.format_attendee(own_attendee)]}
         request = self._build_patch(event_id, body, "all" if sends_updates else "none")
         self._executor.execute_request(request)
+
+    def _reimport_event(self, event_id: str, patch: JsonObject) -> None:
+        """Change an imported invite, whose shared fields only its organiser may patch."""
+        request = self._events.get(calendarId=CALENDAR_ID, eventId=event_id)
+        body = resources.apply_patch(self._executor.execute_request(request), patch)
+        self._executor.execute_request(self._events.import_(calendarId=CALENDAR_ID, body=body))
 
     def _build_patch(
         self, event_id: str, body: JsonObject, send_updates: str = "none"

@@ -94,6 +94,14 @@ def format_patch(current: EventContent | None, content: EventContent) -> JsonObj
     return {name: value for name, value in patch.items() if not is_unchanged[name]}
 
 
+def apply_patch(resource: JsonObject, patch: JsonObject) -> JsonObject:
+    """Return `resource` with the result of `format_patch`, as a whole Event resource."""
+    patched = resource | patch
+    for name in ("start", "end"):
+        patched[name] = {key: value for key, value in patched[name].items() if value is not None}
+    return patched
+
+
 def format_invite(invite: InviteCopy) -> JsonObject:
     resource = format_event(invite.content) | {
         "iCalUID": invite.uid,

@@ -13,6 +13,9 @@ RATE_LIMIT_REASONS = frozenset(
     {"rateLimitExceeded", "userRateLimitExceeded", "dailyLimitExceeded", "quotaExceeded"}
 )
 MIN_RETRY_SECONDS = 1.0
+# Gmail intermittently refuses valid requests with status 400 and this text. Its reason,
+# `failedPrecondition`, also covers final errors such as a duplicate filter.
+INTERMITTENT_FAILURE_MESSAGE = "Precondition check failed."
 # Sending and bandwidth limits state their end only in the message text.
 RETRY_TIME_PATTERN = re.compile(r"Retry after (\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d{1,6})?Z)")
 
@@ -33,6 +36,8 @@ def classify_http_error(error: HttpError, now: datetime) -> errors.GoogleError:
     message = f"Google returned status {status}, reason {reason}"
     if status == 429 or (status == 403 and reason in RATE_LIMIT_REASONS):
         return errors.TransientError(message, _read_retry_seconds(error, now))
+    if status == 400 and error.reason == INTERMITTENT_FAILURE_MESSAGE:
+        return errors.TransientError(message)
     if status == 408 or status >= 500:
         return errors.UnconfirmedRequestError(message, _read_retry_seconds(error, now))
     return FINAL_ERROR_CLASSES.get(status, errors.InvalidRequestError)(message)

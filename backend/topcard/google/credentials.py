@@ -2,6 +2,7 @@
 
 import threading
 from collections.abc import Mapping
+from dataclasses import dataclass
 
 import httplib2
 from google.auth.exceptions import RefreshError
@@ -69,13 +70,14 @@ def _classify_refresh_error(error: RefreshError) -> GoogleError:
     return TransientError(f"Token refresh failed: {error_code}", REFRESH_RETRY_SECONDS)
 
 
+@dataclass(frozen=True, slots=True)
 class AuthorizedHttp:
     """The `http` object that google-api-python-client expects. Refreshes once on status 401."""
 
-    def __init__(self, transport: Transport, credentials: AccountCredentials) -> None:
-        self._transport = transport
-        # The library reads this attribute to refresh when a batch part returns 401.
-        self.credentials = credentials
+    transport: Transport
+    credentials: AccountCredentials
+    """The library reads this attribute to refresh when a batch part returns 401."""
+    max_response_bytes: int | None = None
 
     def request(
         self,
@@ -86,7 +88,9 @@ class AuthorizedHttp:
     ) -> tuple[httplib2.Response, bytes]:
         def send_with_token(access_token: str) -> HttpResponse:
             all_headers = {**(headers or {}), "authorization": f"Bearer {access_token}"}
-            return self._transport.send_request(uri, method, body, all_headers)
+            return self.transport.send_request(
+                uri, method, body, all_headers, self.max_response_bytes
+            )
 
         access_token = self.credentials.get_access_token()
         response = send_with_token(access_token)

@@ -33,6 +33,10 @@ class FilterLimitError(InvalidRequestError):
     """The account already has the maximum number of filters."""
 
 
+class ResponseTooLargeError(GoogleError):
+    """A batch's response exceeds the memory limit. Each of its calls can succeed alone."""
+
+
 class TransientError(GoogleError):
     """A quota error or an outage. The call is safe to repeat after `retry_after_seconds`."""
 

@@ -2,7 +2,7 @@
 
 from collections.abc import Callable, Iterator, Sequence
 from contextlib import contextmanager
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 
 from googleapiclient.errors import BatchError, HttpError
 
@@ -20,6 +20,8 @@ from topcard.google.errors import (
 from topcard.google.quota import QuotaBudget
 
 MAX_BATCH_SIZE = 50
+# The library holds several copies of a batch's response, and one message can have 50 MB.
+MAX_BATCH_RESPONSE_BYTES = 20 * 2**20
 PART_RETRY_DELAYS_SECONDS = (1, 2)
 MAX_BACKOFF_SECONDS = 64
 
@@ -115,8 +117,9 @@ class ApiExecutor:
         batch = service.new_batch_http_request(callback=record_part)
         for index, key in enumerate(keys):
             batch.add(build_request(key), request_id=str(index))
+        max_response_bytes = MAX_BATCH_RESPONSE_BYTES if len(keys) > 1 else None
         with self._classify_errors():
-            batch.execute(http=self._http)
+            batch.execute(http=replace(self._http, max_response_bytes=max_response_bytes))
 
     @contextmanager
     def _classify_errors(self) -> Iterator[None]:

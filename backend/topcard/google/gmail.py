@@ -9,6 +9,7 @@ from topcard.google.endpoints import ApiRequest, GoogleEndpoints, JsonObject, bu
 from topcard.google.executor import ApiExecutor
 from topcard.google.interfaces import (
     MESSAGE_QUOTA_UNITS,
+    THREAD_QUOTA_UNITS,
     GmailMessage,
     History,
     HistoryChange,
@@ -26,7 +27,6 @@ HISTORY_LIST_UNITS = 2
 MESSAGE_LIST_UNITS = 5
 MODIFY_UNITS = 5
 FILTER_WRITE_UNITS = 5
-THREAD_METADATA_UNITS = 40
 BATCH_MODIFY_UNITS = 50
 SEND_UNITS = 100
 
@@ -141,7 +141,7 @@ class GmailApiClient:
 
     def get_thread(self, thread_id: str) -> list[GmailMessage]:
         request = self._api.threads.get(userId="me", id=thread_id, format="metadata")
-        thread = self._executor.execute_request(request, THREAD_METADATA_UNITS)
+        thread = self._executor.execute_request(request, THREAD_QUOTA_UNITS)
         messages = [
             gmail_responses.parse_message(resource, MessageFormat.METADATA)
             for resource in thread.get("messages", ())

@@ -58,12 +58,16 @@ def parse_history_record(record: JsonObject) -> Iterator[HistoryChange]:
     for field_name, kind in CHANGE_KINDS.items():
         for change in record.get(field_name, ()):
             message = change["message"]
-            label_source = message if kind is ChangeKind.MESSAGE_ADDED else change
+            if kind is ChangeKind.MESSAGE_ADDED:
+                # The reference guarantees only `id` and `threadId` for a history's message.
+                labels = message.get("labelIds", ["INBOX"])
+            else:
+                labels = change.get("labelIds", ())
             yield HistoryChange(
                 kind=kind,
                 message_id=message["id"],
                 thread_id=message["threadId"],
-                labels=frozenset(label_source.get("labelIds", ())),
+                labels=frozenset(labels),
             )
 
 

@@ -43,6 +43,7 @@ class MessageFormat(StrEnum):
 
 
 MESSAGE_QUOTA_UNITS = {MessageFormat.METADATA: 20, MessageFormat.RAW: 60}
+THREAD_QUOTA_UNITS = 40
 
 
 @dataclass(frozen=True, slots=True)
@@ -80,7 +81,10 @@ class HistoryChange:
     message_id: str
     thread_id: str
     labels: frozenset[str]
-    """The added or removed labels; for `MESSAGE_ADDED`, the new message's labels."""
+    """The added or removed labels; for `MESSAGE_ADDED`, the new message's labels.
+
+    When Gmail omits those, they are `INBOX`, so that the caller fetches the message to find out.
+    """
 
 
 @dataclass(frozen=True, slots=True)
@@ -120,7 +124,8 @@ class GmailClient(Protocol):
 
     def get_messages(
         self, message_ids: Sequence[str], message_format: MessageFormat
-    ) -> MessageBatch: ...
+    ) -> MessageBatch:
+        """Raise `ResponseTooLargeError` when the messages must be fetched one at a time."""
 
     def get_thread(self, thread_id: str) -> list[GmailMessage]:
         """Return the thread's messages in `METADATA` format, oldest first."""

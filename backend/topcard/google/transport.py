@@ -10,7 +10,7 @@ import certifi
 import google.auth.transport
 import urllib3
 
-from topcard.google.errors import TransientError, UnconfirmedRequestError
+from topcard.google.errors import ResponseTooLargeError, TransientError, UnconfirmedRequestError
 
 CONNECT_TIMEOUT_SECONDS = 5
 READ_TIMEOUT_SECONDS = 30
@@ -36,19 +36,38 @@ class Transport:
         )
 
     def send_request(
-        self, url: str, method: str, body: bytes | str | None, headers: Mapping[str, str] | None
+        self,
+        url: str,
+        method: str,
+        body: bytes | str | None,
+        headers: Mapping[str, str] | None,
+        max_response_bytes: int | None = None,
     ) -> HttpResponse:
         """Send the request exactly once."""
         # urllib3's messages can quote the URL, whose query may hold addresses: drop the cause.
         try:
-            response = self._pool.request(method, url, body=body, headers=headers)
+            response = self._pool.request(
+                method, url, body=body, headers=headers, preload_content=False
+            )
+            content = _read_content(response, max_response_bytes)
         except urllib3.exceptions.ConnectTimeoutError as error:
             # Also the base class of the refused-connection and name-resolution errors.
             raise TransientError(f"Cannot connect to Google: {type(error).__name__}") from None
         except urllib3.exceptions.HTTPError as error:
             message = f"No response from Google: {type(error).__name__}"
             raise UnconfirmedRequestError(message) from None
-        return HttpResponse(response.status, response.headers, response.data)
+        return HttpResponse(response.status, response.headers, content)
+
+
+def _read_content(response: urllib3.BaseHTTPResponse, max_byte_count: int | None) -> bytes:
+    content = bytearray()
+    for chunk in response.stream():
+        content += chunk
+        if max_byte_count is not None and len(content) > max_byte_count:
+            response.close()
+            response.release_conn()
+            raise ResponseTooLargeError(f"Google's response exceeds {max_byte_count} bytes")
+    return bytes(content)
 
 
 class OAuthRequest(google.auth.transport.Request):

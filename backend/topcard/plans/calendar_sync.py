@@ -87,8 +87,9 @@ def import_invite(
 ) -> EventLink:
     # Recorded first: a retry finds the copy, and must know that Google will not send its reply.
     with context.begin_transaction() as session:
-        lock_plan(session, plan)[1].owns_event = True
-    event = calendar.import_invite(events.build_invite_copy(plan, response))
+        account, current = lock_plan(session, plan)
+        current.owns_event = True
+    event = calendar.import_invite(events.build_invite_copy(plan, account.email, response))
     return EventLink(event.id, events.describe_fields(event.content), response=response)
 
 

@@ -45,14 +45,15 @@ def get_original_start(plan: Plan) -> date | datetime | None:
     return original_start.date() if plan.is_all_day else original_start
 
 
-def build_invite_copy(plan: Plan, response: InviteResponse) -> InviteCopy:
+def build_invite_copy(plan: Plan, owner_address: str, response: InviteResponse) -> InviteCopy:
+    """Google requires the calendar's owner among the attendees, even if an alias was invited."""
     return InviteCopy(
         uid=plan.uid or "",
         sequence=plan.sequence,
         original_start=get_original_start(plan),
         organizer_address=plan.organizer_address or "",
         organizer_name=plan.organizer_name or "",
-        own_attendee=Attendee(plan.attendee_address or "", response),
+        own_attendee=Attendee(owner_address, response),
         content=build_event_content(plan),
     )
 

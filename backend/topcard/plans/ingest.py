@@ -15,7 +15,7 @@ from topcard.analysis.plans.calendar_parts import read_calendar_parts
 from topcard.analysis.plans.prose.amendments import find_amendment
 from topcard.analysis.plans.types import CalendarEntry
 from topcard.analysis.types import AnalysisInput
-from topcard.messages.labels import SPAM
+from topcard.messages.labels import PROMOTIONS, SPAM
 from topcard.messages.models import Message
 from topcard.mime.types import ParsedMessage
 from topcard.plans import identity
@@ -24,8 +24,6 @@ from topcard.plans.queries import publish_plan_change
 from topcard.plans.timing import compute_expiry
 from topcard.plans.versions import apply_amendment, apply_statement, is_superseded
 from topcard.preferences.service import get_time_zone
-
-PROMOTIONS_LABEL = "CATEGORY_PROMOTIONS"
 
 
 def store_plans(
@@ -132,7 +130,7 @@ def _get_statement_time(message: Message, parsed: ParsedMessage) -> datetime:
 def _build_amendment(
     message: Message, parsed: ParsedMessage, user_zone: ZoneInfo
 ) -> StoredAmendment | None:
-    if not message.is_authenticated or PROMOTIONS_LABEL in message.labels:
+    if not message.is_authenticated or PROMOTIONS in message.labels:
         return None
     amendment = find_amendment(AnalysisInput(parsed, message.received_at, user_zone))
     if amendment is None:
@@ -152,7 +150,7 @@ def _build_plan(
 ) -> Plan:
     """Return an unsaved row."""
     entry = extracted.calendar_entry or CalendarEntry(uid="")
-    is_trusted = message.is_authenticated and PROMOTIONS_LABEL not in message.labels
+    is_trusted = message.is_authenticated and PROMOTIONS not in message.labels
     own_addresses = (
         address for address in entry.attendee_addresses if address in account.own_addresses
     )

@@ -8,7 +8,6 @@ from topcard.google.errors import TransientError
 from topcard.google.interfaces import MESSAGE_QUOTA_UNITS, MessageFormat
 
 BODY_QUOTA_UNITS = MESSAGE_QUOTA_UNITS[MessageFormat.RAW]
-THREAD_QUOTA_UNITS = 40
 
 
 def require_spare_quota(context: AppContext, account_id: UUID, required_units: int) -> None:

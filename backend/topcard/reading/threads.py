@@ -8,7 +8,7 @@ from topcard.accounts.queries import get_user_account
 from topcard.context import AppContext
 from topcard.errors import NotFoundError
 from topcard.google.errors import ReauthRequiredError, TransientError
-from topcard.google.interfaces import MessageFormat
+from topcard.google.interfaces import THREAD_QUOTA_UNITS, MessageFormat
 from topcard.messages import models
 from topcard.messages.labels import SENT, SPAM, TRASH
 from topcard.messages.models import Message
@@ -17,7 +17,7 @@ from topcard.mime.types import Attachment
 from topcard.reading.attachments import fetch_attachments
 from topcard.reading.bodies import build_body, has_inline_parts
 from topcard.reading.queries import find_current_summary, list_displayed_messages
-from topcard.reading.quota import BODY_QUOTA_UNITS, THREAD_QUOTA_UNITS, require_spare_quota
+from topcard.reading.quota import BODY_QUOTA_UNITS, require_spare_quota
 from topcard.reading.schemas import MessageBody, Thread, ThreadMessage
 from topcard.reading.summary import MIN_SUMMARIZED_MESSAGE_COUNT
 from topcard.sync.on_demand import cache_messages, cache_thread_headers

@@ -17,6 +17,9 @@ DEFAULT_RANGE = {
 }
 # Google guarantees no more than these on a deleted event.
 DELETED_EVENT_FIELDS = ("kind", "etag", "id", "status", "recurringEventId", "originalStartTime")
+SHARED_EVENT_FIELDS = frozenset(
+    {"summary", "start", "end", "location", "description", "recurrence"}
+)
 
 
 def list_events(call: ApiCall) -> JsonObject:
@@ -57,6 +60,10 @@ def import_event(call: ApiCall) -> JsonObject:
     body = call.request.read_json()
     if not body.get("iCalUID"):
         raise ApiError(400, "Missing iCalUID.", "required")
+    participants = [body.get("organizer", {}), *body.get("attendees", [])]
+    if not any(entry.get("email") == call.mailbox.address for entry in participants):
+        message = "The owner of the calendar must either be the organizer or an attendee."
+        raise ApiError(400, message, "participantIsNeitherOrganizerNorAttendee")
     for event in call.mailbox.calendar.events_by_id.values():
         if all(event.get(name) == body.get(name) for name in ("iCalUID", "originalStartTime")):
             if body.get("sequence", 0) < event["sequence"]:
@@ -72,6 +79,10 @@ def patch_event(call: ApiCall) -> JsonObject:
     if event["eventType"] == "fromGmail":
         raise ApiError(400, "Events from Gmail cannot be changed.", "eventTypeRestriction")
     patch = call.request.read_json()
+    organizer_address = event.get("organizer", {}).get("email", call.mailbox.address)
+    if organizer_address != call.mailbox.address and patch.keys() & SHARED_EVENT_FIELDS:
+        message = "Shared properties can only be changed by the organizer of the event."
+        raise ApiError(403, message, "forbiddenForNonOrganizer")
     if patch.pop("attendeesOmitted", False):
         responses = {entry["email"]: entry for entry in patch["attendees"]}
         attendees = event.get("attendees", [])
@@ -112,9 +123,8 @@ def _store_event(call: ApiCall, event: JsonObject) -> JsonObject:
 def _format_event(call: ApiCall, event: JsonObject) -> JsonObject:
     if event["status"] == "cancelled":
         return {name: event[name] for name in DELETED_EVENT_FIELDS if name in event}
-    own_addresses = (call.mailbox.address, *call.mailbox.aliases)
     attendees = [
-        entry | {"self": True} if entry["email"] in own_addresses else entry
+        entry | {"self": True} if entry["email"] == call.mailbox.address else entry
         for entry in event.get("attendees", [])
     ]
     return event | {"attendees": attendees} if attendees else event

@@ -1,6 +1,6 @@
 import os
 import time
-from collections.abc import Collection, Sequence
+from collections.abc import Callable, Collection, Sequence
 from typing import Self
 
 from test.fakes.google.consent_page import handle_consent_request
@@ -46,6 +46,7 @@ class FakeGoogle:
         self.mailboxes: dict[str, Mailbox] = {}
         self.oauth = OAuthServer(self.mailboxes)
         self._enforce_quota = enforce_quota
+        self._callbacks_by_path: dict[str, Callable[[], object]] = {}
         self._gateway = ApiGateway(self.mailboxes, enforce_quota=enforce_quota)
         self._server = LoopbackServer(self._handle_delayed_request)
         self.url = self._server.url
@@ -114,6 +115,10 @@ class FakeGoogle:
         with STATE_LOCK:
             return issue_refresh_token(self.mailboxes[address], scopes)
 
+    def run_before_request(self, path_suffix: str, callback: Callable[[], object]) -> None:
+        """Call `callback` once, while the next request to `path_suffix` is in flight."""
+        self._callbacks_by_path[path_suffix] = callback
+
     def handle_request(self, request: Request) -> Response:
         handlers = {
             "/token": self.oauth.handle_token_request,
@@ -131,4 +136,6 @@ class FakeGoogle:
     def _handle_delayed_request(self, request: Request) -> Response:
         if self.latency_seconds:
             time.sleep(self.latency_seconds)
+        for path_suffix in filter(request.path.endswith, list(self._callbacks_by_path)):
+            self._callbacks_by_path.pop(path_suffix)()
         return self.handle_request(request)

@@ -120,10 +120,16 @@ def list_history(call: ApiCall) -> JsonObject:
     records = store.history[start_index : start_index + page_size]
     response: JsonObject = {"historyId": str(store.history_id)}
     if records:
-        response["history"] = records
+        has_labels = call.mailbox.has_labels_in_history
+        response["history"] = records if has_labels else list(map(_omit_message_labels, records))
     if start_id + len(records) < store.history_id:
         response["nextPageToken"] = str(start_id + len(records))
     return response
+
+
+def _omit_message_labels(record: JsonObject) -> JsonObject:
+    [kind] = record.keys() - {"id", "messages"}
+    return record | {kind: [record[kind][0] | {"message": record["messages"][0]}]}
 
 
 def _require_message(call: ApiCall) -> StoredMessage:

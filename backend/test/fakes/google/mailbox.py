@@ -36,6 +36,8 @@ class Mailbox:
     """Messages accepted by `messages.send`, oldest first."""
     history_page_size: int = 500
     """Records per `history.list` page. With 0, an empty page precedes the page of records."""
+    has_labels_in_history: bool = True
+    """Gmail's reference guarantees only `id` and `threadId` for a message in a history record."""
     refresh_tokens: dict[str, frozenset[str]] = field(default_factory=dict, repr=False)
     """The granted scopes by valid refresh token."""
     access_tokens: dict[str, tuple[frozenset[str], datetime]] = field(
@@ -88,6 +90,10 @@ class Mailbox:
     ) -> None:
         with STATE_LOCK:
             self.store.modify_labels(self.get_message(message_id), add, remove)
+
+    def send_draft(self, message_id: str) -> None:
+        """Send a draft under its own id, so that history reports only a label change."""
+        self.modify_labels(message_id, add=["SENT"], remove=["DRAFT"])
 
     def delete_message(self, message_id: str) -> None:
         with STATE_LOCK:
