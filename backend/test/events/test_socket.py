@@ -1,8 +1,11 @@
+import json
 from contextlib import contextmanager
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import func, select, text
 from starlette.websockets import WebSocketDisconnect
+
+from topcard.events.publish import EVENT_CHANNEL
 
 
 @contextmanager
@@ -66,3 +69,13 @@ def test_socket_is_told_to_refetch_after_the_database_connection_drops(user):
             )
 
         assert wait_for_event(socket, "ready") == {"type": "ready"}
+
+
+def test_event_of_a_newer_server_version_does_not_stop_the_listener(user):
+    with open_socket(user) as socket:
+        with user.context.begin_transaction() as session:
+            payload = json.dumps({"user_id": user.id, "type": "unknown"})
+            session.execute(select(func.pg_notify(EVENT_CHANNEL, payload)))
+        user.receive_email()
+
+        assert wait_for_event(socket, "mail_changed") == {"type": "mail_changed"}

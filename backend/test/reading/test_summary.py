@@ -1,8 +1,10 @@
 import pytest
 
+from test.factories.mail import build_attachment, build_email
 from test.reading.support import deliver_thread, get_thread_path, sign_in
 from test.support.server import build_services
 from topcard.analysis.builtin.model import BuiltinModel
+from topcard.google import executor
 from topcard.reading.summary import RECENT_BODY_COUNT
 
 
@@ -85,3 +87,15 @@ def test_login_code_never_reaches_the_summary(server, mailbox, model):
     get_summary(user, message)
 
     assert "482913" not in repr(model.summarized_threads)
+
+
+def test_bodies_too_large_for_one_batch_are_still_summarized(server, mailbox, monkeypatch):
+    content = build_email(attachments=[build_attachment(content=bytes(60_000))])
+    thread_id = mailbox.deliver(content).thread_id
+    for _ in range(3):
+        mailbox.deliver(content, thread_id=thread_id)
+    user = server.sign_in(mailbox.address)
+    server.run_jobs()
+    monkeypatch.setattr(executor, "MAX_BATCH_RESPONSE_BYTES", 50_000)
+
+    assert user.get_json(f"/accounts/{user.account_id}/threads/{thread_id}/summary")["text"]

@@ -4,6 +4,7 @@ import pytest
 
 from test.factories.mail import build_email
 from test.fakes.google import FakeGoogle
+from test.support.notifications import get_notifications, receive_important_email
 from topcard.sync.jobs import run_next_poll
 
 PROMOTION_LABELS = {"INBOX", "UNREAD", "CATEGORY_PROMOTIONS"}
@@ -129,3 +130,12 @@ def test_sync_resumes_after_an_outage(server, mailbox, clock):
     server.run_jobs()
 
     assert len(user.get_stack_cards()) == 3
+
+
+def test_only_mail_that_arrives_during_the_sync_is_notified(server, mailbox):
+    deliver_messages(mailbox, 120)
+    user = sign_in_and_sync(server, mailbox)
+
+    message = receive_important_email(user, sender="Tom Hale <tom@example.com>")
+
+    assert [entry["target"]["message_id"] for entry in get_notifications(user)] == [message.id]

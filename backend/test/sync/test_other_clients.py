@@ -3,6 +3,8 @@
 import pytest
 
 from test.factories.mail import build_email
+from test.support.statements import record_statements
+from topcard.sync.jobs import run_next_poll
 
 
 @pytest.mark.parametrize(
@@ -71,3 +73,33 @@ def test_uncached_mail_moved_out_of_spam_enters_the_stack(user):
     user.sync_mail()
 
     assert user.get_stack_subjects() == ["Not spam"]
+
+
+def test_draft_that_is_sent_under_its_own_id_answers_the_thread(user):
+    message = user.receive_email()
+    draft = user.receive_email(
+        sender=user.mailbox.address, labels={"DRAFT"}, thread_id=message.thread_id
+    )
+
+    user.mailbox.send_draft(draft.id)
+    user.sync_mail()
+
+    assert user.get_stack_cards() == []
+
+
+@pytest.mark.parametrize("is_deleted", [False, True], ids=["archived", "deleted"])
+def test_mass_change_runs_fewer_statements_than_it_has_messages(user, is_deleted):
+    messages = [user.mailbox.deliver(build_email()) for _ in range(60)]
+    user.sync_mail()
+    for message in messages:
+        if is_deleted:
+            user.mailbox.delete_message(message.id)
+        else:
+            user.mailbox.modify_labels(message.id, remove=["INBOX"])
+    user.request("POST", "/sync")
+
+    with record_statements(user.context.engine) as statements:
+        run_next_poll(user.context)
+
+    assert user.get_stack_cards() == []
+    assert len(statements) < len(messages)

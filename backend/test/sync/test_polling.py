@@ -1,8 +1,14 @@
+from contextlib import suppress
 from datetime import timedelta
 
 import pytest
+from psycopg.errors import DeadlockDetected
+from sqlalchemy import event
+from sqlalchemy.exc import OperationalError
 
-from test.factories.mail import build_email
+from test.factories.mail import build_attachment, build_email
+from topcard.google import executor
+from topcard.leases import LEASE_DURATION
 
 
 def test_connected_user_is_polled_after_10_seconds(user, server, clock):
@@ -121,3 +127,39 @@ def test_thread_is_one_card_showing_its_newest_message(user):
 
     [card] = user.get_stack_cards()
     assert (card["subject"], card["message_count"]) == ("Re: Budget", 2)
+
+
+def test_arrival_without_labels_in_its_history_record_is_imported(user):
+    user.mailbox.has_labels_in_history = False
+
+    user.receive_email(subject="New")
+
+    assert user.get_stack_subjects() == ["New"]
+
+
+def test_deadlock_while_storing_does_not_blank_the_message(user, server, clock):
+    def raise_deadlock(_connection, _cursor, statement, *_):
+        if statement.startswith("INSERT INTO threads") and not failed_statements:
+            failed_statements.append(statement)
+            raise OperationalError(statement, None, DeadlockDetected())
+
+    failed_statements = []
+    event.listen(user.context.engine, "before_cursor_execute", raise_deadlock)
+    with suppress(OperationalError):
+        user.receive_email(subject="Intact")
+
+    clock.advance_time(LEASE_DURATION)
+    server.run_jobs()
+
+    assert user.get_stack_subjects() == ["Intact"]
+
+
+def test_large_messages_are_imported_one_at_a_time(user, monkeypatch):
+    monkeypatch.setattr(executor, "MAX_BATCH_RESPONSE_BYTES", 50_000)
+    for _ in range(3):
+        user.mailbox.deliver(build_email(attachments=[build_attachment(content=bytes(60_000))]))
+
+    user.sync_mail()
+
+    assert [card["attachment_names"] for card in user.get_stack_cards()] == [["report.pdf"]] * 3
+    assert len(user.mailbox.get_calls("messages.get")) == 3 + 3

@@ -1,6 +1,11 @@
 """Recovery after `history.list` returns 404."""
 
+from datetime import timedelta
+
+import pytest
+
 from test.factories.mail import build_email
+from topcard.sync.resync import MAX_REFETCHED_OLD_COUNT
 
 
 def expire_cursor_and_sync(user):
@@ -55,6 +60,43 @@ def test_missed_deletion_removes_the_cached_mail(user):
 
 def test_triage_state_is_kept(user):
     message = user.receive_email()
+    user.apply_action("later", user.get_card(message), until="2027-01-12T08:00:00Z")
+
+    expire_cursor_and_sync(user)
+
+    assert user.get_card(message)["state"] == "later"
+
+
+def test_old_mail_that_was_never_cached_is_not_listed(server, mailbox, clock):
+    content = build_email()
+    for _ in range(1100):
+        mailbox.deliver(content, received_at=clock.get_now() - timedelta(days=400))
+    user = server.sign_in(mailbox.address)
+    server.run_jobs()
+
+    expire_cursor_and_sync(user)
+
+    assert not any("pageToken" in call.parameters for call in mailbox.get_calls("messages.list"))
+
+
+@pytest.mark.parametrize("old_count", [3, MAX_REFETCHED_OLD_COUNT + 3])
+def test_missed_archiving_of_old_cached_mail_is_applied(user, clock, old_count):
+    oldest, *_, newest = [
+        user.mailbox.deliver(build_email(), received_at=clock.get_now() - timedelta(days=400 - day))
+        for day in range(old_count)
+    ]
+    user.sync_mail()
+    user.mailbox.modify_labels(oldest.id, remove=["INBOX"])
+    user.mailbox.modify_labels(newest.id, remove=["INBOX"])
+
+    expire_cursor_and_sync(user)
+
+    assert not user.get_card(oldest)["is_in_inbox"]
+    assert not user.get_card(newest)["is_in_inbox"]
+
+
+def test_later_on_old_mail_is_kept(user, clock):
+    message = user.receive_email(received_at=clock.get_now() - timedelta(days=400))
     user.apply_action("later", user.get_card(message), until="2027-01-12T08:00:00Z")
 
     expire_cursor_and_sync(user)

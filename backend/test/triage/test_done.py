@@ -2,6 +2,7 @@ from datetime import timedelta
 from uuid import uuid4
 
 from test.factories.mail import build_email
+from test.support.notifications import CODE_EMAIL
 
 
 def test_done_archives_the_message(user):
@@ -114,3 +115,32 @@ def test_day_counts_cover_the_users_own_day(user, clock):
     user.apply_action("done", user.get_card(user.receive_email()))
 
     assert user.get_json("/stack")["today"]["done_count"] == 1
+
+
+def test_intermittent_precondition_failure_can_be_retried(user):
+    card = user.get_card(user.receive_email())
+    user.mailbox.inject_fault(
+        "messages.modify", 400, reason="failedPrecondition", message="Precondition check failed."
+    )
+
+    assert user.post_action("done", card).status_code == 503
+
+
+def test_done_during_the_fetch_of_its_batch_is_not_reverted(user, google):
+    code = user.mailbox.deliver(
+        build_email(
+            to=user.mailbox.address, headers={"Auto-Submitted": "auto-generated"}, **CODE_EMAIL
+        )
+    )
+    user.mailbox.deliver(build_email(sender="unknown@example.net"))
+    # The code is stored first. The look-up of the unknown sender is the second batch request.
+    google.run_before_request(
+        "/batch",
+        lambda: google.run_before_request(
+            "/batch", lambda: user.apply_action("done", user.get_card(code))
+        ),
+    )
+
+    user.sync_mail()
+
+    assert user.get_card(code)["state"] == "done"

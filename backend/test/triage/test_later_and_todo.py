@@ -98,3 +98,13 @@ def test_restore_ends_a_later_now(user):
     user.apply_action("restore", user.get_card(message))
 
     assert user.get_card(message)["snoozed_until"] == "2027-01-11T09:00:00Z"
+
+
+def test_trashing_in_another_client_ends_a_todo(user):
+    message = user.receive_email()
+    user.apply_action("todo", user.get_card(message), due_at=TOMORROW)
+
+    user.mailbox.modify_labels(message.id, add=["TRASH"])
+    user.sync_mail()
+
+    assert user.get_stack_cards() == []

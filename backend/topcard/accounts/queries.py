@@ -1,5 +1,6 @@
 """Account look-ups. A route reaches an account only through the signed-in user's id."""
 
+from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import select
@@ -44,3 +45,23 @@ def lock_user_account(session: Session, user_id: UUID, account_id: UUID) -> Acco
     """`lock_account` with the ownership check of `get_user_account`."""
     account = lock_account(session, account_id)
     return get_user_account(session, user_id, account.id)
+
+
+def lock_user_accounts(session: Session, user_id: UUID, account_ids: Collection[UUID]) -> set[UUID]:
+    """Lock those of `account_ids` that the user has, and return them. There must be one."""
+    locked_ids = set(
+        session.scalars(
+            select(Account.id)
+            .where(Account.user_id == user_id, Account.id.in_(account_ids))
+            .order_by(Account.id)
+            .with_for_update(key_share=True)
+        )
+    )
+    if not locked_ids:
+        raise NotFoundError(f"Account {min(account_ids)} does not exist.")
+    return locked_ids
+
+
+def lock_accounts(session: Session, account_ids: Collection[UUID]) -> None:
+    for account_id in sorted(account_ids):
+        lock_account(session, account_id)

@@ -36,6 +36,8 @@ def remove_account(context: AppContext, user_id: UUID, account_id: UUID) -> None
                 ActionRecord.user_id == user_id, ActionRecord.account_id.is_(None)
             )
         )
+        # Of two concurrent removals, the second must see that the first has committed.
+        session.get(User, user_id, with_for_update={"key_share": True})
         if session.scalar(select(Account.id).where(Account.user_id == user_id)) is None:
             session.execute(delete(User).where(User.id == user_id))
             publish_event(session, user_id, EventType.SESSION_REVOKED)

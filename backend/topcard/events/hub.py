@@ -8,6 +8,7 @@ from contextlib import asynccontextmanager, contextmanager, suppress
 from uuid import UUID
 
 import psycopg
+from pydantic import ValidationError
 from sqlalchemy import URL
 
 from topcard.events.publish import EVENT_CHANNEL, Event, EventType
@@ -55,8 +56,10 @@ class EventHub:
             with suppress(psycopg.OperationalError):
                 async with connection:
                     async for notification in connection.notifies():
-                        event = Event.model_validate_json(notification.payload)
-                        self._dispatch_event(event.user_id, event.type)
+                        # During a deployment, a newer process can publish an unknown type.
+                        with suppress(ValidationError):
+                            event = Event.model_validate_json(notification.payload)
+                            self._dispatch_event(event.user_id, event.type)
             logger.warning("The event listener lost its database connection.")
             connection = await self._reopen_connection()
             for user_id in self._queues:

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from topcard.messages.models import Message
 from topcard.messages.queries import find_messages
-from topcard.messages.threads import refresh_relabelled_threads, refresh_thread
+from topcard.messages.threads import refresh_threads
 
 
 def set_cached_labels(
@@ -21,7 +21,7 @@ def set_cached_labels(
             message.labels = sorted(labels)
             changed_thread_ids[message.account_id].add(message.thread_id)
     for account_id, thread_ids in changed_thread_ids.items():
-        refresh_relabelled_threads(session, account_id, thread_ids)
+        refresh_threads(session, account_id, thread_ids)
     return bool(changed_thread_ids)
 
 
@@ -47,6 +47,6 @@ def delete_cached_messages(
     messages = find_messages(session, account_id, message_ids).values()
     for message in messages:
         session.delete(message)
-    for thread_id in {message.thread_id for message in messages}:
-        refresh_thread(session, account_id, thread_id)
+    if messages:
+        refresh_threads(session, account_id, {message.thread_id for message in messages})
     return bool(messages)

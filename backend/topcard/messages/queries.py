@@ -3,9 +3,9 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Text, any_, literal, select
+from sqlalchemy import ColumnElement, Text, any_, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from topcard.accounts.queries import get_user_account
 from topcard.errors import NotFoundError
@@ -34,11 +34,32 @@ def list_thread_messages(session: Session, account_id: UUID, thread_id: str) -> 
     return list(session.scalars(query.order_by(Message.received_at, Message.id)))
 
 
+def list_messages_by_thread(
+    session: Session, account_id: UUID, thread_ids: Collection[str]
+) -> dict[str, list[Message]]:
+    """`list_thread_messages` for many threads. A thread without cached messages has no entry."""
+    messages_by_thread: dict[str, list[Message]] = {}
+    for message in session.scalars(
+        select(Message)
+        .where(Message.account_id == account_id, is_any_of(Message.thread_id, thread_ids))
+        .order_by(Message.received_at, Message.id)
+    ):
+        messages_by_thread.setdefault(message.thread_id, []).append(message)
+    return messages_by_thread
+
+
 def find_messages(
     session: Session, account_id: UUID, message_ids: Collection[str]
 ) -> dict[str, Message]:
     """Return the cached messages among `message_ids`, by id."""
-    # One array parameter, because `IN` takes one per id and PostgreSQL allows 65,535.
-    id_array = literal(list(message_ids), ARRAY(Text))
-    query = select(Message).where(Message.account_id == account_id, Message.id == any_(id_array))
+    if not message_ids:
+        return {}
+    query = select(Message).where(
+        Message.account_id == account_id, is_any_of(Message.id, message_ids)
+    )
     return {message.id: message for message in session.scalars(query)}
+
+
+def is_any_of(column: InstrumentedAttribute[str], values: Collection[str]) -> ColumnElement[bool]:
+    """Like `IN`, which takes one parameter for each value while PostgreSQL allows 65,535."""
+    return column == any_(literal(list(values), ARRAY(Text)))

@@ -1,18 +1,16 @@
 """Keeps a thread's row in step with its messages. Callers hold the account lock."""
 
-from collections import defaultdict
 from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Text, any_, literal, select, update
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import update
 from sqlalchemy.orm import Session
 
 from topcard.messages.labels import STARRED, UNREAD
 from topcard.messages.models import Message, Thread, ThreadState
-from topcard.messages.queries import list_thread_messages
-from topcard.todos.service import complete_todo, find_open_todo, list_open_todo_thread_ids
+from topcard.messages.queries import list_messages_by_thread
+from topcard.todos.service import complete_todo, find_threads_with_todos
 
 
 def set_thread_state(
@@ -34,51 +32,38 @@ def touch_threads(session: Session, account_id: UUID, thread_ids: Collection[str
 
 def refresh_thread(session: Session, account_id: UUID, thread_id: str) -> Thread | None:
     """Create, update or delete the thread's row after its messages or their labels changed."""
-    messages = list_thread_messages(session, account_id, thread_id)
-    thread = session.get(Thread, (account_id, thread_id))
-    if not messages:
-        if thread is not None:
-            session.delete(thread)
-        return None
-
-    projection = _project_messages(messages)
-    if thread is None:
-        # Gmail gives a thread the id of its first message, and history reports every later one.
-        is_complete = messages[0].id == thread_id and messages[0].is_arrival
-        thread = Thread(account_id=account_id, id=thread_id, is_complete=is_complete)
-        _copy_projection(projection, thread)
-        session.add(thread)
-        session.flush()
-    else:
-        _update_thread(session, thread, projection, find_open_todo(session, thread) is not None)
-    return thread
+    return refresh_threads(session, account_id, [thread_id]).get(thread_id)
 
 
-def refresh_relabelled_threads(
+def refresh_threads(
     session: Session, account_id: UUID, thread_ids: Collection[str]
-) -> None:
-    """`refresh_thread` in a fixed number of queries, for threads whose labels alone changed."""
-    id_array = literal(list(thread_ids), ARRAY(Text))
-    messages_by_thread = defaultdict[str, list[Message]](list)
-    for message in session.scalars(
-        select(Message)
-        .where(Message.account_id == account_id, Message.thread_id == any_(id_array))
-        .order_by(Message.received_at, Message.id)
-    ):
-        messages_by_thread[message.thread_id].append(message)
-    threads = session.scalars(
-        select(Thread).where(Thread.account_id == account_id, Thread.id == any_(id_array))
-    ).all()
-    todo_thread_ids = list_open_todo_thread_ids(session, account_id)
-    for thread in threads:
+) -> dict[str, Thread]:
+    """`refresh_thread` in a fixed number of queries. Return the remaining threads by id."""
+    messages_by_thread = list_messages_by_thread(session, account_id, thread_ids)
+    threads = {}
+    for thread, todo in find_threads_with_todos(session, account_id, thread_ids).values():
+        if thread.id not in messages_by_thread:
+            session.delete(thread)
+            continue
         projection = _project_messages(messages_by_thread[thread.id])
-        _update_thread(session, thread, projection, thread.id in todo_thread_ids)
+        _follow_mailbox_change(session, thread, projection, has_todo=todo is not None)
+        _copy_projection(projection, thread)
+        thread.revision += 1
+        threads[thread.id] = thread
+    for thread_id in messages_by_thread.keys() - threads.keys():
+        threads[thread_id] = _create_thread(session, messages_by_thread[thread_id])
+    return threads
 
 
-def _update_thread(session: Session, thread: Thread, projection: Thread, has_todo: bool) -> None:
-    _follow_mailbox_change(session, thread, projection, has_todo)
-    _copy_projection(projection, thread)
-    thread.revision += 1
+def _create_thread(session: Session, messages: list[Message]) -> Thread:
+    first_message = messages[0]
+    thread = _project_messages(messages)
+    thread.account_id, thread.id = first_message.account_id, first_message.thread_id
+    # Gmail gives a thread the id of its first message, and history reports every later one.
+    thread.is_complete = first_message.id == thread.id and first_message.is_arrival
+    session.add(thread)
+    session.flush()
+    return thread
 
 
 _PROJECTED_COLUMN_NAMES = (
@@ -122,7 +107,7 @@ def _project_messages(all_messages: list[Message]) -> Thread:
 
 
 def _follow_mailbox_change(
-    session: Session, thread: Thread, current: Thread, has_todo: bool
+    session: Session, thread: Thread, current: Thread, *, has_todo: bool
 ) -> None:
     """Apply what the step from `thread` to `current` means for the triage state."""
     has_newer_message = current.is_in_inbox and (
@@ -136,7 +121,8 @@ def _follow_mailbox_change(
     )
 
     if current.is_discarded:
-        complete_todo(session, thread)
+        if has_todo:
+            complete_todo(session, thread)
         set_thread_state(thread, ThreadState.DONE)
     elif has_newer_message:
         thread.opened_at = None

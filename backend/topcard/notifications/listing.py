@@ -17,8 +17,8 @@ from topcard.notifications.schemas import NotificationKind, NotificationList
 from topcard.notifications.wording import format_reminder_id
 from topcard.preferences.service import get_preferences
 from topcard.senders.models import IS_SENDER_SILENCED, Sender
-from topcard.todos.models import Todo
-from topcard.triage.cards import THREAD_SENDER_JOIN, THREAD_TODO_JOIN
+from topcard.todos.models import THREAD_TODO_JOIN, Todo
+from topcard.triage.cards import THREAD_SENDER_JOIN
 from topcard.triage.stack import build_awaiting_triage_condition
 
 MAX_LISTED_COUNT = 200

@@ -6,9 +6,6 @@ from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.orm import Session
-
 from topcard.accounts.queries import get_account
 from topcard.analysis.language_model import Analysis
 from topcard.analysis.scoring import CLASS_MODEL_SCORES, Priority
@@ -17,9 +14,11 @@ from topcard.context import AppContext
 from topcard.google.interfaces import GmailClient
 from topcard.messages.labels import BULK_LABELS, SENT
 from topcard.messages.models import Message
+from topcard.messages.queries import list_messages_by_thread
 from topcard.mime.text import clean_text
 from topcard.preferences.service import get_time_zone
 from topcard.senders.models import Sender
+from topcard.senders.queries import find_senders
 from topcard.sync.fetched import FetchedMessage
 
 MAX_PARALLEL_MODEL_CALLS = 4
@@ -41,13 +40,16 @@ def analyze_messages(
     with context.begin_transaction() as session:
         account = get_account(session, account_id)
         time_zone = get_time_zone(session, account.user_id)
-        senders = _load_senders(session, account_id, messages)
-        thread_messages = _load_thread_messages(session, account_id, messages)
+        addresses = {fetched.parsed.sender.address for fetched in messages}
+        senders = find_senders(session, account_id, addresses)
+        thread_ids = {fetched.source.thread_id for fetched in messages}
+        messages_by_thread = list_messages_by_thread(session, account_id, thread_ids)
     written_by_address = _resolve_written_addresses(gmail, senders, messages)
 
     def analyze_message(fetched: FetchedMessage) -> AnalyzedMessage:
         address = fetched.parsed.sender.address
         has_written = written_by_address.get(address)
+        thread_messages = messages_by_thread.get(fetched.source.thread_id, ())
         analysis_input = AnalysisInput(
             message=fetched.parsed,
             received_at=fetched.source.received_at,
@@ -89,23 +91,6 @@ def _run_model(
     return build_unreadable_analysis(fetched)
 
 
-def _load_senders(
-    session: Session, account_id: UUID, messages: Sequence[FetchedMessage]
-) -> dict[str, Sender]:
-    addresses = {fetched.parsed.sender.address for fetched in messages}
-    query = select(Sender).where(Sender.account_id == account_id, Sender.address.in_(addresses))
-    return {sender.address: sender for sender in session.scalars(query)}
-
-
-def _load_thread_messages(
-    session: Session, account_id: UUID, messages: Sequence[FetchedMessage]
-) -> Sequence[Message]:
-    thread_ids = {fetched.source.thread_id for fetched in messages}
-    return session.scalars(
-        select(Message).where(Message.account_id == account_id, Message.thread_id.in_(thread_ids))
-    ).all()
-
-
 def _resolve_written_addresses(
     gmail: GmailClient, senders: dict[str, Sender], messages: Sequence[FetchedMessage]
 ) -> dict[str, bool]:
@@ -136,8 +121,7 @@ def _build_correspondence(
     earlier_messages = [
         message
         for message in thread_messages
-        if message.thread_id == fetched.source.thread_id
-        and (message.received_at, message.id) < (fetched.source.received_at, fetched.source.id)
+        if (message.received_at, message.id) < (fetched.source.received_at, fetched.source.id)
     ]
     return Correspondence(
         has_written_to_sender=has_written_to_sender,

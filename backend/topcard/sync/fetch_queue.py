@@ -12,11 +12,11 @@ from sqlalchemy.orm import Session
 from topcard.accounts.queries import lock_account
 from topcard.context import AppContext
 from topcard.events.publish import EventType, publish_event
-from topcard.google.errors import GoogleError
+from topcard.google.errors import GoogleError, ResponseTooLargeError
 from topcard.google.interfaces import MESSAGE_QUOTA_UNITS, GmailClient, MessageFormat
 from topcard.leases import LEASE_DURATION
 from topcard.messages.label_changes import delete_cached_messages, set_cached_labels
-from topcard.messages.queries import find_messages
+from topcard.messages.queries import find_messages, is_any_of
 from topcard.sync.fetch_policy import needs_body
 from topcard.sync.fetched import FetchedMessage, parse_fetched_message
 from topcard.sync.ingest import ingest_messages
@@ -61,16 +61,14 @@ def enqueue_fetches(
 
 
 def mark_fetches_stale(session: Session, account_id: UUID, message_ids: Collection[str]) -> None:
-    queued_ids = session.scalars(
-        select(PendingFetch.message_id).where(PendingFetch.account_id == account_id)
-    )
+    """Keep a fetch in progress from overwriting the newer labels of these messages."""
     session.execute(
         update(PendingFetch)
         .where(
-            PendingFetch.account_id == account_id,
-            PendingFetch.message_id.in_(set(queued_ids).intersection(message_ids)),
+            PendingFetch.account_id == account_id, is_any_of(PendingFetch.message_id, message_ids)
         )
         .values(is_stale=True)
+        .execution_options(synchronize_session=False)
     )
 
 
@@ -94,13 +92,24 @@ def fetch_next_batch(
     if not fetches:
         return 0
     try:
-        messages, missing_ids = _download_messages(gmail, fetches)
-        ingest_messages(context, account_id, gmail, messages)
+        _run_fetches(context, account_id, gmail, fetches)
     except GoogleError:
         _finish_fetches(context, account_id, fetches, messages=[], missing_ids=set())
         raise
-    _finish_fetches(context, account_id, fetches, messages, missing_ids)
     return len(fetches)
+
+
+def _run_fetches(
+    context: AppContext, account_id: UUID, gmail: GmailClient, fetches: Sequence[PendingFetch]
+) -> None:
+    try:
+        messages, missing_ids = _download_messages(gmail, fetches)
+    except ResponseTooLargeError:
+        for fetch in fetches:
+            _run_fetches(context, account_id, gmail, [fetch])
+        return
+    ingest_messages(context, account_id, gmail, messages)
+    _finish_fetches(context, account_id, fetches, messages, missing_ids)
 
 
 def _claim_fetches(

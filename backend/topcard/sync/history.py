@@ -93,8 +93,9 @@ def _plan_fetches(
                     message_id, choose_format(change.labels), first_arrival_rank - index, True
                 )
         elif (
+            # A draft that is sent under its own id only gains the label SENT.
             change.kind == ChangeKind.LABELS_ADDED
-            and INBOX in change.labels
+            and not change.labels.isdisjoint({INBOX, SENT})
             and message_id not in cached
         ):
             requests.setdefault(

@@ -6,6 +6,7 @@ from dataclasses import replace
 from itertools import groupby
 from uuid import UUID
 
+from psycopg.errors import ProgramLimitExceeded
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
@@ -71,7 +72,8 @@ def _store_or_degrade(
         with session.begin_nested():
             store_message(context, session, account, analyzed)
     except Exception as error:  # One message must never stop a sync.
-        if isinstance(error, OperationalError) and error.connection_invalidated:
+        # A deadlock or an outage is not the message's fault, so its fetch is repeated instead.
+        if isinstance(error, OperationalError) and not isinstance(error.orig, ProgramLimitExceeded):
             raise
         logger.exception("Message %s could not be stored.", analyzed.fetched.source.id)
         fetched = replace(analyzed.fetched, parsed=ParsedMessage(sender=Address("")))

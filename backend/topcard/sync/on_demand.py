@@ -8,7 +8,7 @@ from topcard.accounts.queries import lock_account
 from topcard.context import AppContext
 from topcard.errors import NotFoundError
 from topcard.google.errors import NotFoundError as GoogleNotFoundError
-from topcard.google.errors import TransientError
+from topcard.google.errors import ResponseTooLargeError, TransientError
 from topcard.google.interfaces import MessageFormat
 from topcard.messages.models import Thread
 from topcard.messages.queries import find_messages
@@ -46,7 +46,12 @@ def cache_messages(
     if not uncached_ids:
         return
     with open_gmail(context, account_id) as gmail:
-        batch = gmail.get_messages(uncached_ids, message_format)
+        try:
+            batch = gmail.get_messages(uncached_ids, message_format)
+        except ResponseTooLargeError:
+            for message_id in uncached_ids:
+                cache_messages(context, account_id, [message_id], message_format)
+            return
         messages = [parse_fetched_message(source) for source in batch.messages]
         ingest_messages(context, account_id, gmail, messages)
     if batch.failed_ids:

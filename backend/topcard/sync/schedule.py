@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select, update
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, aliased
 
 from topcard.accounts.models import Account, AccountStatus
 from topcard.context import AppContext
@@ -67,6 +67,12 @@ def record_connection(context: AppContext, user_id: UUID) -> None:
 
 
 def _belongs_to_active_account(user_id: UUID) -> ColumnElement[bool]:
+    # The app causes both updates as it opens. Locking in one order prevents their deadlock.
+    state = aliased(SyncState)
     return SyncState.account_id.in_(
-        select(Account.id).where(Account.user_id == user_id, Account.status == AccountStatus.ACTIVE)
+        select(state.account_id)
+        .join(Account)
+        .where(Account.user_id == user_id, Account.status == AccountStatus.ACTIVE)
+        .order_by(state.account_id)
+        .with_for_update(key_share=True, of=state)
     )

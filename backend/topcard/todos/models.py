@@ -6,7 +6,7 @@ from sqlalchemy import Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from topcard.database import Base
-from topcard.messages.models import build_thread_foreign_key
+from topcard.messages.models import Thread, build_thread_foreign_key
 
 
 class TodoStatus(StrEnum):
@@ -29,3 +29,11 @@ class Todo(Base):
     due_at: Mapped[datetime]
     source_text: Mapped[str | None]
     status: Mapped[TodoStatus]
+
+
+THREAD_TODO_JOIN = (
+    (Todo.account_id == Thread.account_id)
+    & (Todo.thread_id == Thread.id)
+    & (Todo.status != TodoStatus.DONE)
+)
+"""Joins a thread to its open or due Todo."""

@@ -1,5 +1,6 @@
 """A thread's Todo. A thread has at most one, which a new due date replaces."""
 
+from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
@@ -7,7 +8,8 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from topcard.messages.models import Thread
-from topcard.todos.models import Todo, TodoStatus
+from topcard.messages.queries import is_any_of
+from topcard.todos.models import THREAD_TODO_JOIN, Todo, TodoStatus
 
 
 def find_open_todo(session: Session, thread: Thread) -> Todo | None:
@@ -16,9 +18,16 @@ def find_open_todo(session: Session, thread: Thread) -> Todo | None:
     return todo if todo is not None and todo.status != TodoStatus.DONE else None
 
 
-def list_open_todo_thread_ids(session: Session, account_id: UUID) -> set[str]:
-    query = select(Todo.thread_id).where(Todo.account_id == account_id)
-    return set(session.scalars(query.where(Todo.status != TodoStatus.DONE)))
+def find_threads_with_todos(
+    session: Session, account_id: UUID, thread_ids: Collection[str]
+) -> dict[str, tuple[Thread, Todo | None]]:
+    """Return each existing thread and its open or due Todo, by thread id."""
+    rows = session.execute(
+        select(Thread, Todo)
+        .outerjoin(Todo, THREAD_TODO_JOIN)
+        .where(Thread.account_id == account_id, is_any_of(Thread.id, thread_ids))
+    )
+    return {thread.id: (thread, todo) for thread, todo in rows}
 
 
 def save_todo(

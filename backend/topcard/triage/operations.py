@@ -1,6 +1,6 @@
 """What each triage action does to Gmail's labels, the card and the sender's score."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from datetime import datetime
 
 from sqlalchemy.orm import Session
@@ -8,13 +8,14 @@ from sqlalchemy.orm import Session
 from topcard.analysis.scoring import Priority
 from topcard.messages.labels import INBOX, STARRED, TRASH, UNREAD
 from topcard.messages.models import Message, ThreadState
-from topcard.messages.queries import list_thread_messages
 from topcard.messages.threads import set_thread_state
 from topcard.preferences.models import DoneAction
 from topcard.senders import learning
 from topcard.senders.history import ensure_sender
-from topcard.todos.service import complete_todo, find_open_todo, save_todo
-from topcard.triage.execution import LabelEdit, Target, TriageOperation
+from topcard.senders.queries import find_senders
+from topcard.todos.service import complete_todo, save_todo
+from topcard.triage.execution import LabelEdit, TriageOperation
+from topcard.triage.targets import Target, group_by_account
 from topcard.triage.undo_data import SenderChange
 
 DONE_ACTION_LABELS = {DoneAction.ARCHIVE: INBOX, DoneAction.MARK_READ: UNREAD}
@@ -26,7 +27,8 @@ def build_done_operation(kind: str, done_action: DoneAction) -> TriageOperation:
         session: Session, targets: Sequence[Target], _now: datetime
     ) -> list[SenderChange]:
         for target in targets:
-            complete_todo(session, target.thread)
+            if target.todo is not None:
+                complete_todo(session, target.thread)
             if target.is_current:
                 set_thread_state(target.thread, ThreadState.DONE)
             elif target.thread.state == ThreadState.TODO:
@@ -36,10 +38,8 @@ def build_done_operation(kind: str, done_action: DoneAction) -> TriageOperation:
             (target.message.account_id, target.message.sender_address): target
             for target in sorted(targets, key=_is_opened)
         }
-        return [
-            _adjust_sender(session, target, _get_done_step(target))
-            for target in targets_by_sender.values()
-        ]
+        steps = {target.message: _get_done_step(target) for target in targets_by_sender.values()}
+        return _adjust_senders(session, steps)
 
     edit = LabelEdit(DONE_ACTION_LABELS[done_action], False, _select_seen_messages)
     return TriageOperation(kind, [edit], update_state)
@@ -52,7 +52,7 @@ def build_later_operation(until: datetime) -> TriageOperation:
         for target in targets:
             if not target.is_current:
                 continue
-            todo = find_open_todo(session, target.thread)
+            todo = target.todo
             if todo is not None and todo.due_at < until:
                 # Putting off a due Todo moves its due time, so that it returns only once.
                 save_todo(session, target.thread, until, todo.source_text)
@@ -70,8 +70,8 @@ def build_todo_operation(due_at: datetime, source_text: str | None) -> TriageOpe
     ) -> list[SenderChange]:
         changes = []
         for target in targets:
-            if find_open_todo(session, target.thread) is None:
-                changes.append(_adjust_sender(session, target, learning.TODO_STEP))
+            if target.todo is None:
+                changes += _adjust_senders(session, {target.message: learning.TODO_STEP})
             save_todo(session, target.thread, due_at, source_text)
             if target.is_current:
                 set_thread_state(target.thread, ThreadState.TODO)
@@ -87,7 +87,8 @@ def build_priority_operation(priority: Priority | None) -> TriageOperation:
         changes = []
         for target in targets:
             if priority in learning.OVERRIDE_STEPS and priority != target.thread.priority_override:
-                changes.append(_adjust_sender(session, target, learning.OVERRIDE_STEPS[priority]))
+                step = learning.OVERRIDE_STEPS[priority]
+                changes += _adjust_senders(session, {target.message: step})
             target.thread.priority_override = priority
         return changes
 
@@ -144,32 +145,38 @@ def _get_done_step(target: Target) -> float:
     return learning.DONE_WITHOUT_OPENING_STEP
 
 
-def _adjust_sender(session: Session, target: Target, step: float) -> SenderChange:
-    sender = ensure_sender(session, target.message.account_id, target.message.sender_address)
-    return SenderChange(
-        account_id=sender.account_id,
-        address=sender.address,
-        score_change=learning.adjust_score(sender, step),
-    )
+def _adjust_senders(session: Session, steps: Mapping[Message, float]) -> list[SenderChange]:
+    """Add each step to the score of its message's sender."""
+    changes = []
+    for account_id, messages in group_by_account(steps).items():
+        senders = find_senders(session, account_id, [entry.sender_address for entry in messages])
+        for message in messages:
+            address = message.sender_address
+            change = learning.adjust_score(senders[address], steps[message])
+            changes.append(
+                SenderChange(account_id=account_id, address=address, score_change=change)
+            )
+    return changes
 
 
-def _select_displayed_message(_session: Session, target: Target) -> Sequence[Message]:
+def _select_displayed_message(target: Target) -> Sequence[Message]:
     return [target.message]
 
 
-def _select_seen_messages(_session: Session, target: Target) -> Sequence[Message]:
-    return target.messages
+def _select_seen_messages(target: Target) -> Sequence[Message]:
+    return target.seen_messages
 
 
-def _select_thread_messages(session: Session, target: Target) -> Sequence[Message]:
-    return list_thread_messages(session, target.thread.account_id, target.thread.id)
+def _select_thread_messages(target: Target) -> Sequence[Message]:
+    return target.thread_messages
 
 
-def _select_seen_and_sent_messages(session: Session, target: Target) -> Sequence[Message]:
+def _select_seen_and_sent_messages(target: Target) -> Sequence[Message]:
+    seen_messages = target.seen_messages
     return [
         message
-        for message in _select_thread_messages(session, target)
-        if message in target.messages or (message.is_outgoing and target.is_current)
+        for message in target.thread_messages
+        if message in seen_messages or (message.is_outgoing and target.is_current)
     ]
 
 

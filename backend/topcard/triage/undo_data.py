@@ -34,6 +34,10 @@ class ThreadSnapshot(BaseModel):
     priority_override: Priority | None
     todo: TodoSnapshot | None
 
+    @property
+    def key(self) -> tuple[UUID, str]:
+        return self.account_id, self.thread_id
+
 
 class SenderChange(BaseModel):
     account_id: UUID
@@ -44,11 +48,13 @@ class SenderChange(BaseModel):
 
 class UndoData(BaseModel):
     label_changes: list[LabelChange] = []
-    threads: list[ThreadSnapshot] = []
+    threads_before: list[ThreadSnapshot] = []
+    threads_after: list[ThreadSnapshot] = []
+    """Empty until the action is applied. Undo leaves alone what has changed since."""
     sender_changes: list[SenderChange] = []
 
     @property
     def account_ids(self) -> set[UUID]:
-        return {entry.account_id for entry in self.threads} | {
+        return {entry.account_id for entry in self.threads_before} | {
             entry.account_id for entry in self.label_changes
         }
