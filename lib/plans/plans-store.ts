@@ -2,7 +2,7 @@ import { ignoreApiError } from '@/lib/api/client';
 import { fetchPlans, type Plan } from '@/lib/api/plans';
 import { subscribeToEvent } from '@/lib/realtime/events';
 import type { Unsubscribe } from '@/lib/services/types';
-import { coalesceCalls } from '@/lib/stores/coalesce-calls';
+import { createRefresher } from '@/lib/stores/refresher';
 import { createUserStore } from '@/lib/stores/user-store';
 
 interface PlansState {
@@ -16,15 +16,19 @@ export const usePlansStore = createUserStore<PlansState>(
   { name: 'plans', version: 1, partialize: ({ plans }) => ({ plans }) },
 );
 
+const loadPlans = createRefresher(async () => {
+  usePlansStore.setState({ plans: await fetchPlans(), hasRefreshFailed: false });
+});
+
 /** A failed request sets `hasRefreshFailed` and keeps the stored plans. */
-export const refreshPlans = coalesceCalls(async () => {
+export async function refreshPlans(): Promise<void> {
   try {
-    usePlansStore.setState({ plans: await fetchPlans(), hasRefreshFailed: false });
+    await loadPlans();
   } catch (error) {
     ignoreApiError(error);
     usePlansStore.setState({ hasRefreshFailed: true });
   }
-});
+}
 
 export function replacePlan(plan: Plan): void {
   usePlansStore.setState(({ plans }) => ({

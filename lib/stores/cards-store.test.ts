@@ -12,6 +12,7 @@ import {
   startSignedInApp,
 } from '@/test/app-data';
 import { buildCard } from '@/test/factories';
+import { failWith } from '@/test/fake-api';
 import { TEST_NOW } from '@/test/fake-clock';
 
 import { enqueueAction } from './action-queue';
@@ -116,6 +117,19 @@ it('keeps every stored value under 2 MB and the queue intact beside very large c
   expect(Math.max(...lengths)).toBeLessThan(2_000_000);
   expect(lengths.reduce((sum, length) => sum + length)).toBeLessThan(3_100_000);
   expect(getActions()).toHaveLength(1);
+});
+
+it('repeats a failed refresh on the next ping', async () => {
+  const { routes, server } = await startSignedInApp([]);
+  const workingRoutes = { ...routes };
+  server.cards = [buildCard()];
+  routes['GET /stack'] = failWith(503);
+  await emitServerEvent('mail_changed');
+
+  Object.assign(routes, workingRoutes);
+  await emitServerEvent('ping');
+
+  expect(getStackCards()).toEqual(server.cards);
 });
 
 it('ignores a stored value that is not valid JSON', async () => {

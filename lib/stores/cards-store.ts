@@ -13,9 +13,9 @@ import type { QueuedAction } from '@/lib/triage/queued-action';
 import { compareByRank } from '@/lib/triage/stack-order';
 
 import { loadCachedCards, saveCachedCards } from './card-cache';
-import { coalesceCalls } from './coalesce-calls';
 import { getCurrentTime } from './current-time';
 import { getActions, removeActions } from './queue-store';
+import { createRefresher } from './refresher';
 import { createUserStore } from './user-store';
 
 interface CardsState {
@@ -86,7 +86,7 @@ async function fetchChangedCards(entries: readonly StackEntry[]): Promise<void> 
  * Brings the working set up to date, fetching only the cards whose version changed, best first.
  * Then drops from the overlay the actions that had been sent before this refresh began.
  */
-export const refreshCards = coalesceCalls(async () => {
+export const refreshCards = createRefresher(async () => {
   const sentActions = getActions().filter((action) => action.status === 'sent');
   try {
     const { entries, today } = await fetchStackIndex();

@@ -12,7 +12,7 @@ import type { Account } from '@/lib/api/types';
 import { getTimeZone } from '@/lib/format/dates';
 import type { DoneAction } from '@/lib/triage/overlay';
 
-import { coalesceCalls } from './coalesce-calls';
+import { createRefresher } from './refresher';
 import { createUserStore } from './user-store';
 
 interface ProfileState {
@@ -47,7 +47,7 @@ export function useAccount(accountId: string | null): Account | undefined {
 const pendingChanges = new Set<PreferenceChanges>();
 
 /** Refetches `/me`, and reports the phone's time zone when the server has another one. */
-export const refreshProfile = coalesceCalls(async () => {
+export const refreshProfile = createRefresher(async () => {
   const profile = await fetchProfile();
   const preferences = Object.assign({}, profile.preferences, ...pendingChanges);
   useProfileStore.setState({ profile: { ...profile, preferences } });
