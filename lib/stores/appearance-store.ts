@@ -7,6 +7,7 @@ export type Appearance = 'system' | 'light' | 'dark';
 export const useAppearanceStore = create<{ appearance: Appearance }>()(
   persist(() => ({ appearance: 'system' as Appearance }), {
     name: 'topcard.appearance',
+    version: 1,
     storage: createJSONStorage(() => AsyncStorage),
     // The root component restores it while the splash screen is showing.
     skipHydration: true,

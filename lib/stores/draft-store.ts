@@ -3,15 +3,14 @@ import { getServices } from '@/lib/services/registry';
 import type { QueuedAction } from '@/lib/triage/queued-action';
 
 import { useQueuedActions } from './queue-store';
-import { createUserStore, onSignOut } from './user-store';
+import { createUserStore } from './user-store';
 
 /** Most recently edited first. A draft stays here until its email has been sent. */
 export const useDraftStore = createUserStore<{ drafts: Draft[] }>(
   { drafts: [] },
+  // Drafts exist only on the phone, so a new version needs `migrate`.
   { name: 'drafts', version: 1 },
 );
-
-onSignOut(() => getServices().filePicker.removeAllFiles());
 
 export function getDrafts(): Draft[] {
   return useDraftStore.getState().drafts;

@@ -14,6 +14,7 @@ export type ActionChanges = Partial<
 export const useQueueStore = createUserStore<{ actions: readonly QueuedAction[] }>({ actions: [] });
 
 // One key for each action: a swipe writes one small value however long the queue is.
+// Unsent actions exist only on the phone, so a new version needs `migrate`.
 const storage = createRecordStorage<QueuedAction>('queue', 1);
 
 export function getActions(): readonly QueuedAction[] {
@@ -34,13 +35,17 @@ export function useQueuedActions<Kind extends ActionKind>(kind: Kind): QueuedAct
   );
 }
 
-export async function restoreQueue(): Promise<void> {
-  const actions = [...(await storage.load()).values()]
+/** A request that was in flight when the actions were stored is repeated with the same id. */
+function prepareStoredActions(actions: Iterable<QueuedAction>): QueuedAction[] {
+  return [...actions]
     .map((action) =>
       action.status === 'sending' ? { ...action, status: 'queued' as const } : action,
     )
     .sort((left, right) => left.sequence - right.sequence);
-  useQueueStore.setState({ actions });
+}
+
+export async function restoreQueue(): Promise<void> {
+  useQueueStore.setState({ actions: prepareStoredActions((await storage.load()).values()) });
 }
 
 // Each change is in memory when the function returns, and on disk when its promise resolves.
@@ -48,6 +53,17 @@ export async function restoreQueue(): Promise<void> {
 export function appendAction(action: QueuedAction): Promise<void> {
   useQueueStore.setState({ actions: [...getActions(), action] });
   return storage.save([[action.id, action]]);
+}
+
+/** Merges actions from an earlier session into the queue. */
+export function requeueActions(earlierActions: readonly QueuedAction[]): Promise<void> {
+  const addedActions = prepareStoredActions(earlierActions.filter(({ id }) => !findAction(id)));
+  const actions = [...addedActions, ...getActions()].map((action, index) => ({
+    ...action,
+    sequence: index + 1,
+  }));
+  useQueueStore.setState({ actions });
+  return storage.save(actions.map((action) => [action.id, action]));
 }
 
 export function updateActions(

@@ -4,7 +4,7 @@ import { USER_STORAGE_PREFIX } from './user-store';
 
 /** JSON records under one AsyncStorage key each, so that a write touches only what changed. */
 export interface RecordStorage<Value> {
-  /** Returns the records by id. Deletes those of another format version and unreadable ones. */
+  /** Returns the records by id. Migrates those of another format version and deletes unreadable ones. */
   load(): Promise<Map<string, Value>>;
   save(records: readonly (readonly [id: string, value: Value])[]): Promise<void>;
   remove(ids: readonly string[]): Promise<void>;
@@ -19,33 +19,55 @@ function parseRecord<Value>(text: string | null): Value | null {
   }
 }
 
-export function createRecordStorage<Value>(name: string, version: number): RecordStorage<Value> {
-  const namePrefix = `${USER_STORAGE_PREFIX}${name}/`;
-  const versionPrefix = `${namePrefix}v${version}/`;
+interface RecordStorageOptions<Value> {
+  /** Sign-out deletes the records under the default, `USER_STORAGE_PREFIX`. */
+  keyPrefix?: string;
+  /** Converts a record of another format version. Null, or no `migrate`, deletes the record. */
+  migrate?: (value: unknown, version: number) => Value | null;
+}
+
+export function createRecordStorage<Value>(
+  name: string,
+  version: number,
+  { keyPrefix = USER_STORAGE_PREFIX, migrate }: RecordStorageOptions<Value> = {},
+): RecordStorage<Value> {
+  const namePrefix = `${keyPrefix}${name}/v`;
+  const getKey = (id: string) => `${namePrefix}${version}/${id}`;
+
+  function parseKey(key: string): { id: string; storedVersion: number } {
+    const [storedVersion, ...idParts] = key.slice(namePrefix.length).split('/');
+    return { id: idParts.join('/'), storedVersion: Number(storedVersion) };
+  }
 
   async function removeKeys(keys: string[]): Promise<void> {
     if (keys.length > 0) await AsyncStorage.multiRemove(keys);
   }
 
-  return {
-    async load() {
-      const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(namePrefix));
-      const records = new Map<string, Value>();
-      const obsoleteKeys: string[] = [];
-      for (const [key, text] of await AsyncStorage.multiGet(keys)) {
-        const value = key.startsWith(versionPrefix) ? parseRecord<Value>(text) : null;
-        if (value === null) obsoleteKeys.push(key);
-        else records.set(key.slice(versionPrefix.length), value);
-      }
-      await removeKeys(obsoleteKeys);
-      return records;
-    },
-    async save(records) {
-      if (records.length === 0) return;
-      await AsyncStorage.multiSet(
-        records.map(([id, value]) => [versionPrefix + id, JSON.stringify(value)]),
-      );
-    },
-    remove: (ids) => removeKeys(ids.map((id) => versionPrefix + id)),
+  const save: RecordStorage<Value>['save'] = async (records) => {
+    if (records.length === 0) return;
+    await AsyncStorage.multiSet(records.map(([id, value]) => [getKey(id), JSON.stringify(value)]));
   };
+
+  async function load(): Promise<Map<string, Value>> {
+    const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(namePrefix));
+    const currentRecords: [string, Value][] = [];
+    const migratedRecords: [string, Value][] = [];
+    const obsoleteKeys: string[] = [];
+    for (const [key, text] of await AsyncStorage.multiGet(keys)) {
+      const { id, storedVersion } = parseKey(key);
+      const value = parseRecord<Value>(text);
+      if (value !== null && storedVersion === version) {
+        currentRecords.push([id, value]);
+        continue;
+      }
+      obsoleteKeys.push(key);
+      const migratedValue = value !== null && migrate ? migrate(value, storedVersion) : null;
+      if (migratedValue !== null) migratedRecords.push([id, migratedValue]);
+    }
+    await save(migratedRecords);
+    await removeKeys(obsoleteKeys);
+    return new Map([...currentRecords, ...migratedRecords]);
+  }
+
+  return { load, save, remove: (ids) => removeKeys(ids.map(getKey)) };
 }

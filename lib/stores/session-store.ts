@@ -9,6 +9,7 @@ import { getServices } from '@/lib/services/registry';
 
 import { flushActions } from './action-queue';
 import { refreshProfile } from './profile-store';
+import { discardRetainedWork, retainUnsentWork } from './retained-work';
 import { clearUserData } from './user-store';
 
 const TOKEN_KEY = 'session-token';
@@ -19,26 +20,51 @@ export type SignInGrant = Omit<SignInRequest, 'time_zone'>;
 interface SessionState {
   status: 'restoring' | 'signed_out' | 'signed_in';
   token: string | null;
+  /** Whether the user is signed out because the server rejected the session. */
+  hasExpired: boolean;
 }
 
-export const useSessionStore = create<SessionState>(() => ({ status: 'restoring', token: null }));
+export const useSessionStore = create<SessionState>(() => ({
+  status: 'restoring',
+  token: null,
+  hasExpired: false,
+}));
 
 function authorizeRequests(token: string): void {
-  setApiSession({ token, onRejected: () => void clearSession() });
+  setApiSession({ token, onRejected: () => void expireSession() });
+}
+
+function endSession({ hasExpired }: Pick<SessionState, 'hasExpired'>): void {
+  setApiSession(null);
+  useSessionStore.setState({ status: 'signed_out', token: null, hasExpired });
+}
+
+async function deleteSessionData(): Promise<void> {
+  await Promise.all([getServices().secureStorage.removeItem(TOKEN_KEY), clearUserData()]);
 }
 
 /** Forgets the token and deletes everything that the phone holds of the user. */
 export async function clearSession(): Promise<void> {
-  setApiSession(null);
-  useSessionStore.setState({ status: 'signed_out', token: null });
-  await Promise.all([getServices().secureStorage.removeItem(TOKEN_KEY), clearUserData()]);
+  endSession({ hasExpired: false });
+  await discardRetainedWork();
+  await deleteSessionData();
+}
+
+/** Like `clearSession`, but keeps unsent actions and drafts for the same user's next sign-in. */
+export async function expireSession(): Promise<void> {
+  endSession({ hasExpired: true });
+  await retainUnsentWork();
+  await deleteSessionData();
 }
 
 /** Reads the stored token, and publishes the status once `caches` have loaded too. */
 export async function restoreSession(caches: Promise<unknown>): Promise<void> {
   const [token] = await Promise.all([getServices().secureStorage.getItem(TOKEN_KEY), caches]);
-  // Data without a token remains after an interrupted sign-out or a restore from a backup.
-  if (token === null) return clearSession();
+  if (token === null) {
+    endSession({ hasExpired: false });
+    // Data without a token remains after an interrupted sign-out.
+    return deleteSessionData();
+  }
   authorizeRequests(token);
   useSessionStore.setState({ status: 'signed_in', token });
 }
@@ -50,7 +76,7 @@ export async function signIn(grant: SignInGrant): Promise<void> {
   authorizeRequests(token);
   // The profile decides between onboarding and the Stack, so it is loaded before either shows.
   await refreshProfile().catch(ignoreApiError);
-  useSessionStore.setState({ status: 'signed_in', token });
+  useSessionStore.setState({ status: 'signed_in', token, hasExpired: false });
 }
 
 /** Links another account or reconnects one. Rejects with an ApiError, such as `account_in_use`. */

@@ -12,7 +12,8 @@ import { sendActionsNow, sendDueActions, stopSending } from './action-sender';
 import { refreshCards, restoreCards, useCardsStore } from './cards-store';
 import { refreshProfile, selectAccounts, useProfileStore } from './profile-store';
 import { restoreQueue } from './queue-store';
-import { clearSession, restoreSession, useSessionStore } from './session-store';
+import { resumeRetainedWork } from './retained-work';
+import { expireSession, restoreSession, useSessionStore } from './session-store';
 import { waitForUserStores } from './user-store';
 
 let restoration: Promise<void> | null = null;
@@ -25,7 +26,11 @@ export function restoreAppData(): Promise<void> {
   apiClient.defaults.baseURL = getServices().apiBaseUrl;
   restoration ??= restoreSession(
     Promise.all([waitForUserStores(), restoreCards(), restoreQueue()]),
-  );
+  ).catch((error: unknown) => {
+    // The keychain is unreadable until the first unlock after a reboot, so the next call retries.
+    restoration = null;
+    throw error;
+  });
   return restoration;
 }
 
@@ -49,7 +54,7 @@ function manageConnection(token: string): () => void {
     const isNeeded =
       AppState.currentState !== 'background' || useConnectionHolds.getState().holdCount > 0;
     if (isNeeded && network.isOnline()) {
-      closeConnection ??= openConnection({ token, onRejected: () => void clearSession() });
+      closeConnection ??= openConnection({ token, onRejected: () => void expireSession() });
     } else {
       closeConnection?.();
       closeConnection = null;
@@ -86,6 +91,19 @@ function watchAccounts(): () => void {
   });
 }
 
+/** Only the profile tells whose session this is, and it can arrive after the sign-in. */
+function resumeWorkWithProfile(): () => void {
+  let isResumed = false;
+  function resumeWork(): void {
+    const userId = useProfileStore.getState().profile?.user_id;
+    if (!userId || isResumed) return;
+    isResumed = true;
+    resumeRetainedWork(userId).then(sendDueActions, getServices().crashReports.recordError);
+  }
+  resumeWork();
+  return useProfileStore.subscribe(resumeWork);
+}
+
 function startSynchronizing(token: string): () => void {
   const { clock, network } = getServices();
   const appStateSubscription = AppState.addEventListener('change', (state) => {
@@ -109,6 +127,7 @@ function startSynchronizing(token: string): () => void {
     }),
     clock.subscribe(() => void sendDueActions()),
     watchAccounts(),
+    resumeWorkWithProfile(),
     manageConnection(token),
     stopSending,
   ];

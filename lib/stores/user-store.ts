@@ -8,8 +8,9 @@ export const USER_STORAGE_PREFIX = 'user/';
 export interface Persistence<State> {
   /** The storage key. Android cannot read a value over about 2 MB, so keep the state bounded. */
   name: string;
-  /** Stored state of any other version is discarded. */
   version: number;
+  /** Converts stored state of another version. Without it, that state is discarded. */
+  migrate?: (storedState: unknown, version: number) => Partial<State>;
   /** Selects the part of the state to store; the default is all of it. */
   partialize?: (state: State) => Partial<State>;
 }
@@ -40,7 +41,7 @@ export function createUserStore<State extends object>(
 
 function createPersistedStore<State extends object>(
   initialState: State,
-  { name, version, partialize = (state) => state }: Persistence<State>,
+  { name, version, migrate = () => ({}), partialize = (state) => state }: Persistence<State>,
 ): UseBoundStore<StoreApi<State>> {
   const store = create<State>()(
     persist(() => initialState, {
@@ -48,7 +49,7 @@ function createPersistedStore<State extends object>(
       version,
       partialize,
       storage: createJSONStorage(() => AsyncStorage),
-      migrate: () => ({}),
+      migrate,
       skipHydration: true,
     }),
   );
