@@ -1,8 +1,8 @@
 /** The pages of the List, for each account filter. */
-import { fetchInboxPage, type InboxPage } from '@/lib/api/cards';
+import { fetchInboxPage, lookUpCards, MAX_LOOKUP_COUNT, type InboxPage } from '@/lib/api/cards';
 import { ignoreApiError } from '@/lib/api/client';
 import type { Card } from '@/lib/api/types';
-import { appendPage, mergeFirstPage, type ListPages } from '@/lib/triage/list-pages';
+import { appendPage, mergeFirstPage, replaceRows, type ListPages } from '@/lib/triage/list-pages';
 import { createOverlay } from '@/lib/triage/overlay';
 import type { QueuedAction } from '@/lib/triage/queued-action';
 
@@ -12,6 +12,8 @@ import { createUserStore } from './user-store';
 
 const ALL_ACCOUNTS_KEY = 'all';
 const MAX_STORED_ROW_COUNT = 100;
+/** Bounds the requests of one refresh. Rows further down change only with a reload. */
+const MAX_REFRESHED_ROW_COUNT = 500;
 
 interface ListState {
   pagesByFilter: Partial<Record<string, ListPages>>;
@@ -57,11 +59,26 @@ subscribeToSettledActions((actions) => {
 });
 
 /** The response may predate actions that leave the overlay while it is in flight. */
-async function fetchPage(accountId: string | null, cursor: string | null): Promise<InboxPage> {
+async function applySettledActions<Response extends { cards: Card[] }>(
+  request: Promise<Response>,
+): Promise<Response> {
   const settledActions: QueuedAction[] = [];
   const unsubscribe = subscribeToSettledActions((actions) => settledActions.push(...actions));
-  const page = await fetchInboxPage(accountId, cursor).finally(unsubscribe);
-  return { ...page, cards: applyActions(page.cards, settledActions) };
+  const response = await request.finally(unsubscribe);
+  return { ...response, cards: applyActions(response.cards, settledActions) };
+}
+
+function fetchPage(accountId: string | null, cursor: string | null): Promise<InboxPage> {
+  return applySettledActions(fetchInboxPage(accountId, cursor));
+}
+
+async function refreshRows(accountId: string | null, rows: readonly Card[]): Promise<void> {
+  for (let start = 0; start < rows.length; start += MAX_LOOKUP_COUNT) {
+    const batch = rows.slice(start, start + MAX_LOOKUP_COUNT);
+    const { cards } = await applySettledActions(lookUpCards(batch).then((cards) => ({ cards })));
+    const pages = selectListPages(useListStore.getState(), accountId);
+    if (pages) setListPages(accountId, replaceRows(pages, batch, cards));
+  }
 }
 
 /** Replaces all loaded pages with the first one. */
@@ -69,14 +86,14 @@ export async function reloadList(accountId: string | null): Promise<void> {
   setListPages(accountId, mergeFirstPage(undefined, await fetchPage(accountId, null)));
 }
 
-/** Refetches the first page and keeps the older ones, so that the scroll position holds. */
+/** Refetches the first page and updates the older rows in place, so that the scroll position holds. */
 export async function refreshList(accountId: string | null): Promise<void> {
   const page = await fetchPage(accountId, null).catch(ignoreApiError);
   if (!page) return;
-  setListPages(
-    accountId,
-    mergeFirstPage(selectListPages(useListStore.getState(), accountId), page),
-  );
+  const pages = mergeFirstPage(selectListPages(useListStore.getState(), accountId), page);
+  setListPages(accountId, pages);
+  const olderRows = pages.cards.slice(page.cards.length, MAX_REFRESHED_ROW_COUNT);
+  await refreshRows(accountId, olderRows).catch(ignoreApiError);
 }
 
 /** Follows the cursor until a page adds a row, as the server may return empty pages. */

@@ -1,6 +1,6 @@
 import { buildCard } from '@/test/factories';
 
-import { mergeFirstPage, mergeListSources } from './list-pages';
+import { mergeFirstPage, mergeListSources, replaceRows } from './list-pages';
 
 const [newest, newer, older, oldest] = [buildCard(), buildCard(), buildCard(), buildCard()];
 
@@ -28,4 +28,17 @@ it('lists working-set cards past the loaded pages only while offline', () => {
 
   expect(mergeListSources(pages, [oldest], true)).toEqual([newer]);
   expect(mergeListSources(pages, [oldest], false)).toEqual([newer, oldest]);
+});
+
+it('replaces a row whose version changed', () => {
+  const pages = { cards: [newer, older], nextCursor: null, isStale: false };
+  const archived = { ...older, version: older.version + 1, is_in_inbox: false };
+
+  expect(replaceRows(pages, [older], [archived]).cards).toEqual([newer, archived]);
+});
+
+it('removes a requested row that the server no longer has', () => {
+  const pages = { cards: [newer, older], nextCursor: null, isStale: false };
+
+  expect(replaceRows(pages, [older], []).cards).toEqual([newer]);
 });

@@ -37,6 +37,21 @@ export function mergeFirstPage(pages: ListPages | undefined, page: InboxPage): L
   return { ...pages, cards: [...page.cards, ...olderCards] };
 }
 
+/** Applies a lookup of `requestedRows`. A row that `currentCards` lacks no longer exists. */
+export function replaceRows(
+  pages: ListPages,
+  requestedRows: readonly Card[],
+  currentCards: readonly Card[],
+): ListPages {
+  const currentByKey = new Map(currentCards.map((card) => [getThreadKey(card), card]));
+  const cards = omitThreads(pages.cards, omitThreads(requestedRows, currentCards)).map((row) => {
+    const card = currentByKey.get(getThreadKey(row));
+    // An unchanged row keeps its identity, so that it is not rendered again.
+    return card && card.version !== row.version ? card : row;
+  });
+  return { ...pages, cards };
+}
+
 /**
  * Returns the List's rows, newest first: the loaded pages, completed by the working set, which
  * makes the List usable offline and before its first page arrives.
