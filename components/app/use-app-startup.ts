@@ -15,7 +15,7 @@ import { startPlanUpdates } from '@/lib/plans/plans-store';
 import { queryClient } from '@/lib/query-client';
 import { startThreadPrefetch } from '@/lib/reading/thread-prefetch';
 import { useServices } from '@/lib/services/context';
-import type { Network, Unsubscribe } from '@/lib/services/types';
+import type { Network } from '@/lib/services/types';
 import { useAppearanceStore } from '@/lib/stores/appearance-store';
 import { restoreAppData, startAppData } from '@/lib/stores/start';
 import { dismissAllToasts } from '@/lib/stores/toast-store';
@@ -35,16 +35,26 @@ onSignOut(() => {
 });
 
 /** Makes queries refetch on reconnecting and on returning to the foreground. */
-function startQueryRefetching(network: Network): Unsubscribe {
+function startQueryRefetching(network: Network): void {
   onlineManager.setOnline(network.isOnline());
-  const unsubscribeFromNetwork = network.subscribe((isOnline) => onlineManager.setOnline(isOnline));
-  const appStateSubscription = AppState.addEventListener('change', (state) =>
-    focusManager.setFocused(state === 'active'),
-  );
-  return () => {
-    unsubscribeFromNetwork();
-    appStateSubscription.remove();
-  };
+  network.subscribe((isOnline) => onlineManager.setOnline(isOnline));
+  AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+}
+
+let isSynchronizing = false;
+
+/**
+ * Runs for the life of the process. Android unmounts the React tree whenever it destroys the
+ * activity, and the socket, the foreground service and the periodic task must outlive that.
+ */
+function startSynchronizingOnce(network: Network): void {
+  if (isSynchronizing) return;
+  isSynchronizing = true;
+  startAppData();
+  startNotifications();
+  startThreadPrefetch();
+  startPlanUpdates();
+  startQueryRefetching(network);
 }
 
 /** Loads fonts and stored state behind the splash screen. Returns true once the app can render. */
@@ -64,15 +74,7 @@ export function useAppStartup(): boolean {
   }, [showBoundary]);
 
   useEffect(() => {
-    if (!isRestored) return;
-    const stopFunctions = [
-      startAppData(),
-      startNotifications(),
-      startThreadPrefetch(),
-      startPlanUpdates(),
-      startQueryRefetching(network),
-    ];
-    return () => stopFunctions.forEach((stop) => stop());
+    if (isRestored) startSynchronizingOnce(network);
   }, [isRestored, network]);
 
   useEffect(() => {
