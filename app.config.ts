@@ -12,6 +12,13 @@ const iosFirebaseFile = process.env.FIREBASE_IOS_CONFIG_FILE;
 const hasFirebase = Boolean(androidFirebaseFile && iosFirebaseFile);
 const firebasePlugins = ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
 
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+// Both platforms refuse plain HTTP in a release build, which would then fail only on the phone.
+const isReleaseBuild = ['preview', 'production'].includes(process.env.EAS_BUILD_PROFILE ?? '');
+if (isReleaseBuild && !apiUrl?.startsWith('https://')) {
+  throw new Error(`EXPO_PUBLIC_API_URL must be an https:// URL; got "${apiUrl ?? ''}".`);
+}
+
 const config: ExpoConfig = {
   name: 'Topcard',
   slug: 'topcard',
@@ -26,13 +33,17 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     googleServicesFile: iosFirebaseFile,
     config: { usesNonExemptEncryption: false },
-    // Lets Intl format dates in the phone's locale although the app has only English strings.
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      // Lets Intl format dates in the phone's locale although the app has only English strings.
+      CFBundleAllowMixedLocalizations: true,
+      // The share sheet's "Save Image" terminates an app that lacks this text.
+      NSPhotoLibraryAddUsageDescription: 'Topcard saves an attachment to Photos when you ask.',
+    },
   },
   android: {
     package: APPLICATION_ID,
     googleServicesFile: androidFirebaseFile,
-    // Cached mail must not be copied into a cloud backup.
+    // Cached mail must not be copied off the phone. See also plugins/with-backup-exclusion.js.
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -43,6 +54,13 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      // Declared by notifee for features that the app does not use. Google Play reviews each.
+      'android.permission.FOREGROUND_SERVICE_DATA_SYNC',
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.USE_FULL_SCREEN_INTENT',
+      // Declared for expo-secure-store's `requireAuthentication`, which the app does not use.
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
     ],
   },
   plugins: [
@@ -73,12 +91,14 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     '@react-native-community/datetimepicker',
     'expo-background-task',
-    'expo-localization',
+    // The strings are English and swipes have fixed directions, so the layout is never mirrored.
+    ['expo-localization', { supportsRTL: false }],
     'expo-web-browser',
+    './plugins/with-backup-exclusion',
     './plugins/with-notifications',
     ...(hasFirebase ? firebasePlugins : []),
   ],
-  extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL, hasFirebase },
+  extra: { apiUrl, hasFirebase },
 };
 
 export default config;

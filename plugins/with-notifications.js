@@ -1,13 +1,7 @@
 /** The Android project changes that notifee needs. It ships no config plugin of its own. */
-const fs = require('node:fs/promises');
-const path = require('node:path');
+const { AndroidConfig, withAndroidManifest, withPlugins } = require('expo/config-plugins');
 
-const {
-  AndroidConfig,
-  withAndroidManifest,
-  withDangerousMod,
-  withPlugins,
-} = require('expo/config-plugins');
+const { withAndroidResource } = require('./android-resource');
 
 const SERVICE_NAME = 'app.notifee.core.ForegroundService';
 const SERVICE_PURPOSE =
@@ -52,19 +46,7 @@ function withPermissions(config) {
 
 /** The status bar draws only an icon's outline, so the launcher icon would be a blank square. */
 function withStatusBarIcon(config) {
-  return withDangerousMod(config, [
-    'android',
-    async (modConfig) => {
-      const { platformProjectRoot } = modConfig.modRequest;
-      const drawableDirectory = path.join(platformProjectRoot, 'app/src/main/res/drawable');
-      await fs.mkdir(drawableDirectory, { recursive: true });
-      await fs.copyFile(
-        require.resolve('./ic_notification.xml'),
-        path.join(drawableDirectory, 'ic_notification.xml'),
-      );
-      return modConfig;
-    },
-  ]);
+  return withAndroidResource(config, 'drawable', 'ic_notification.xml');
 }
 
 module.exports = (config) =>
