@@ -1,5 +1,13 @@
 import { openTopCard } from './support/reading';
-import { buildRequestEmail, buildSentEmail, expect, test, type App, type Mailbox } from './support';
+import {
+  buildRequestEmail,
+  buildSentEmail,
+  expect,
+  swipeCard,
+  test,
+  type App,
+  type Mailbox,
+} from './support';
 import {
   attachFile,
   dictateReply,
@@ -122,6 +130,35 @@ test('an offline reply goes once to the Reply-To address after three hours and a
   await app.setOffline(false);
 
   expect((await waitForSentMessage(mailbox))?.headers.to).toBe('Finance <finance@example.com>');
+});
+
+test('three swipes and a reply made offline all arrive after three hours', async ({
+  app,
+  mailbox,
+  page,
+}) => {
+  const messages = await mailbox.deliverAll(
+    [1, 2, 3, 4].map((age) => buildRequestEmail({ subject: `Request ${age}`, age_minutes: age })),
+  );
+  const swipedMessages = messages.slice(0, 3);
+  await app.signIn(mailbox, { preferences: { done_action: 'archive' } });
+  await expectTopSubject(page, 'Request 1');
+  await app.setOffline(true);
+  for (const { subject } of swipedMessages) {
+    await expectTopSubject(page, subject);
+    await swipeCard(getTopCard(page), 'right');
+  }
+  await expectTopSubject(page, 'Request 4');
+  await dictateReply(page, 'Approved, thank you');
+  await tapSend(page);
+  await app.advanceClock({ hours: 3 });
+
+  await app.setOffline(false);
+
+  for (const message of swipedMessages) await mailbox.expectLabels(message, { absent: ['INBOX'] });
+  expect((await waitForSentMessage(mailbox))?.thread_id).toBe(messages[3]?.thread_id);
+  await expect(page.getByText(/waiting/)).toBeHidden();
+  expect(await mailbox.listSentMessages()).toHaveLength(1);
 });
 
 test('a reply whose response from Gmail is lost is sent once', async ({ app, mailbox, page }) => {

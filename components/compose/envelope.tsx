@@ -25,7 +25,7 @@ type EnvelopeProps = {
   onRecipientsChange: () => void;
 };
 
-/** From, To, Cc and Subject. */
+/** From, To, Cc and Subject. A reply's subject is fixed, because Gmail threads by it. */
 export function Envelope({
   editor,
   activeField,
@@ -61,16 +61,18 @@ export function Envelope({
       <FromField editor={editor} />
       {renderRecipients('to')}
       {renderRecipients('cc')}
-      <FieldRow label={t('subject')}>
-        <BareInput
-          aria-label={t('subject')}
-          value={draft.subject}
-          maxLength={MAX_SUBJECT_LENGTH}
-          style={styles.subject}
-          onFocus={() => onActivate('subject')}
-          onChangeText={(subject) => updateDraft({ subject })}
-        />
-      </FieldRow>
+      {!isReply(draft.mode) && (
+        <FieldRow label={t('subject')}>
+          <BareInput
+            aria-label={t('subject')}
+            value={draft.subject}
+            maxLength={MAX_SUBJECT_LENGTH}
+            style={styles.subject}
+            onFocus={() => onActivate('subject')}
+            onChangeText={(subject) => updateDraft({ subject })}
+          />
+        </FieldRow>
+      )}
     </Group>
   );
 }
