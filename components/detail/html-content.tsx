@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -10,19 +10,13 @@ import { openLink } from '@/lib/reading/open-link';
 import { useServices } from '@/lib/services/context';
 import { useTheme } from '@/lib/theme/use-theme';
 
-/** The view cannot learn that its document is shorter than itself, so it starts low and grows. */
-const INITIAL_HEIGHT = 120;
-/** Past this, the view scrolls by itself instead of allocating a larger native layer. */
-const MAX_HEIGHT = 30_000;
+import { useHtmlLayout } from './use-html-layout';
 
 type HtmlContentProps = { content: Schemas['HtmlContent']; allowsRemoteImages: boolean };
 
 export function HtmlContent({ content, allowsRemoteImages }: HtmlContentProps) {
-  const { t } = useTranslation('detail');
-  const { HtmlView } = useServices();
-  const { fontScale, height: windowHeight } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const theme = useTheme();
-  const [contentHeight, setContentHeight] = useState(INITIAL_HEIGHT);
 
   // An email's own colours were chosen for a light page, and only there is their contrast certain.
   const { colors } = content.has_own_colors ? lightTheme : theme;
@@ -33,15 +27,17 @@ export function HtmlContent({ content, allowsRemoteImages }: HtmlContentProps) {
 
   return (
     <View style={content.has_own_colors && [styles.page, { backgroundColor: colors.surface }]}>
-      <HtmlView
-        html={html}
-        height={contentHeight > MAX_HEIGHT ? windowHeight * 0.7 : contentHeight}
-        label={t('body.label')}
-        onContentHeight={(height) => setContentHeight(Math.ceil(height))}
-        onLinkPress={openLink}
-      />
+      {/* Each document is measured anew. */}
+      <HtmlDocument key={`${colors.surface}/${fontScale}/${allowsRemoteImages}`} html={html} />
     </View>
   );
+}
+
+function HtmlDocument({ html }: { html: string }) {
+  const { t } = useTranslation('detail');
+  const { HtmlView } = useServices();
+  const layout = useHtmlLayout();
+  return <HtmlView html={html} label={t('body.label')} onLinkPress={openLink} {...layout} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { MessageBody } from '@/lib/api/threads';
 import { flushPromises } from '@/test/app-data';
 import { getFakeServices } from '@/test/fake-services';
 import { renderThread } from '@/test/render-thread';
 import { buildBody, buildTextContent, buildThread, getBodyRoute } from '@/test/thread-factories';
+
+import { REPORT_TIMEOUT_MS } from './use-html-layout';
 
 const ATTACHMENT = {
   index: 2,
@@ -58,6 +60,16 @@ test('the HTML view grows to its content', async () => {
   fireEvent(screen.getByTestId('html-view'), 'contentHeight', 1_500);
 
   expect(screen.getByTestId('html-view')).toHaveProp('height', 1_500);
+});
+
+test('the HTML view scrolls by itself when it reports no height', async () => {
+  await renderBody({ content: HTML_CONTENT });
+
+  fireEvent(screen.getByTestId('html-view'), 'load');
+  act(() => getFakeServices().clock.advance(REPORT_TIMEOUT_MS));
+
+  expect(screen.getByTestId('html-view')).toHaveProp('isScrollable', true);
+  expect(screen.getByTestId('html-view').props.height).toBeGreaterThan(300);
 });
 
 test('Show images replaces the body with its remote variant', async () => {

@@ -15,6 +15,7 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { ApiError } from '@/lib/api/client';
+import type { Thread } from '@/lib/api/threads';
 import type { Card } from '@/lib/api/types';
 import { useDisplayedCard, useStoredCard } from '@/lib/stores/displayed-cards';
 import { getThreadKey } from '@/lib/triage/cards';
@@ -27,19 +28,30 @@ import { ThreadActions } from './thread-actions';
 import { ThreadFooter } from './thread-footer';
 import { ThreadHeading } from './thread-heading';
 import { ThreadSummary } from './thread-summary';
-import { useThread } from './use-thread';
+import { useCachedThread, useThread } from './use-thread';
 
 export function ThreadScreen() {
   const { accountId, threadId } = useRoute<RootScreenProps<'Thread'>['route']>().params;
   // A notification can change the route's parameters; the key resets the other thread's state.
   const key = getThreadKey({ account_id: accountId, thread_id: threadId });
-  return <ThreadView key={key} accountId={accountId} threadId={threadId} />;
+  return <ThreadLoader key={key} accountId={accountId} threadId={threadId} />;
 }
 
-function ThreadView({ accountId, threadId }: { accountId: string; threadId: string }) {
+type ThreadIds = { accountId: string; threadId: string };
+
+/** The file is read in less time than a skeleton takes to render, so none is shown meanwhile. */
+function ThreadLoader({ accountId, threadId }: ThreadIds) {
+  const cachedThread = useCachedThread(accountId, threadId);
+  if (cachedThread === undefined) return null;
+  return <ThreadView accountId={accountId} threadId={threadId} cachedThread={cachedThread} />;
+}
+
+type ThreadViewProps = ThreadIds & { cachedThread: Thread | null };
+
+function ThreadView({ accountId, threadId, cachedThread }: ThreadViewProps) {
   const { t } = useTranslation('detail');
   const navigation = useNavigation();
-  const { data: thread, error, isFetching, refetch } = useThread(accountId, threadId);
+  const { data: thread, error, isFetching, refetch } = useThread(accountId, threadId, cachedThread);
   const isOnline = useIsOnline();
   const storedCard = useStoredCard(accountId, threadId);
   const card = useDisplayedCard(thread?.card) ?? storedCard;

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useDeferredValue, useEffect } from 'react';
+import { useDeferredValue, useEffect, useLayoutEffect, useState } from 'react';
 
 import { lookUpCards } from '@/lib/api/cards';
 import { ignoreApiError } from '@/lib/api/client';
@@ -38,13 +38,27 @@ async function revalidateThread(threadRef: ThreadRef): Promise<void> {
   queryClient.setQueryData<Thread>(queryKey, (current) => current && nextThread);
 }
 
-/** Returns the thread from the phone's cache when it is there, and keeps it up to date. */
-export function useThread(accountId: string, threadId: string) {
+/** Returns the phone's copy of the thread: null if it has none, undefined while it is read. */
+export function useCachedThread(accountId: string, threadId: string): Thread | null | undefined {
+  const [thread, setThread] = useState<Thread | null | undefined>(() =>
+    getPreloadedThread({ account_id: accountId, thread_id: threadId }),
+  );
+  const isReading = thread === undefined;
+  // A layout effect starts the read before the frame is drawn.
+  useLayoutEffect(() => {
+    if (!isReading) return;
+    void readCachedThread({ account_id: accountId, thread_id: threadId }).then(setThread);
+  }, [accountId, threadId, isReading]);
+  return thread;
+}
+
+/** Starts from `cachedThread`, or downloads the thread without one, and keeps it up to date. */
+export function useThread(accountId: string, threadId: string, cachedThread: Thread | null) {
   const threadRef = { account_id: accountId, thread_id: threadId };
   const query = useQuery({
     queryKey: getQueryKey(threadRef),
-    queryFn: async () => (await readCachedThread(threadRef)) ?? downloadThread(threadRef),
-    initialData: () => getPreloadedThread(threadRef),
+    queryFn: () => downloadThread(threadRef),
+    initialData: cachedThread ?? undefined,
     staleTime: Infinity,
     // The file cache is the only lasting copy, so a login code leaves memory with the screen.
     gcTime: 0,

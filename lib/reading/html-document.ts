@@ -8,6 +8,9 @@ type DocumentOptions = {
   allowsRemoteImages: boolean;
 };
 
+/** A view lower than this overflows with every document. */
+export const MIN_DOCUMENT_HEIGHT = 24;
+
 /** A second guard behind the server's sanitiser. */
 function buildContentSecurityPolicy(allowsRemoteImages: boolean): string {
   const imageSources = allowsRemoteImages ? 'data: https:' : 'data:';
@@ -29,7 +32,7 @@ html, body { height: auto !important; min-height: 0 !important; margin: 0 !impor
 body { font: ${typography.body.fontSize}px/1.4 -apple-system, system-ui, Roboto, sans-serif; overflow-wrap: break-word; }
 /* Android scales text through the view's textZoom; only iOS has this property. */
 @supports (-webkit-touch-callout: none) { body { -webkit-text-size-adjust: ${Math.round(fontScale * 100)}% !important; } }
-topcard-body { display: block; overflow-x: auto; overflow-y: hidden; }
+topcard-body { display: block; min-height: ${MIN_DOCUMENT_HEIGHT}px; overflow-x: auto; overflow-y: hidden; }
 a { color: ${colors.link}; }
 table, div { max-width: 100%; box-sizing: border-box; }
 img { max-width: 100% !important; height: auto; object-fit: contain; }

@@ -6,8 +6,16 @@ import { DeviceHtmlView } from './html-view';
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 function renderView() {
-  const callbacks = { onContentHeight: jest.fn(), onLinkPress: jest.fn() };
-  render(<DeviceHtmlView html="<p>Hi</p>" height={120} label="Email" {...callbacks} />);
+  const callbacks = { onContentHeight: jest.fn(), onLoad: jest.fn(), onLinkPress: jest.fn() };
+  render(
+    <DeviceHtmlView
+      html="<p>Hi</p>"
+      height={120}
+      isScrollable={false}
+      label="Email"
+      {...callbacks}
+    />,
+  );
   return { ...callbacks, webViewProps: screen.getByLabelText('Email').props };
 }
 
@@ -34,4 +42,13 @@ test('a scroll reports the unzoomed height of the document', () => {
   act(() => webViewProps.onScroll({ nativeEvent }));
 
   expect(onContentHeight).toHaveBeenCalledWith(900);
+});
+
+test('a scroll before the document has a size reports no height', () => {
+  const { webViewProps, onContentHeight } = renderView();
+  const size = { width: 300, height: 120 };
+
+  act(() => webViewProps.onScroll({ nativeEvent: { contentSize: size, layoutMeasurement: size } }));
+
+  expect(onContentHeight).not.toHaveBeenCalled();
 });

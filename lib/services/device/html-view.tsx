@@ -12,16 +12,15 @@ const ALL_ORIGINS = ['*'];
 export function DeviceHtmlView({
   html,
   height,
+  isScrollable,
   label,
   onContentHeight,
+  onLoad,
   onLinkPress,
 }: HtmlViewProps) {
   const { fontScale } = useWindowDimensions();
   const [restartCount, setRestartCount] = useState(0);
   const restartView = () => setRestartCount((count) => count + 1);
-  const [scrollHeight, setScrollHeight] = useState(0);
-  // On Android nested scrolling takes every drag from the parent, so it is on only while needed.
-  const isScrollable = scrollHeight > height + 1;
 
   function handleNavigation({ url }: WebViewNavigation): boolean {
     if (url === 'about:blank') return true;
@@ -30,10 +29,11 @@ export function DeviceHtmlView({
   }
 
   function handleScroll({ contentSize, layoutMeasurement }: ScrollSizes) {
+    // iOS also reports a scroll before the document has a size.
+    if (contentSize.height <= layoutMeasurement.height) return;
     // A pinch enlarges the content in both directions; the view keeps its unzoomed height.
     const zoom = Math.max(contentSize.width / layoutMeasurement.width, 1);
     onContentHeight(contentSize.height / zoom);
-    setScrollHeight(contentSize.height);
   }
 
   return (
@@ -50,8 +50,10 @@ export function DeviceHtmlView({
         originWhitelist={ALL_ORIGINS}
         onShouldStartLoadWithRequest={handleNavigation}
         onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
+        onLoadEnd={onLoad}
         onContentProcessDidTerminate={restartView}
         onRenderProcessGone={restartView}
+        // On Android this takes every drag from the parent, so it is on only while needed.
         nestedScrollEnabled={isScrollable}
         bounces={false}
         overScrollMode="never"
