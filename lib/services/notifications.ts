@@ -42,7 +42,10 @@ export type Notifier = {
 };
 
 export type PushService = {
-  /** Tells the server that this device accepts notifications. */
+  /**
+   * Stores `token` with this session on the server. With no push vendor it is a random id, and
+   * delivery does not depend on it: only a vendor's implementation would address a device by it.
+   */
   register(token: string): Promise<void>;
   /** Presents a notification for `userId`, who is signed in on this device. */
   send(userId: string, payload: NotificationPayload): Promise<void>;

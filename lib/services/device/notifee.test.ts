@@ -1,4 +1,9 @@
-import notifee, { AlarmType, AuthorizationStatus, EventType } from '@notifee/react-native';
+import notifee, {
+  AlarmType,
+  AuthorizationStatus,
+  EventType,
+  type InitialNotification,
+} from '@notifee/react-native';
 import { Platform } from 'react-native';
 
 import { buildCodePayload, buildMailPayload } from '@/test/notification-factories';
@@ -138,6 +143,13 @@ test('only Android reads the launching tap separately', async () => {
   const response = await createNotifeeNotifier().getLaunchResponse();
 
   expect(response).toEqual(isAndroid ? { action: 'open', payload } : null);
+});
+
+test('the intent of a recreated activity is not a tap', async () => {
+  const notification = await showNotification(buildMailPayload());
+  mockedNotifee.getInitialNotification.mockResolvedValue({ notification } as InitialNotification);
+
+  expect(await createNotifeeNotifier().getLaunchResponse()).toBeNull();
 });
 
 test.each([

@@ -50,6 +50,8 @@ const CHANNELS_BY_KIND: Record<NotificationKind, ChannelId> = {
 /** `plugins/with-notifications.js` installs the drawable. */
 const ANDROID_APPEARANCE = { smallIcon: 'ic_notification', color: lightTheme.colors.primary };
 const OPEN_APP = { id: 'default', launchActivity: 'default' };
+/** Carries the format version, because the system keeps notifications across an app update. */
+const PAYLOAD_KEY = 'payload_v1';
 
 export function createNotifeeNotifier(): Notifier {
   let registration: Promise<unknown> | undefined;
@@ -89,7 +91,8 @@ export function createNotifeeNotifier(): Notifier {
     async getLaunchResponse() {
       // iOS reports the launching tap as an ordinary event.
       const launch = Platform.OS === 'android' ? await notifee.getInitialNotification() : null;
-      return launch && toResponse(launch.notification, launch.pressAction.id);
+      // Without `pressAction`, Android is replaying an old intent for a recreated activity.
+      return launch?.pressAction ? toResponse(launch.notification, launch.pressAction.id) : null;
     },
   };
 }
@@ -137,7 +140,7 @@ function registerChannelsAndCategories(): Promise<unknown> {
       title: i18n.t(`notifications:actions.${id}`),
       // iOS refuses clipboard writes from the background.
       foreground: id === 'copy',
-      // The session token is in the keychain, which is unreadable while the phone is locked.
+      // Someone holding the locked phone must not archive mail or copy a login code.
       authenticationRequired: true,
     })),
   }));
@@ -156,7 +159,7 @@ function buildNotification(payload: NotificationPayload): Notification {
     id,
     title: formatText(payload.title),
     body,
-    data: { payload: JSON.stringify(payload) },
+    data: { [PAYLOAD_KEY]: JSON.stringify(payload) },
     android: {
       ...ANDROID_APPEARANCE,
       channelId: CHANNELS_BY_KIND[kind],
@@ -216,7 +219,7 @@ function toPermission({ authorizationStatus }: NotificationSettings): Notificati
 }
 
 function toResponse(notification?: Notification, actionId?: string): NotificationResponse | null {
-  const serializedPayload = notification?.data?.payload;
+  const serializedPayload = notification?.data?.[PAYLOAD_KEY];
   if (typeof serializedPayload !== 'string') return null;
   const payload: NotificationPayload = JSON.parse(serializedPayload);
   const action = ACTIONS_BY_KIND[payload.kind].find((id) => id === actionId) ?? 'open';

@@ -13,6 +13,7 @@ jest.mock('expo-speech-recognition', () => ({
     start: jest.fn(),
     abort: jest.fn(),
     getPermissionsAsync: jest.fn(),
+    requestPermissionsAsync: jest.fn(),
     addListener(name: string, listener: (event: unknown) => void) {
       mockListeners.set(name, listener);
       return { remove: () => mockListeners.delete(name) };
@@ -83,4 +84,11 @@ test.each([
   (recognizer.getPermissionsAsync as jest.Mock).mockResolvedValue({ granted: false, canAskAgain });
 
   expect(await deviceSpeech.getPermission()).toBe(expected);
+});
+
+test('does not request a permission that is already granted', async () => {
+  (recognizer.getPermissionsAsync as jest.Mock).mockResolvedValue({ granted: true });
+
+  expect(await deviceSpeech.requestPermission()).toBe('granted');
+  expect(recognizer.requestPermissionsAsync).not.toHaveBeenCalled();
 });

@@ -40,8 +40,11 @@ function getLanguage(): string {
 export const deviceSpeech: Speech = {
   getLanguage,
   getPermission: async () => convertPermission(await recognizer.getPermissionsAsync()),
-  requestPermission: async () =>
-    (await recognizer.requestPermissionsAsync()).granted ? 'granted' : 'denied',
+  async requestPermission() {
+    // On Android even a granted request pauses the activity, which cancels the finger's hold.
+    if ((await recognizer.getPermissionsAsync()).granted) return 'granted';
+    return (await recognizer.requestPermissionsAsync()).granted ? 'granted' : 'denied';
+  },
 
   listen(listener, hints) {
     let error: SpeechError | null = null;
