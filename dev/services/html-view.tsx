@@ -8,6 +8,7 @@ export function BrowserHtmlView({
   height,
   label,
   onContentHeight,
+  onLoad,
   onLinkPress,
 }: HtmlViewProps) {
   function handleLoad(event: SyntheticEvent<HTMLIFrameElement>) {
@@ -15,6 +16,7 @@ export function BrowserHtmlView({
     if (!frameDocument) return;
     const root = frameDocument.documentElement;
     const reportHeight = () => onContentHeight(root.scrollHeight);
+    onLoad();
     if (root.scrollTop > 0) reportHeight();
     frameDocument.addEventListener('scroll', reportHeight);
     frameDocument.addEventListener('click', (click) => {

@@ -10,7 +10,9 @@ export const WEB_BUILD_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev', 'dist');
 export default function exportWebBuild(): void {
   const hasBuild = existsSync(path.join(WEB_BUILD_DIRECTORY, 'index.html'));
   if (hasBuild && process.env.E2E_REUSE_BUILD) return;
-  execFileSync('npx', ['expo', 'export', '--platform', 'web', '--no-minify'], {
+  // Benchmarks measure minified code, as in a release. Tests keep readable stack traces.
+  const minifyOptions = process.argv.includes('--project=benchmarks') ? [] : ['--no-minify'];
+  execFileSync('npx', ['expo', 'export', '--platform', 'web', ...minifyOptions], {
     cwd: path.dirname(WEB_BUILD_DIRECTORY),
     env: { ...process.env, ...EXPO_ENVIRONMENT },
     stdio: ['ignore', 'ignore', 'inherit'],
