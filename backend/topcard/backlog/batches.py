@@ -2,8 +2,7 @@
 
 from dataclasses import dataclass, field
 
-from sqlalchemy import Text, any_, func, literal, select, update
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import ColumnElement, func, select, update
 from sqlalchemy.orm import Session
 
 from topcard.accounts.queries import lock_account
@@ -29,7 +28,8 @@ COMPLETED_STATES = {RunPhase.CLEAR: ClearState.CLEARED, RunPhase.UNDO: ClearStat
 
 @dataclass
 class _Batch:
-    thread_ids: list[str] = field(default_factory=list)
+    last_index: int | None = None
+    """The `listing_index` of the last thread; None for an empty batch."""
     message_ids: list[str] = field(default_factory=list)
     skipped_thread_ids: list[str] = field(default_factory=list)
     """Threads that were starred, or made a Todo or a Later, since the confirmation."""
@@ -39,10 +39,16 @@ def process_next_batch(context: AppContext, run: BacklogRun, run_account: RunAcc
     """Return False when the run's phase has no thread left for the account."""
     with context.begin_transaction() as session:
         batch = _select_batch(session, run, run_account)
-        if not batch.thread_ids and not batch.skipped_thread_ids:
-            return False
-        _set_clear_state(session, run_account, batch.skipped_thread_ids, None)
-        _set_clear_state(session, run_account, batch.thread_ids, ClearState.SENDING)
+        if batch.skipped_thread_ids:
+            is_skipped = RunThread.thread_id.in_(batch.skipped_thread_ids)
+            _set_clear_state(session, run_account, is_skipped, None)
+        if batch.last_index is None:
+            return bool(batch.skipped_thread_ids)
+        # A range, because new rows have no statistics and a list of ids then gets a slow plan.
+        is_in_batch = RunThread.clear_state.in_(REMAINING_STATES[run.phase]) & (
+            RunThread.listing_index <= batch.last_index
+        )
+        _set_clear_state(session, run_account, is_in_batch, ClearState.SENDING)
 
     change = LabelChange(
         account_id=run_account.account_id,
@@ -55,7 +61,7 @@ def process_next_batch(context: AppContext, run: BacklogRun, run_account: RunAcc
     with context.begin_transaction() as session:
         lock_account(session, run_account.account_id)
         cache_label_changes(session, [change])
-        _set_clear_state(session, run_account, batch.thread_ids, COMPLETED_STATES[run.phase])
+        _set_clear_state(session, run_account, is_in_batch, COMPLETED_STATES[run.phase])
         if run.phase == RunPhase.UNDO and run.done_action == DoneAction.ARCHIVE:
             _reset_inbox_horizon(session, run, run_account)
         # A count can predate the batch when the account was waiting for a sign-in.
@@ -67,6 +73,7 @@ def process_next_batch(context: AppContext, run: BacklogRun, run_account: RunAcc
 def _select_batch(session: Session, run: BacklogRun, run_account: RunAccount) -> _Batch:
     rows = session.execute(
         select(
+            RunThread.listing_index,
             RunThread.thread_id,
             RunThread.message_ids,
             RunThread.clear_state,
@@ -80,24 +87,27 @@ def _select_batch(session: Session, run: BacklogRun, run_account: RunAccount) ->
         .limit(MAX_BATCH_MODIFY_IDS)
     )
     batch = _Batch()
-    for thread_id, message_ids, clear_state, category in rows:
+    for listing_index, thread_id, message_ids, clear_state, category in rows:
+        message_count = len(batch.message_ids) + len(message_ids)
         if clear_state == ClearState.PENDING and category != Category.REST:
             batch.skipped_thread_ids.append(thread_id)
-        elif batch.thread_ids and len(batch.message_ids) + len(message_ids) > MAX_BATCH_MODIFY_IDS:
+        elif batch.message_ids and message_count > MAX_BATCH_MODIFY_IDS:
             break
         else:
-            batch.thread_ids.append(thread_id)
+            batch.last_index = listing_index
             batch.message_ids.extend(message_ids)
     return batch
 
 
 def _set_clear_state(
-    session: Session, run_account: RunAccount, thread_ids: list[str], state: ClearState | None
+    session: Session,
+    run_account: RunAccount,
+    condition: ColumnElement[bool],
+    state: ClearState | None,
 ) -> None:
-    id_array = literal(thread_ids, ARRAY(Text))
     session.execute(
         update(RunThread)
-        .where(build_account_condition(run_account), RunThread.thread_id == any_(id_array))
+        .where(build_account_condition(run_account), condition)
         .values(clear_state=state)
         .execution_options(synchronize_session=False)
     )
