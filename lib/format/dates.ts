@@ -1,4 +1,5 @@
-import { differenceInCalendarDays, isSameYear } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameYear } from 'date-fns/isSameYear';
 import { getCalendars } from 'expo-localization';
 
 import { i18n } from '@/lib/i18n';
@@ -22,6 +23,17 @@ export function formatDate(date: DateInput, options: Intl.DateTimeFormatOptions)
 /** The phone's IANA time zone. */
 export function getTimeZone(): string {
   return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+/** The phone's time zone database can be older than the server's, and `Intl` then throws. */
+export function isSupportedTimeZone(timeZone: string): boolean {
+  try {
+    formatDate(new Date(0), { timeZone });
+    return true;
+  } catch (error) {
+    if (error instanceof RangeError) return false;
+    throw error;
+  }
 }
 
 /** "9:12" or "9:12 AM", following the phone's 24-hour setting. */

@@ -44,3 +44,12 @@ test('the schedule of a series says how it repeats', () => {
 
   expect(describeSchedule(plan)).toContain('every 2 weeks');
 });
+
+test('a booking in a zone that the phone does not know is shown in the phone’s zone', () => {
+  const start = { ...CHATHAM, time_zone: 'Pacific/Unknown' };
+
+  const text = describeTimes(buildPlan({ start }));
+
+  expect(text).toContain(formatTime(start.at));
+  expect(text).not.toContain('Waitangi');
+});

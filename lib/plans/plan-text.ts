@@ -1,6 +1,6 @@
 /** A meeting is shown in the phone's zone; a booking in the zone of its place, which is named. */
 import type { Plan, PlanTime } from '@/lib/api/plans';
-import { formatDate, formatTime } from '@/lib/format/dates';
+import { formatDate, formatTime, isSupportedTimeZone } from '@/lib/format/dates';
 import { i18n } from '@/lib/i18n';
 
 const t = i18n.getFixedT(null, 'plans');
@@ -23,7 +23,8 @@ export function getShortPlanTitle(plan: Plan): string {
 function getDisplayZone(plan: Plan, time: PlanTime): string | undefined {
   const isBooking = plan.kind === 'flight' || plan.kind === 'reservation';
   const isLocal = isBooking && !plan.invite && time.time_zone !== 'UTC';
-  return plan.is_all_day || isLocal ? time.time_zone : undefined;
+  const usesOwnZone = (plan.is_all_day || isLocal) && isSupportedTimeZone(time.time_zone);
+  return usesOwnZone ? time.time_zone : undefined;
 }
 
 export function formatPlanDate(
