@@ -78,3 +78,21 @@ test('loading and offline', async ({ app, mailbox, page }) => {
   await expect(page.getByText('Connect to read the full email')).toBeVisible();
   await captureScreenshots(page, 'detail/offline');
 });
+
+test('right-to-left mail and its reply', async ({ app, mailbox, page }) => {
+  const message = await mailbox.deliver(
+    buildRequestEmail({
+      sender: 'ليلى حداد <layla@example.com>',
+      subject: 'مراجعة ميزانية الربع الأول قبل اجتماع الخميس',
+      text: 'مرحباً أليكس،\n\nهل يمكنك مراجعة الميزانية المرفقة وإرسال ملاحظاتك قبل يوم الخميس؟\n\nشكراً،\nليلى',
+    }),
+  );
+  await app.signIn(mailbox);
+  await openTopCard(page, message.subject);
+  await expect(page.getByTestId('message')).toBeVisible();
+  await captureScreenshots(page, 'detail/right-to-left');
+
+  await page.getByTestId('thread-screen').getByRole('button', { name: 'Reply' }).tap();
+  await expect(page.getByTestId('voice-step')).toBeVisible();
+  await captureScreenshots(page, 'compose/right-to-left');
+});

@@ -1,4 +1,10 @@
-import { addDays, isFriday, isSunday, isWeekend, nextMonday, nextSaturday, set } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { isFriday } from 'date-fns/isFriday';
+import { isSunday } from 'date-fns/isSunday';
+import { isWeekend } from 'date-fns/isWeekend';
+import { nextMonday } from 'date-fns/nextMonday';
+import { nextSaturday } from 'date-fns/nextSaturday';
+import { set } from 'date-fns/set';
 
 import type { Card } from '@/lib/api/types';
 
