@@ -18,6 +18,12 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         {
+          paths: [
+            {
+              name: 'date-fns',
+              message: "Import 'date-fns/<function>': Metro would load all of them at launch.",
+            },
+          ],
           patterns: [
             {
               group: ['@/dev/*', '@/test/*'],

@@ -1,4 +1,4 @@
-import { isSameYear } from 'date-fns';
+import { isSameYear } from 'date-fns/isSameYear';
 
 import type { SearchAnswer } from '@/lib/api/search';
 import { formatDate, formatTime } from '@/lib/format/dates';

@@ -1,5 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { addDays, differenceInSeconds, set } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { set } from 'date-fns/set';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';

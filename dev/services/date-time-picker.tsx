@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import { fonts, radii, sizes, spacing } from '@/constants/theme';
 import type { DateTimePickerProps } from '@/lib/services/types';
