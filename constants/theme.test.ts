@@ -2,13 +2,17 @@ import { darkTheme, lightTheme, type ColorName } from './theme';
 
 const MIN_CONTRAST_RATIO = 4.5;
 
-const TEXT_ON_BACKGROUND: [ColorName, ColorName][] = [
-  ['text', 'background'],
+const TEXT_COLORS = ['text', 'textSecondary', 'link', 'success', 'warning', 'danger'] as const;
+const SURFACE_COLORS = ['background', 'surface', 'surfaceMuted', 'primaryTint'] as const;
+
+type ColorPair = [text: ColorName, background: ColorName];
+
+const TEXT_ON_BACKGROUND: ColorPair[] = [
+  ...TEXT_COLORS.flatMap((text) => SURFACE_COLORS.map((surface): ColorPair => [text, surface])),
   ['text', 'surfaceRaised'],
-  ['textSecondary', 'background'],
-  ['textSecondary', 'primaryTint'],
-  ['link', 'surface'],
-  ['danger', 'surface'],
+  ['text', 'warningTint'],
+  ['textSecondary', 'warningTint'],
+  ['onToast', 'toast'],
   ['onPrimary', 'primary'],
   ['onPrimary', 'dangerFill'],
   ['toastAction', 'toast'],
@@ -38,6 +42,12 @@ describe.each([lightTheme, darkTheme])('the $scheme theme', ({ colors, tones }) 
 
   test.each(Object.entries(tones))('%s is legible on its tint', (_name, tone) => {
     expect(computeContrast(tone.foreground, tone.background)).toBeGreaterThanOrEqual(
+      MIN_CONTRAST_RATIO,
+    );
+  });
+
+  test.each(Object.entries(tones))('%s is legible on a panel', (_name, tone) => {
+    expect(computeContrast(tone.foreground, colors.surface)).toBeGreaterThanOrEqual(
       MIN_CONTRAST_RATIO,
     );
   });

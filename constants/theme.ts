@@ -54,7 +54,7 @@ const darkColors: Colors = {
   toast: '#2C3A52',
   onToast: '#F8FAFC',
   toastAction: '#A8C7FA',
-  skeleton: '#1E293B',
+  skeleton: '#26334A',
   scrim: 'rgba(2, 6, 23, 0.72)',
 };
 
@@ -184,6 +184,17 @@ export const sizes = {
 
 export const opacities = { pressed: 0.6, disabled: 0.4 } as const;
 
+/** Values for `maxFontSizeMultiplier`: how far each kind of text follows the phone's text size. */
+export const fontScaleLimits = {
+  body: 2,
+  /** Buttons, banners and section labels. */
+  control: 1.5,
+  /** Titles, and text that shares a line or a card: chips, badges, timestamps, toasts. */
+  compact: 1.4,
+  /** Labels in a fixed width, such as the five tabs. */
+  fixed: 1.2,
+} as const;
+
 /** Each weight is its own family, so styles set `fontFamily` and never `fontWeight`. */
 export const fonts = {
   regular: 'Inter_400Regular',
@@ -197,6 +208,7 @@ export const typography = {
   headline: { fontFamily: fonts.bold, fontSize: 33, lineHeight: 39, letterSpacing: -0.8 },
   display: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
   title: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
+  lead: { fontFamily: fonts.medium, fontSize: 20, lineHeight: 29, letterSpacing: -0.2 },
   navigation: { fontFamily: fonts.semibold, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
   summary: { fontFamily: fonts.medium, fontSize: 17, lineHeight: 25 },
   heading: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },

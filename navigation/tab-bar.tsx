@@ -8,7 +8,7 @@ import { MicrophoneCircle } from '@/components/ui/microphone-circle';
 import { Text } from '@/components/ui/text';
 import { ToastInset } from '@/components/ui/toast-inset';
 import { Touchable } from '@/components/ui/touchable';
-import { fonts, spacing } from '@/constants/theme';
+import { fonts, fontScaleLimits, spacing } from '@/constants/theme';
 import { useServices } from '@/lib/services/context';
 import { makeStyles } from '@/lib/theme/make-styles';
 
@@ -16,8 +16,6 @@ import type { TabParamList } from './types';
 
 const MICROPHONE_SIZE = 54;
 const MICROPHONE_RISE = 20;
-/** Five labels share one row, so they cannot follow the full text-size setting. */
-const MAX_LABEL_FONT_SCALE = 1.2;
 
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Inbox: 'style',
@@ -46,11 +44,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const middleIndex = Math.ceil(tabs.length / 2);
 
   return (
-    <ToastInset>
+    <ToastInset style={styles.container}>
       <View
         role="tablist"
         style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) }]}
       >
+        <View style={styles.surface} />
         {tabs.slice(0, middleIndex)}
         <AskButton />
         {tabs.slice(middleIndex)}
@@ -73,7 +72,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps) {
         variant="tab"
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        maxFontSizeMultiplier={fontScaleLimits.fixed}
         style={isSelected && styles.selectedLabel}
       >
         {t(`tabs.${name}`)}
@@ -97,7 +96,7 @@ function AskButton() {
       }}
     >
       <MicrophoneCircle size={MICROPHONE_SIZE} />
-      <Text variant="tab" color="textSecondary" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+      <Text variant="tab" color="textSecondary" maxFontSizeMultiplier={fontScaleLimits.fixed}>
         {t('tabs.Ask')}
       </Text>
     </Touchable>
@@ -105,8 +104,15 @@ function AskButton() {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  bar: {
-    flexDirection: 'row',
+  // The bar's bounds include the raised microphone, so that TalkBack finds it and toasts clear it.
+  container: { marginTop: -MICROPHONE_RISE, pointerEvents: 'box-none' },
+  bar: { flexDirection: 'row', pointerEvents: 'box-none' },
+  surface: {
+    position: 'absolute',
+    top: MICROPHONE_RISE,
+    bottom: 0,
+    left: 0,
+    right: 0,
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
@@ -116,8 +122,9 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: 3,
+    marginTop: MICROPHONE_RISE,
     paddingBottom: spacing.xs,
   },
-  ask: { marginTop: -MICROPHONE_RISE },
+  ask: { marginTop: 0 },
   selectedLabel: { fontFamily: fonts.semibold },
 }));

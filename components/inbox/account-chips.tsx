@@ -3,17 +3,26 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { sizes, spacing } from '@/constants/theme';
-import type { Card } from '@/lib/api/types';
 import { useServices } from '@/lib/services/context';
 import { useAccounts } from '@/lib/stores/profile-store';
 import { setAccountFilter, useAccountFilter } from '@/lib/stores/view-store';
+import type { Stack } from '@/lib/triage/stack-order';
 
-/** `cards` are the Stack's cards of all accounts. The Bundle can wait, so it is not counted. */
-export function AccountChips({ cards }: { cards: readonly Card[] }) {
+import { filterStack } from './use-stack';
+
+/** An account's share of the Bundle counts as one card. */
+function countCards(stack: Stack, accountId: string): number {
+  const { cards, bundle } = filterStack(stack, accountId);
+  return cards.length + Math.min(bundle.length, 1);
+}
+
+/** `stack` has all accounts. */
+export function AccountChips({ stack }: { stack: Stack }) {
   const { t } = useTranslation('inbox');
   const { haptics } = useServices();
   const accounts = useAccounts();
   const selectedId = useAccountFilter();
+  const counts = accounts.map(({ id }) => countCards(stack, id));
 
   function selectAccount(accountId: string | null) {
     haptics.play('selection');
@@ -30,16 +39,16 @@ export function AccountChips({ cards }: { cards: readonly Card[] }) {
     >
       <Chip
         label={t('filter.all')}
-        count={cards.length || undefined}
+        count={counts.reduce((sum, count) => sum + count, 0) || undefined}
         isSelected={selectedId === null}
         onPress={() => selectAccount(null)}
       />
-      {accounts.map(({ id, label, color }) => (
+      {accounts.map(({ id, label, color }, index) => (
         <Chip
           key={id}
           label={label}
           dotTone={color}
-          count={cards.filter((card) => card.account_id === id).length || undefined}
+          count={counts[index] || undefined}
           isSelected={selectedId === id}
           onPress={() => selectAccount(selectedId === id ? null : id)}
         />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AccountBadge, PriorityBadge } from '@/components/mail/badges';
 import { clearBundle } from '@/components/mail/card-commands';
@@ -10,18 +10,21 @@ import { Avatar } from '@/components/ui/avatar';
 import { Divider } from '@/components/ui/panel';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
-import { spacing } from '@/constants/theme';
+import { fontScaleLimits, sizes, spacing, typography } from '@/constants/theme';
 import type { Card } from '@/lib/api/types';
 import { formatNumber } from '@/lib/format/numbers';
 import { useAccounts } from '@/lib/stores/profile-store';
 import { groupBySender } from '@/lib/triage/bundle';
 import { getSenderName } from '@/lib/triage/cards';
 
-import { CARD_PADDING, useIsCompactStack } from './card-surface';
-import { FadedContent } from './faded-content';
+import { getFaceStyle, useIsCompactStack } from './card-surface';
+import { countFittingItems, useMeasuredHeight } from './fit-content';
 
-const SENDER_COUNT = 4;
-const COMPACT_SENDER_COUNT = 2;
+/** Shown until the list has been measured. */
+const DEFAULT_SENDER_COUNT = 3;
+const ROW_TEXT_HEIGHT = typography.bodyStrong.lineHeight + typography.secondary.lineHeight;
+const ROW_PADDING = spacing.sm;
+const DIVIDER_HEIGHT = 1;
 
 type BundleFaceProps = { cards: readonly Card[]; acceptsPress: () => boolean };
 
@@ -30,7 +33,13 @@ export const BundleFace = memo(function BundleFace({ cards, acceptsPress }: Bund
   const navigation = useNavigation();
   const isCompact = useIsCompactStack();
   const accounts = useAccounts().filter(({ id }) => cards.some((card) => card.account_id === id));
-  const groups = groupBySender(cards).slice(0, isCompact ? COMPACT_SENDER_COUNT : SENDER_COUNT);
+  const [listHeight, measureList] = useMeasuredHeight();
+  const fontScale = Math.min(useWindowDimensions().fontScale, fontScaleLimits.body);
+  const contentHeight = Math.max(sizes.avatar, ROW_TEXT_HEIGHT * fontScale);
+  const rowHeight = contentHeight + 2 * ROW_PADDING + DIVIDER_HEIGHT;
+  const senderCount =
+    listHeight === null ? DEFAULT_SENDER_COUNT : countFittingItems(listHeight, rowHeight);
+  const groups = groupBySender(cards).slice(0, senderCount);
   const otherCount = groups.reduce((count, group) => count - group.cardCount, cards.length);
 
   return (
@@ -40,7 +49,7 @@ export const BundleFace = memo(function BundleFace({ cards, acceptsPress }: Bund
       accessibilityActions={[{ name: 'clear', label: t('bundle.clear', { count: cards.length }) }]}
       onAccessibilityAction={() => clearBundle(cards)}
       onPress={() => acceptsPress() && navigation.navigate('Bundle')}
-      style={[styles.face, isCompact && styles.compactFace]}
+      style={getFaceStyle(isCompact)}
     >
       <View style={styles.badges}>
         {accounts.map(({ id }) => (
@@ -48,10 +57,13 @@ export const BundleFace = memo(function BundleFace({ cards, acceptsPress }: Bund
         ))}
         <PriorityBadge priority="low" />
       </View>
-      <FadedContent>
-        <Text variant={isCompact ? 'heading' : 'title'} style={styles.title}>
-          {t('bundle.title', { count: cards.length })}
-        </Text>
+      <Text
+        variant={isCompact ? 'navigation' : 'title'}
+        maxFontSizeMultiplier={fontScaleLimits.compact}
+      >
+        {t('bundle.title', { count: cards.length })}
+      </Text>
+      <View style={styles.list} onLayout={measureList}>
         {groups.map(({ newestCard, cardCount }, index) => (
           <Fragment key={newestCard.sender.address}>
             {index > 0 && <Divider />}
@@ -61,7 +73,7 @@ export const BundleFace = memo(function BundleFace({ cards, acceptsPress }: Bund
               leading={<Avatar name={getSenderName(newestCard)} />}
               title={getSenderName(newestCard)}
               subtitle={getSubject(newestCard)}
-              style={!isCompact && styles.sender}
+              style={styles.sender}
               trailing={
                 <Text variant="secondaryStrong" color="textSecondary">
                   {formatNumber(cardCount)}
@@ -70,20 +82,25 @@ export const BundleFace = memo(function BundleFace({ cards, acceptsPress }: Bund
             />
           </Fragment>
         ))}
-      </FadedContent>
-      {otherCount > 0 && (
-        <Text variant="secondary" color="textSecondary">
-          {t('bundle.more', { count: otherCount })}
-        </Text>
-      )}
+      </View>
+      {/* Always one line, so that its text cannot change how many senders fit. */}
+      <Text
+        variant="secondary"
+        color="textSecondary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={fontScaleLimits.compact}
+      >
+        {otherCount > 0 && groups.length > 0
+          ? t('bundle.more', { count: otherCount })
+          : t('bundle.swipeHint')}
+      </Text>
     </Pressable>
   );
 });
 
 const styles = StyleSheet.create({
-  face: { flex: 1, gap: 14, padding: CARD_PADDING, paddingVertical: 18 },
-  compactFace: { gap: spacing.sm, padding: spacing.lg, paddingVertical: spacing.md },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  title: { marginBottom: spacing.sm },
-  sender: { paddingVertical: 11 },
+  // The rows' own padding separates them from the title and the last line.
+  list: { flex: 1, marginVertical: -ROW_PADDING, overflow: 'hidden' },
+  sender: { paddingVertical: ROW_PADDING },
 });

@@ -43,7 +43,7 @@ export function CardBadges({ card, now, acceptsPress }: CardBadgesProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   accountTarget: {
-    maxWidth: '50%',
+    maxWidth: '55%',
     marginVertical: -TARGET_PADDING,
     paddingVertical: TARGET_PADDING,
   },

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { spacing } from '@/constants/theme';
+import { fontScaleLimits, spacing } from '@/constants/theme';
 
 const MAX_ATTACHMENT_BADGE_COUNT = 2;
 
@@ -34,7 +34,7 @@ export function CardNote({ icon, text }: { icon: IconName; text: string }) {
         variant="secondary"
         color="textSecondary"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={fontScaleLimits.compact}
         style={styles.note}
       >
         {text}

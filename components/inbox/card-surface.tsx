@@ -1,10 +1,10 @@
 import type { PropsWithChildren } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radii, sizes, spacing } from '@/constants/theme';
 import { makeStyles } from '@/lib/theme/make-styles';
 
-export const CARD_PADDING = spacing.xl;
+export const CARD_GAP = 14;
 const EDGE_HEIGHT = 9;
 /** Below this window height, in points at the user's text size, the Stack uses its compact layout. */
 const MIN_REGULAR_HEIGHT = 700;
@@ -12,6 +12,11 @@ const MIN_REGULAR_HEIGHT = 700;
 export function useIsCompactStack(): boolean {
   const { height, fontScale } = useWindowDimensions();
   return height / fontScale < MIN_REGULAR_HEIGHT;
+}
+
+/** The padding and gaps of everything that fills a CardSurface. */
+export function getFaceStyle(isCompact: boolean) {
+  return isCompact ? faceStyles.compact : faceStyles.regular;
 }
 
 export function CardSurface({ children }: PropsWithChildren) {
@@ -29,6 +34,17 @@ export function DeckFrame({ edgeCount, children }: PropsWithChildren<{ edgeCount
     </View>
   );
 }
+
+const faceStyles = StyleSheet.create({
+  regular: { flex: 1, gap: CARD_GAP, paddingHorizontal: spacing.xl, paddingVertical: 18 },
+  compact: {
+    flex: 1,
+    overflow: 'hidden',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+});
 
 const useStyles = makeStyles(({ colors, shadows }) => ({
   surface: {

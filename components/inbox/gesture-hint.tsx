@@ -3,54 +3,59 @@ import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { radii, spacing, type Tone } from '@/constants/theme';
+import { fontScaleLimits, radii, spacing, type Tone } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { makeStyles } from '@/lib/theme/make-styles';
 
 const GESTURES = [
-  { action: 'later', icon: 'swipe-left', tone: 'warning' },
-  { action: 'mute', icon: 'swipe-down', tone: 'danger' },
-  { action: 'done', icon: 'swipe-right', tone: 'success' },
+  { action: 'later', icon: 'arrow-back', tone: 'warning' },
+  { action: 'mute', icon: 'arrow-downward', tone: 'danger' },
+  { action: 'done', icon: 'arrow-forward', tone: 'success' },
 ] as const satisfies { action: string; icon: IconName; tone: Tone }[];
 
-/** Explains the three swipes. The compact form is one line. */
-export function GestureHint({ isCompact }: { isCompact: boolean }) {
+const TEXT_PROPS = {
+  variant: 'secondaryStrong',
+  maxFontSizeMultiplier: fontScaleLimits.fixed,
+} as const;
+
+/** Explains the three swipes in one line. */
+export function GestureHint() {
   const { t } = useTranslation('inbox');
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
 
   return (
-    <View
-      accessible
-      aria-label={t('hint.label')}
-      testID="gesture-hint"
-      style={!isCompact && styles.hint}
-    >
-      {!isCompact && (
-        <Text variant="caption" color="textSecondary" isCentered>
+    <View accessible aria-label={t('hint.label')} testID="gesture-hint" style={styles.hint}>
+      {isLargeText ? (
+        <Icon name="swipe" size={18} />
+      ) : (
+        <Text color="textSecondary" {...TEXT_PROPS}>
           {t('hint.title')}
         </Text>
       )}
-      <View style={styles.gestures}>
-        {GESTURES.map(({ action, icon, tone }) => (
-          <View key={action} style={styles.gesture}>
-            <Icon name={icon} size={18} tone={tone} />
-            <Text variant="secondaryStrong" tone={tone} maxFontSizeMultiplier={1.3}>
-              {t(`action.${action}`)}
-            </Text>
-          </View>
-        ))}
-      </View>
+      {GESTURES.map(({ action, icon, tone }) => (
+        <View key={action} style={styles.gesture}>
+          <Icon name={icon} size={16} tone={tone} />
+          <Text tone={tone} {...TEXT_PROPS}>
+            {t(`action.${action}`)}
+          </Text>
+        </View>
+      ))}
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  // Reaches into the card's padding, so that it takes little more height than the line it replaces.
   hint: {
-    gap: 6,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
-    borderRadius: radii.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginVertical: -spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 7,
+    borderRadius: radii.pill,
     backgroundColor: colors.surfaceMuted,
   },
-  gestures: { flexDirection: 'row', justifyContent: 'space-between' },
-  gesture: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  gesture: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 }));

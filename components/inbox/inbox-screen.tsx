@@ -42,7 +42,7 @@ function InboxContent() {
 
   return (
     <>
-      <AccountChips cards={stack.cards} />
+      <AccountChips stack={stack} />
       <StatusBanners />
       {mode === 'stack' ? (
         <StackView key={accountId} stack={stack} accountId={accountId} />

@@ -1,15 +1,14 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import { BacklogRow } from '@/components/backlog/backlog-row';
-import { Icon } from '@/components/ui/icon';
+import { GradientCircle } from '@/components/ui/gradient-circle';
 import { Group, Panel } from '@/components/ui/panel';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
-import { gradients, radii, spacing } from '@/constants/theme';
+import { fontScaleLimits, radii, spacing } from '@/constants/theme';
 import { useNow } from '@/hooks/use-now';
 import { formatNumber } from '@/lib/format/numbers';
 import { useCardsStore } from '@/lib/stores/cards-store';
@@ -33,9 +32,12 @@ function Checkmark() {
 
   return (
     <Animated.View style={[styles.halo, { width: size, height: size }, animatedStyle]}>
-      <LinearGradient colors={gradients.success} style={styles.disc}>
-        <Icon name="check" size={size * 0.36} color="onPrimary" />
-      </LinearGradient>
+      <GradientCircle
+        size={Math.round(size * 0.64)}
+        icon="check"
+        gradient="success"
+        shadow="card"
+      />
     </Animated.View>
   );
 }
@@ -71,7 +73,11 @@ export function InboxZero({ accountId, hiddenCount }: InboxZeroProps) {
           {(['done', 'replied', 'later'] as const).map((name) => (
             <Panel key={name} accessible style={styles.count}>
               <Text variant="title">{formatNumber(counts[`${name}_count`])}</Text>
-              <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.4}>
+              <Text
+                variant="secondary"
+                color="textSecondary"
+                maxFontSizeMultiplier={fontScaleLimits.compact}
+              >
                 {t(`zero.${name}`)}
               </Text>
             </Panel>
@@ -94,7 +100,7 @@ export function InboxZero({ accountId, hiddenCount }: InboxZeroProps) {
   );
 }
 
-const useStyles = makeStyles(({ colors, shadows }) => ({
+const useStyles = makeStyles(({ colors }) => ({
   content: {
     flexGrow: 1,
     justifyContent: 'center',
@@ -109,14 +115,6 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     justifyContent: 'center',
     borderRadius: radii.pill,
     backgroundColor: colors.successTint,
-  },
-  disc: {
-    width: '64%',
-    height: '64%',
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    boxShadow: shadows.card,
   },
   text: { gap: spacing.sm, marginVertical: spacing.md },
   counts: { flexDirection: 'row', gap: 10 },

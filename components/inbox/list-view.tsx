@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, RefreshControl, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { groupByDay } from '@/components/mail/day-sections';
 import { MailRow } from '@/components/mail/mail-row';
@@ -9,6 +9,7 @@ import { SectionedList } from '@/components/mail/sectioned-list';
 import { Banner } from '@/components/ui/banner';
 import { EmptyState, ErrorState } from '@/components/ui/empty-state';
 import { Icon } from '@/components/ui/icon';
+import { RefreshControl } from '@/components/ui/refresh-control';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { ToastInset } from '@/components/ui/toast-inset';
 import { Touchable } from '@/components/ui/touchable';
@@ -76,7 +77,6 @@ function ListFooter({ hasFailed, onRetry }: { hasFailed: boolean; onRetry: () =>
 export const ListView = memo(function ListView({ accountId }: { accountId: string | null }) {
   const { t } = useTranslation('inbox');
   const styles = useStyles();
-  const { colors } = useTheme();
   const now = useNow();
   const isSyncing = useSyncProgressText(accountId) !== null;
   const { cards, syncStates, pages, reload, nextPage } = useListCards(accountId);
@@ -117,14 +117,7 @@ export const ListView = memo(function ListView({ accountId }: { accountId: strin
         )}
         bottomPadding={COMPOSE_BUTTON_SIZE + spacing.xxxl}
         onEndReached={() => hasLoaded && hasMore && !nextPage.isPending && nextPage.mutate()}
-        refreshControl={
-          <RefreshControl
-            refreshing={isPulling}
-            tintColor={colors.link}
-            colors={[colors.primary]}
-            onRefresh={refreshOnPull}
-          />
-        }
+        refreshControl={<RefreshControl refreshing={isPulling} onRefresh={refreshOnPull} />}
         emptyState={renderEmptyList()}
         ListFooterComponent={
           hasMore ? <ListFooter hasFailed={loader.isError} onRetry={() => loader.mutate()} /> : null

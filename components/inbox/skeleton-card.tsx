@@ -4,14 +4,14 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { radii, sizes, spacing } from '@/constants/theme';
 
 import { CardNote } from './card-footer';
-import { CARD_PADDING, CardSurface } from './card-surface';
-import { FadedContent } from './faded-content';
+import { CARD_GAP, CardSurface, getFaceStyle, useIsCompactStack } from './card-surface';
 
 export function SkeletonCard({ note }: { note: string }) {
+  const isCompact = useIsCompactStack();
   return (
     <CardSurface>
-      <View accessible role="progressbar" aria-label={note} style={styles.face}>
-        <FadedContent style={styles.column}>
+      <View accessible role="progressbar" aria-label={note} style={getFaceStyle(isCompact)}>
+        <View style={styles.column}>
           <View style={styles.row}>
             <Skeleton width={70} height={26} />
             <Skeleton width={60} height={26} />
@@ -24,10 +24,10 @@ export function SkeletonCard({ note }: { note: string }) {
             </View>
           </View>
           <Skeleton width="80%" height={24} radius={spacing.sm} />
-          <Skeleton height={76} radius={radii.button} />
-          <Skeleton />
-          <Skeleton width="70%" />
-        </FadedContent>
+          <Skeleton height={isCompact ? 56 : 76} radius={radii.button} />
+          {!isCompact && <Skeleton />}
+          {!isCompact && <Skeleton width="70%" />}
+        </View>
         <CardNote icon="sync" text={note} />
       </View>
     </CardSurface>
@@ -35,8 +35,7 @@ export function SkeletonCard({ note }: { note: string }) {
 }
 
 const styles = StyleSheet.create({
-  face: { flex: 1, padding: CARD_PADDING, paddingVertical: 18 },
-  column: { gap: 14 },
+  column: { flex: 1, gap: CARD_GAP, overflow: 'hidden' },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   senderLines: { flex: 1, gap: spacing.sm },
 });

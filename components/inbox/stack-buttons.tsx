@@ -10,9 +10,10 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { ToastInset } from '@/components/ui/toast-inset';
 import { Touchable } from '@/components/ui/touchable';
-import { radii, sizes, spacing, type Tone } from '@/constants/theme';
+import { fontScaleLimits, radii, sizes, spacing, type Tone } from '@/constants/theme';
 import type { Card } from '@/lib/api/types';
 import { useServices } from '@/lib/services/context';
+import { dismissGestureHint } from '@/lib/stores/view-store';
 import { makeStyles } from '@/lib/theme/make-styles';
 import { useTheme } from '@/lib/theme/use-theme';
 import type { DeckItem } from '@/lib/triage/deck';
@@ -41,7 +42,7 @@ const ButtonFace = memo(function ButtonFace({ name, icon, tone }: (typeof BUTTON
       <View style={[styles.circle, isLarge && styles.largeCircle, tint]}>
         <Icon name={icon} tone={tone} size={isLarge ? 28 : 22} />
       </View>
-      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={fontScaleLimits.fixed}>
         {t(`action.${name}`)}
       </Text>
     </>
@@ -70,6 +71,7 @@ function CardButtons({ card }: { card: Card | undefined }) {
       style={styles.button}
       onPress={() => {
         haptics.play('selection');
+        dismissGestureHint();
         if (card) handlers[button.name](card);
       }}
     >
@@ -121,11 +123,11 @@ const useStyles = makeStyles(({ colors }) => ({
     minHeight: 78,
     flexDirection: 'row',
     alignItems: 'flex-end',
-    marginTop: spacing.md,
-    marginBottom: spacing.xxl,
+    marginTop: spacing.sm,
+    marginBottom: spacing.xxxl,
     marginHorizontal: sizes.screenMargin,
   },
-  compactBar: { minHeight: 66, marginTop: 0, marginBottom: 22 },
+  compactBar: { minHeight: 66, marginTop: 0, marginBottom: spacing.xxl },
   bundleBar: { alignItems: 'center', gap: 10 },
   button: { flex: 1, alignItems: 'center', gap: spacing.xs },
   circle: {

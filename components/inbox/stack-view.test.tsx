@@ -1,7 +1,8 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { setPriority } from '@/components/mail/card-commands';
 import { CardSheets } from '@/components/mail/card-sheets';
 import type { Profile } from '@/lib/api/profile';
 import type { Card } from '@/lib/api/types';
@@ -183,6 +184,32 @@ describe('the Bundle', () => {
     await drag(-600);
 
     expect(getActions()).toEqual([]);
+  });
+
+  it('does not take the top card when its priority drops', async () => {
+    const card = buildCard({ subject: 'A' });
+    const app = await renderInbox([card]);
+
+    app.server.cards = [{ ...card, priority: 'low', version: card.version + 1 }];
+    await emitServerEvent('mail_changed');
+
+    expectTopSubject('A');
+  });
+
+  it('takes the top card when the user sets it to Low', async () => {
+    const card = buildCard();
+    await renderInbox([card]);
+
+    act(() => setPriority(card, 'low'));
+    await flushPromises();
+
+    expect(getTopCard().getByText('1 email that can wait')).toBeOnTheScreen();
+  });
+
+  it('counts as one card in the chips', async () => {
+    await renderInbox([buildCard(), ...buildLowCards()]);
+
+    expect(screen.getByRole('button', { name: /^All/ })).toHaveTextContent('All2');
   });
 
   it('clears only the mail that it showed', async () => {

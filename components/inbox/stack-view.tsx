@@ -1,6 +1,6 @@
-import { useCallback, useDeferredValue, useMemo } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { clearBundle } from '@/components/mail/card-commands';
@@ -20,7 +20,7 @@ import { StackButtons } from './stack-buttons';
 import { SwipeCard } from './swipe-card';
 import { useDeck } from './use-deck';
 import { useFrozenCards } from './use-frozen-cards';
-import { filterStack } from './use-stack';
+import { filterStack, retainCard } from './use-stack';
 import { useSyncProgressText } from './use-sync-progress-text';
 
 /** Returns a handler that queues a swipe's action and reports whether the item leaves the Stack. */
@@ -46,7 +46,12 @@ function useSwipeHandler(bundleCount: number) {
 /** `stack` has all accounts. Give this a new `key` when `accountId` changes. */
 export function StackView({ stack, accountId }: { stack: Stack; accountId: string | null }) {
   const { t } = useTranslation('inbox');
-  const { cards, bundle } = useMemo(() => filterStack(stack, accountId), [stack, accountId]);
+  const [topKey, setTopKey] = useState<string>();
+  const filteredStack = useMemo(() => filterStack(stack, accountId), [stack, accountId]);
+  const { cards, bundle } = useMemo(
+    () => retainCard(filteredStack, topKey),
+    [filteredStack, topKey],
+  );
   const syncProgressText = useSyncProgressText(accountId);
   const hasLoaded = useCardsStore((state) => state.refreshedAt !== null);
   const hasRefreshFailed = useCardsStore((state) => state.hasRefreshFailed);
@@ -60,6 +65,7 @@ export function StackView({ stack, accountId }: { stack: Stack; accountId: strin
 
   const { deck, setDragging, removeLeavingItem } = useDeck(items);
   const { top, next, entrance, leaving } = deck;
+  if (top?.key !== topKey) setTopKey(top?.key);
   const dragProgress = useSharedValue(0);
   const onSwipe = useSwipeHandler(bundle.length);
 
@@ -77,7 +83,13 @@ export function StackView({ stack, accountId }: { stack: Stack; accountId: strin
     ...[...leaving].reverse().map((layer) => ({ ...layer, position: 'leaving' }) as const),
   ];
 
-  if (hasFailed) return <ErrorState onRetry={() => refreshCards().catch(ignoreApiError)} />;
+  if (hasFailed) {
+    return (
+      <ScrollView contentContainerStyle={styles.scrollContent}>
+        <ErrorState onRetry={() => refreshCards().catch(ignoreApiError)} />
+      </ScrollView>
+    );
+  }
   return (
     <View style={styles.container}>
       {isEmpty && (
@@ -111,6 +123,7 @@ export function StackView({ stack, accountId }: { stack: Stack; accountId: strin
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  scrollContent: { flexGrow: 1 },
   backdrop: { position: 'absolute', inset: 0 },
   // Holds the size of the last card while it flies out over Inbox zero.
   invisible: { opacity: 0 },

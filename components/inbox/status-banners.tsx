@@ -37,9 +37,8 @@ function QueueBanner() {
   const { t } = useTranslation(['inbox', 'common']);
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const isUnreachable = useCardsStore(
-    (state) => state.hasRefreshFailed && state.refreshedAt !== null,
-  );
+  const hasLoaded = useCardsStore((state) => state.refreshedAt !== null);
+  const hasRefreshFailed = useCardsStore((state) => state.hasRefreshFailed);
   const syncStates = [...useSyncStates().byActionId.values()];
   const failedCount = syncStates.filter((syncState) => syncState === 'failed').length;
   const count = syncStates.length;
@@ -53,13 +52,15 @@ function QueueBanner() {
     const message = t('banner.failed', { count: failedCount });
     return <Banner {...common} tone="danger" icon="sync-problem" message={message} />;
   }
+  // Before the first load, the screen's own error state explains a missing connection.
+  if (!hasLoaded) return null;
   if (!isOnline) {
     return <Banner {...common} icon="cloud-off" message={t('banner.offline', { count })} />;
   }
   if (count > 0) {
     return <Banner {...common} icon="cloud-queue" message={t('banner.waiting', { count })} />;
   }
-  if (!isUnreachable) return null;
+  if (!hasRefreshFailed) return null;
   const retry = { label: t('common:retry'), onPress: () => refreshCards().catch(ignoreApiError) };
   return <Banner {...common} icon="cloud-off" message={t('banner.unreachable')} action={retry} />;
 }

@@ -3,6 +3,13 @@ import { i18n } from '@/lib/i18n';
 import { getSenderName } from '@/lib/triage/cards';
 
 const MAX_TITLE_LENGTH = 40;
+/** Hebrew, Arabic and the other right-to-left scripts of the Basic Multilingual Plane. */
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+
+/** Wraps right-to-left `text` in Unicode isolates, so that it cannot reorder the sentence around it. */
+export function isolateText(text: string): string {
+  return RIGHT_TO_LEFT_PATTERN.test(text) ? `\u2068${text}\u2069` : text;
+}
 
 export function getSubject(card: Pick<Card, 'subject'>): string {
   return card.subject || i18n.t('inbox:noSubject');
@@ -12,8 +19,8 @@ export function getSubject(card: Pick<Card, 'subject'>): string {
 export function getShortTitle(card: Card): string {
   if (card.login_code) return i18n.t('inbox:loginCodeTitle', { name: getSenderName(card) });
   const characters = Array.from(getSubject(card));
-  if (characters.length <= MAX_TITLE_LENGTH) return characters.join('');
-  return `${characters.slice(0, MAX_TITLE_LENGTH).join('').trimEnd()}…`;
+  if (characters.length <= MAX_TITLE_LENGTH) return isolateText(characters.join(''));
+  return isolateText(`${characters.slice(0, MAX_TITLE_LENGTH).join('').trimEnd()}…`);
 }
 
 function describeRecipients({ is_addressed_to_user, recipient_count }: Card): string {
@@ -33,5 +40,5 @@ export function describeThread(card: Card): string {
 }
 
 export function describeReason(card: Card): string {
-  return i18n.t(`inbox:reason.${card.reason}`, { name: getSenderName(card) });
+  return i18n.t(`inbox:reason.${card.reason}`, { name: isolateText(getSenderName(card)) });
 }

@@ -8,7 +8,8 @@ import { Icon } from '@/components/ui/icon';
 import { PANEL_PADDING } from '@/components/ui/panel';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { spacing } from '@/constants/theme';
+import { fontScaleLimits, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import type { Card } from '@/lib/api/types';
 import { formatTimestamp } from '@/lib/format/dates';
 import { useServices } from '@/lib/services/context';
@@ -47,6 +48,7 @@ export const MailRow = memo(function MailRow({
   const { t } = useTranslation('inbox');
   const { openThread, showMenu } = useCardActions();
   const account = useAccount(card.account_id);
+  const isLargeText = useIsLargeText();
   const now = useServices().clock.getNow();
   const senderName = getSenderName(card);
   const timestamp = formatTimestamp(card.received_at, now);
@@ -78,7 +80,7 @@ export const MailRow = memo(function MailRow({
       onLongPress={() => showMenu(card)}
       style={styles.row}
     >
-      <Avatar name={senderName} />
+      {!isLargeText && <Avatar name={senderName} />}
       <View style={styles.lines}>
         <View style={styles.firstLine}>
           <Text
@@ -93,12 +95,20 @@ export const MailRow = memo(function MailRow({
           {card.is_starred && <Icon name="star" size={15} tone="warning" />}
           {hasAttachments && <Icon name="attach-file" size={15} />}
           {trailing ?? (
-            <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.4}>
+            <Text
+              variant="secondary"
+              color="textSecondary"
+              maxFontSizeMultiplier={fontScaleLimits.compact}
+            >
               {timestamp}
             </Text>
           )}
         </View>
-        <Text variant="subject" color={card.is_unread ? 'text' : 'textSecondary'} numberOfLines={1}>
+        <Text
+          variant="subject"
+          color={card.is_unread ? 'text' : 'textSecondary'}
+          numberOfLines={isLargeText ? 2 : 1}
+        >
           <HighlightedText text={getSubject(card)} terms={highlightTerms} />
         </Text>
         {detail ? (

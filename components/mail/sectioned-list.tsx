@@ -1,5 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Divider, PANEL_PADDING } from '@/components/ui/panel';
@@ -59,6 +60,8 @@ export function SectionedList<Item>({
 }: SectionedListProps<Item>) {
   const styles = useStyles();
   const cells = useMemo(() => flattenSections(sections, getKey), [sections, getKey]);
+  const listRef = useRef<FlashListRef<Cell<Item>>>(null);
+  useScrollToTop(listRef);
 
   function renderCell({ item: cell }: { item: Cell<Item> }) {
     if (cell.type === 'title') {
@@ -81,6 +84,7 @@ export function SectionedList<Item>({
   }
   return (
     <FlashList
+      ref={listRef}
       data={cells}
       keyExtractor={(cell) => cell.key}
       getItemType={(cell) => cell.type}

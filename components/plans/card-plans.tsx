@@ -6,8 +6,7 @@ import { Button } from '@/components/ui/button';
 import { IconSquare } from '@/components/ui/icon-square';
 import { Panel } from '@/components/ui/panel';
 import { Text } from '@/components/ui/text';
-import { radii, spacing } from '@/constants/theme';
-import { useNow } from '@/hooks/use-now';
+import { fontScaleLimits, radii, spacing } from '@/constants/theme';
 import type { Plan } from '@/lib/api/plans';
 import { hasEnded } from '@/lib/plans/overlay';
 import { describeStart, getPlanTitle, getShortPlanTitle } from '@/lib/plans/plan-text';
@@ -18,7 +17,6 @@ import { useDisplayedPlans } from './use-displayed-plans';
 import { usePlanActions } from './use-plan-actions';
 
 const MAX_ROW_COUNT = 2;
-const MAX_FONT_SCALE = 1.4;
 
 type RowOptions = {
   isCompact: boolean;
@@ -26,11 +24,16 @@ type RowOptions = {
   acceptsPress: () => boolean;
 };
 
-/** The next plans of a Stack card, each with its one-tap action. */
+/** Returns those of a Stack card's `plans` that the card offers, as displayed. */
+export function useCardPlans(plans: readonly Plan[], now: Date): Plan[] {
+  return useDisplayedPlans(plans).filter(
+    (plan) => !hasEnded(plan, now) && (plan.status !== 'dismissed' || plan.invite),
+  );
+}
+
+/** The first of `plans`, from `useCardPlans`, each with its one-tap action. */
 export function CardPlans({ plans, ...options }: RowOptions & { plans: readonly Plan[] }) {
-  const now = useNow();
-  return useDisplayedPlans(plans)
-    .filter((plan) => !hasEnded(plan, now) && (plan.status !== 'dismissed' || plan.invite))
+  return plans
     .slice(0, options.isCompact ? 1 : MAX_ROW_COUNT)
     .map((plan) => <PlanRow key={plan.id} plan={plan} {...options} />);
 }
@@ -51,14 +54,18 @@ function PlanRow({ plan, isCompact, acceptsPress }: RowOptions & { plan: Plan })
       <View style={styles.row}>
         {!isCompact && <IconSquare icon={PLAN_ICONS[plan.category]} />}
         <View accessible style={styles.text}>
-          <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text
+            variant="bodyStrong"
+            numberOfLines={1}
+            maxFontSizeMultiplier={fontScaleLimits.compact}
+          >
             {getShortPlanTitle(plan)}
           </Text>
           <Text
             variant="secondary"
             color="textSecondary"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            numberOfLines={isCompact ? 1 : 2}
+            maxFontSizeMultiplier={fontScaleLimits.compact}
           >
             {describeStart(plan)}
           </Text>

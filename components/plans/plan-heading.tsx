@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { radii, spacing } from '@/constants/theme';
+import { fontScaleLimits, radii, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import type { Plan } from '@/lib/api/plans';
 import type { Account } from '@/lib/api/types';
 import { describeSchedule, formatPlanDate, getPlanTitle } from '@/lib/plans/plan-text';
@@ -12,12 +13,11 @@ import { useTheme } from '@/lib/theme/use-theme';
 import { PLAN_ICONS } from './plan-icons';
 
 const DATE_TILE_SIZE = 48;
-const MAX_TILE_FONT_SCALE = 1.3;
 
 function DateTile({ plan }: { plan: Plan }) {
   const tone = plan.is_cancelled ? 'neutral' : 'primary';
   const backgroundColor = useTheme().tones[tone].background;
-  const textProps = { tone, maxFontSizeMultiplier: MAX_TILE_FONT_SCALE } as const;
+  const textProps = { tone, maxFontSizeMultiplier: fontScaleLimits.fixed } as const;
 
   return (
     <View style={[styles.tile, { backgroundColor }]}>
@@ -39,6 +39,7 @@ type PlanHeadingProps = {
 
 export function PlanHeading({ plan, account }: PlanHeadingProps) {
   const { t } = useTranslation('plans');
+  const isLargeText = useIsLargeText();
   const isKeptAfterCancellation = plan.is_cancelled && plan.status === 'added' && !plan.invite;
   const location = plan.location && !plan.title.includes(plan.location) ? plan.location : null;
   const details = [
@@ -69,7 +70,7 @@ export function PlanHeading({ plan, account }: PlanHeadingProps) {
           <Text variant="heading" numberOfLines={3} style={styles.title}>
             {getPlanTitle(plan)}
           </Text>
-          <Icon name={PLAN_ICONS[plan.category]} size={22} />
+          {!isLargeText && <Icon name={PLAN_ICONS[plan.category]} size={22} />}
         </View>
         {details.filter(Boolean).map((line, index) => (
           <Text key={index} variant="secondary" color="textSecondary" numberOfLines={4}>

@@ -8,7 +8,7 @@ import { Header } from '@/components/ui/header';
 import { Group } from '@/components/ui/panel';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { spacing } from '@/constants/theme';
+import { fontScaleLimits, spacing } from '@/constants/theme';
 import type { Account } from '@/lib/api/types';
 import { removeAccount, useAccount, useAccounts } from '@/lib/stores/profile-store';
 import { deleteUser } from '@/lib/stores/session-store';
@@ -38,7 +38,12 @@ export function AccountScreen() {
         <>
           <View style={styles.identity}>
             <Avatar name={account.label} tone={account.color} size={72} />
-            <Text variant="heading" isCentered style={styles.address}>
+            <Text
+              variant="heading"
+              isCentered
+              maxFontSizeMultiplier={fontScaleLimits.compact}
+              style={styles.address}
+            >
               {account.email}
             </Text>
           </View>

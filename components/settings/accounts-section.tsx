@@ -5,15 +5,18 @@ import { StyleSheet } from 'react-native';
 import { useLinkAccount } from '@/components/auth/use-link-account';
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
+import { Dot } from '@/components/ui/dot';
 import { Group } from '@/components/ui/panel';
 import { Row } from '@/components/ui/row';
 import { SectionLabel } from '@/components/ui/section-label';
 import { spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useAccounts } from '@/lib/stores/profile-store';
 
 export function AccountsSection() {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const accounts = useAccounts();
   const { linkAccount, isLinking } = useLinkAccount();
 
@@ -27,7 +30,9 @@ export function AccountsSection() {
             title={label}
             subtitle={email}
             numberOfLines={1}
-            leading={<Avatar name={label} tone={color} />}
+            leading={
+              isLargeText ? <Dot tone={color} size={12} /> : <Avatar name={label} tone={color} />
+            }
             trailing={
               status === 'reauth_needed' && (
                 <Badge tone="danger" icon="error" label={t('accounts.reconnect')} />

@@ -11,6 +11,7 @@ import { PANEL_PADDING } from '@/components/ui/panel';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { spacing, type Tone } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import type { RecentAction } from '@/lib/api/actions';
 import { formatTime } from '@/lib/format/dates';
 import { discardAction, retryAction, undoAction } from '@/lib/stores/action-queue';
@@ -26,6 +27,7 @@ const APPEARANCES = {
   mute: { icon: 'notifications-off', tone: 'danger' },
   trash: { icon: 'delete', tone: 'danger' },
   send: { icon: 'send', tone: 'primary' },
+  undo: { icon: 'undo', tone: 'neutral' },
   other: { icon: 'sync', tone: 'neutral' },
 } satisfies Record<string, { icon: IconName; tone: Tone }>;
 
@@ -56,23 +58,24 @@ function RowButton({ name, subject, onPress }: RowButtonProps) {
 
 /** An action that the server has applied. */
 export function AppliedActionRow({ action }: { action: RecentAction }) {
-  const { t } = useTranslation(['todos', 'inbox']);
+  const { t } = useTranslation('todos');
   const { openThread } = useCardActions();
   const { card } = action;
   const kind = getListedKind(action.kind);
   const countText = t('recent.emails', { count: action.card_count });
   const title = card && (kind === 'mute' ? getSenderName(card) : getSubject(card));
-  const label = `${t(`recent.kind.${kind}`)} · ${card ? getShortTitle(card) : countText}`;
+  const target = card ? t('quote', { phrase: getShortTitle(card) }) : countText;
+  const label = `${t(`recent.kind.${kind}`)} · ${target}`;
 
   function undo() {
     undoAction(action.id, {
-      label: t('inbox:change.undo', { label }),
+      label: t('recent.undoing', { target }),
       // The usual state before an action. The server's answer corrects any other.
       card: card
         ? { ...card, state: 'new', snoozed_until: null, todo: null, is_in_inbox: true }
         : undefined,
     });
-    showToast({ icon: 'undo', message: t('recent.undone', { label }) });
+    showToast({ icon: 'undo', message: t('recent.undone', { target }) });
   }
 
   return (
@@ -95,12 +98,13 @@ type PendingActionRowProps = { action: QueuedAction; syncState: SyncState | unde
 /** An action that is still in the phone's queue. */
 export function PendingActionRow({ action, syncState }: PendingActionRowProps) {
   const { id, label, status, wasAttempted } = action;
+  const isLargeText = useIsLargeText();
   const canRetry = status === 'failed' || (status === 'queued' && action.tryCount > 0);
 
   return (
     <View testID="pending-row" style={styles.pending}>
       <View style={styles.line}>
-        <IconSquare {...APPEARANCES[getListedKind(action.kind)]} />
+        {!isLargeText && <IconSquare {...APPEARANCES[getListedKind(action.kind)]} />}
         <View style={styles.text}>
           <Text variant="bodyMedium" numberOfLines={3}>
             {label}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SyncBadge } from '@/components/mail/badges';
-import { getShortTitle, getSubject } from '@/components/mail/card-text';
+import { getShortTitle, getSubject, isolateText } from '@/components/mail/card-text';
 import { useCardActions } from '@/components/mail/use-card-actions';
 import { Badge } from '@/components/ui/badge';
 import { IconButton } from '@/components/ui/icon-button';
@@ -11,6 +11,7 @@ import { PANEL_PADDING } from '@/components/ui/panel';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { sizes, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import type { Card } from '@/lib/api/types';
 import { formatDayAndTime, formatShortDate, formatTime } from '@/lib/format/dates';
 import { useServices } from '@/lib/services/context';
@@ -33,13 +34,15 @@ export function ScheduledRow({ card, now, syncState }: ScheduledRowProps) {
   const { t } = useTranslation('todos');
   const { haptics } = useServices();
   const actions = useCardActions();
+  const isLargeText = useIsLargeText();
   const isTodo = card.state === 'todo';
   const time = new Date(getReturnTime(card) ?? now);
   const phrase = card.todo?.source_text;
-  const details = [getSenderName(card), phrase && t('quote', { phrase })].filter(Boolean);
+  const quote = phrase && t('quote', { phrase: isolateText(phrase) });
+  const details = [isolateText(getSenderName(card)), quote].filter(Boolean);
 
   return (
-    <View testID="scheduled-row" style={styles.row}>
+    <View testID="scheduled-row" style={[styles.row, isLargeText && styles.wrappingRow]}>
       <IconButton
         icon={isTodo ? 'radio-button-unchecked' : 'move-to-inbox'}
         label={t(isTodo ? 'complete' : 'bringBack', { title: getShortTitle(card) })}
@@ -49,7 +52,7 @@ export function ScheduledRow({ card, now, syncState }: ScheduledRowProps) {
         }}
       />
       <Touchable
-        style={styles.text}
+        style={[styles.text, isLargeText && styles.wideText]}
         onPress={() => actions.openThread(card)}
         onLongPress={() => actions.showMenu(card)}
       >
@@ -67,7 +70,7 @@ export function ScheduledRow({ card, now, syncState }: ScheduledRowProps) {
       </Touchable>
       <Touchable
         aria-label={t('reschedule', { when: formatDayAndTime(time, now) })}
-        style={styles.time}
+        style={[styles.time, isLargeText && styles.wrappedTime]}
         onPress={() => (isTodo ? actions.chooseTodo : actions.chooseLater)(card)}
       >
         <TimeBadge isTodo={isTodo} time={time} now={now} />
@@ -85,6 +88,10 @@ const styles = StyleSheet.create({
     paddingEnd: PANEL_PADDING,
   },
   text: { flex: 1, paddingVertical: 13 },
+  // With large text the time moves to a line of its own, under the subject.
+  wrappingRow: { flexWrap: 'wrap', rowGap: 0, paddingBottom: spacing.xs },
+  wideText: { minWidth: '75%', paddingBottom: 0 },
+  wrappedTime: { maxWidth: '75%', marginStart: sizes.touchTarget + spacing.xs },
   marker: { flexDirection: 'row', marginTop: 6 },
   time: { minHeight: sizes.touchTarget, maxWidth: '42%', justifyContent: 'center' },
 });

@@ -11,7 +11,7 @@ import { Chip } from '@/components/ui/chip';
 import { Panel } from '@/components/ui/panel';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { spacing } from '@/constants/theme';
+import { fontScaleLimits, spacing } from '@/constants/theme';
 import { useNow } from '@/hooks/use-now';
 import { formatDate, formatTime } from '@/lib/format/dates';
 import { getDefaultDueTime, getTodoPresets, proposeTodo } from '@/lib/triage/schedule-presets';
@@ -61,7 +61,7 @@ export function TodoSheet({ card, onApplied, onClose }: CardSheetProps) {
             <Text variant="label" tone="primary" style={styles.dueLabel}>
               {t('todoSheet.due')}
             </Text>
-            <Text variant="navigation">
+            <Text variant="navigation" maxFontSizeMultiplier={fontScaleLimits.control}>
               {t('common:dates.dayAndTime', {
                 day: formatDate(dueAt, { weekday: 'long', day: 'numeric', month: 'long' }),
                 time: formatTime(dueAt),

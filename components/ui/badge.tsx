@@ -1,6 +1,6 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { radii, spacing, type Tone } from '@/constants/theme';
+import { fontScaleLimits, radii, spacing, type Tone } from '@/constants/theme';
 import { useTheme } from '@/lib/theme/use-theme';
 
 import { Dot } from './dot';
@@ -16,7 +16,13 @@ export function Badge({ label, tone = 'neutral', icon, hasDot, style, ...props }
     <View style={[styles.badge, { backgroundColor }, style]} {...props}>
       {hasDot && <Dot tone={tone} />}
       {icon && <Icon name={icon} size={15} tone={tone} />}
-      <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="label"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={fontScaleLimits.compact}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

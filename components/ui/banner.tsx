@@ -1,6 +1,7 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { fonts, radii, sizes, spacing, type Tone } from '@/constants/theme';
+import { fonts, fontScaleLimits, radii, sizes, spacing, type Tone } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useTheme } from '@/lib/theme/use-theme';
 
 import { Icon, type IconName } from './icon';
@@ -16,15 +17,30 @@ type BannerProps = ViewProps & {
 
 export function Banner({ message, icon, tone = 'warning', action, style, ...props }: BannerProps) {
   const backgroundColor = useTheme().tones[tone].background;
+  const isLargeText = useIsLargeText();
   return (
-    <View role="alert" style={[styles.banner, { backgroundColor }, style]} {...props}>
-      <Icon name={icon} size={18} tone={tone} />
-      <Text variant="secondary" tone={tone} style={styles.message}>
+    <View
+      role="alert"
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor }, style]}
+      {...props}
+    >
+      {!isLargeText && <Icon name={icon} size={18} tone={tone} />}
+      <Text
+        variant="secondary"
+        tone={tone}
+        maxFontSizeMultiplier={fontScaleLimits.control}
+        style={styles.message}
+      >
         {message}
       </Text>
       {action && (
         <Touchable style={styles.action} onPress={action.onPress}>
-          <Text variant="secondaryStrong" tone={tone} maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="secondaryStrong"
+            tone={tone}
+            maxFontSizeMultiplier={fontScaleLimits.compact}
+          >
             {action.label}
           </Text>
         </Touchable>

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { radii, sizes, spacing, type ColorName } from '@/constants/theme';
+import { fontScaleLimits, radii, sizes, spacing, type ColorName } from '@/constants/theme';
 import { useTheme } from '@/lib/theme/use-theme';
 
 import { Icon, type IconName } from './icon';
@@ -61,7 +61,13 @@ export function Button({
     >
       {isLoading && <ActivityIndicator size="small" color={colors[contentColor]} />}
       {icon && !isLoading && <Icon name={icon} size={22} color={contentColor} />}
-      <Text variant="bodyStrong" color={contentColor} isCentered style={styles.label}>
+      <Text
+        variant="bodyStrong"
+        color={contentColor}
+        isCentered
+        maxFontSizeMultiplier={fontScaleLimits.control}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={20} color={contentColor} />}
@@ -80,6 +86,10 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.button,
   },
-  compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
+  compact: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+  },
   label: { flexShrink: 1 },
 });

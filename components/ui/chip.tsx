@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { radii, sizes, spacing, type Tone } from '@/constants/theme';
+import { fontScaleLimits, radii, sizes, spacing, type Tone } from '@/constants/theme';
 import { formatNumber } from '@/lib/format/numbers';
 import { makeStyles } from '@/lib/theme/make-styles';
 
@@ -31,11 +31,21 @@ export function Chip({ label, count, icon, dotTone, isSelected, style, ...props 
           </View>
         )}
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="secondaryStrong" color={color} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="secondaryStrong"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={fontScaleLimits.compact}
+          style={styles.label}
+        >
           {label}
         </Text>
         {count !== undefined && (
-          <Text variant="secondary" color={isSelected ? 'onPrimary' : 'textSecondary'}>
+          <Text
+            variant="secondary"
+            color={isSelected ? 'onPrimary' : 'textSecondary'}
+            maxFontSizeMultiplier={fontScaleLimits.compact}
+          >
             {formatNumber(count)}
           </Text>
         )}

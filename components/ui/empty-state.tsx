@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, type Tone } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useIsOnline } from '@/hooks/use-is-online';
 
 import { Button } from './button';
@@ -19,9 +20,10 @@ type EmptyStateProps = PropsWithChildren<{
 }>;
 
 export function EmptyState({ icon, title, message, tone, action, children }: EmptyStateProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>
-      <IconSquare icon={icon} tone={tone} size={72} />
+      {!isLargeText && <IconSquare icon={icon} tone={tone} size={72} />}
       <View style={styles.text}>
         <Text role="heading" variant="title" isCentered>
           {title}

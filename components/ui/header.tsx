@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '@/constants/theme';
+import { fontScaleLimits, sizes, spacing } from '@/constants/theme';
 
 import { IconButton } from './icon-button';
 import { Logo } from './logo';
@@ -42,7 +42,7 @@ export function Header({ title, leading, onLeadingPress, actions, children }: He
             role="heading"
             variant={hasButton ? 'navigation' : 'title'}
             numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={leading === 'logo' ? 1 : fontScaleLimits.compact}
             style={!leading && styles.tabTitle}
           >
             {title}

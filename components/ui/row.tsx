@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, type ColorName, type Tone } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 import { Icon, type IconName } from './icon';
 import { IconSquare } from './icon-square';
@@ -15,7 +16,7 @@ export type RowProps = Omit<TouchableProps, 'children'> & {
   titleColor?: ColorName;
   /** Limits the title and the subtitle, each. By default they wrap. */
   numberOfLines?: number;
-  /** Drawn in a square tinted with `tone`. Use `leading` for anything else. */
+  /** Drawn in a square tinted with `tone`, unless large text needs the room. Use `leading` for anything else. */
   icon?: IconName;
   tone?: Tone;
   leading?: ReactNode;
@@ -39,10 +40,11 @@ export function Row({
   style,
   ...props
 }: RowProps) {
+  const isLargeText = useIsLargeText();
   const rowStyle = [styles.row, isFlush && styles.flush, style];
   const content = (
     <>
-      {icon ? <IconSquare icon={icon} tone={tone} /> : leading}
+      {icon ? !isLargeText && <IconSquare icon={icon} tone={tone} /> : leading}
       <View style={styles.text}>
         <Text variant="bodyStrong" color={titleColor} numberOfLines={numberOfLines}>
           {title}

@@ -1,5 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type PropsWithChildren, type ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useContext, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, View, type ScrollViewProps, type ViewProps } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -49,8 +50,7 @@ export function Screen({
         style={styles.fill}
       >
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <ScrollContent
             refreshControl={refreshControl}
             contentContainerStyle={[
               styles.scrollContent,
@@ -59,7 +59,7 @@ export function Screen({
             ]}
           >
             {children}
-          </ScrollView>
+          </ScrollContent>
         ) : (
           <View style={[styles.fill, { paddingBottom: contentBottomInset }, contentStyle]}>
             {children}
@@ -79,6 +79,13 @@ export function Screen({
       </KeyboardAvoidingView>
     </View>
   );
+}
+
+/** Scrolls to the top when the user presses its tab again. */
+function ScrollContent(props: ScrollViewProps) {
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
+  return <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" {...props} />;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

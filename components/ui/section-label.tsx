@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '@/constants/theme';
+import { fontScaleLimits, spacing } from '@/constants/theme';
 
 import { Text, type TextProps } from './text';
 
@@ -10,6 +10,7 @@ export function SectionLabel({ style, ...props }: TextProps) {
       role="heading"
       variant="label"
       color="textSecondary"
+      maxFontSizeMultiplier={fontScaleLimits.control}
       style={[styles.label, style]}
       {...props}
     />

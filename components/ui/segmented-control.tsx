@@ -1,6 +1,6 @@
 import { View, type ViewProps } from 'react-native';
 
-import { radii, sizes, spacing } from '@/constants/theme';
+import { fontScaleLimits, radii, sizes, spacing } from '@/constants/theme';
 import { useServices } from '@/lib/services/context';
 import { makeStyles } from '@/lib/theme/make-styles';
 
@@ -27,10 +27,12 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   const { haptics } = useServices();
+  // Before a choice is made, grey labels would look disabled.
+  const unselectedColor = value === null ? 'link' : 'textSecondary';
 
   return (
     <View role={role} style={[styles.track, style]} {...props}>
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         const accessibilityProps =
           role === 'tablist'
@@ -47,11 +49,14 @@ export function SegmentedControl<Value extends string>({
               onChange(option.value);
             }}
           >
+            {value === null && index > 0 && <View style={styles.separator} />}
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
                 variant="secondaryStrong"
-                color={isSelected ? 'text' : 'textSecondary'}
-                maxFontSizeMultiplier={1.5}
+                color={isSelected ? 'text' : unselectedColor}
+                maxFontSizeMultiplier={
+                  options.length > 2 ? fontScaleLimits.fixed : fontScaleLimits.compact
+                }
                 isCentered
               >
                 {option.label}
@@ -68,5 +73,13 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
   track: { flexDirection: 'row', borderRadius: radii.button, backgroundColor: colors.surfaceMuted },
   target: { flex: 1, minHeight: sizes.touchTarget, padding: 3 },
   segment: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radii.icon },
+  separator: {
+    position: 'absolute',
+    start: 0,
+    top: spacing.md,
+    bottom: spacing.md,
+    width: 1,
+    backgroundColor: colors.borderStrong,
+  },
   selected: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.control },
 }));

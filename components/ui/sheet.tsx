@@ -1,5 +1,6 @@
 import { useEffect, useRef, type ComponentRef, type PropsWithChildren } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import RBSheet from 'react-native-raw-bottom-sheet';
 import Animated, {
   Easing,
@@ -40,6 +41,9 @@ export function Sheet({ isOpen, ...props }: SheetProps) {
 function OpenSheet({ onClose, title, message, testID, children }: Omit<SheetProps, 'isOpen'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // On Android the keyboard does not resize an edge-to-edge modal, and only this library sees it.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const bottomPadding = spacing.lg + (keyboardHeight > 0 ? 0 : insets.bottom);
   const sheetRef = useRef<ComponentRef<typeof RBSheet>>(null);
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -79,20 +83,21 @@ function OpenSheet({ onClose, title, message, testID, children }: Omit<SheetProp
         statusBarTranslucent: true,
         navigationBarTranslucent: true,
       }}
+      customAvoidingViewProps={{ enabled: false }}
       customStyles={{
         wrapper: styles.scrim,
         container: styles.container,
         draggableIcon: styles.dragArea,
       }}
     >
-      <Animated.View style={[styles.surface, slideStyle]}>
+      <Animated.View style={[styles.surface, { paddingBottom: keyboardHeight }, slideStyle]}>
         <View style={styles.handle} />
         <ScrollView
           testID={testID}
           bounces={false}
           keyboardShouldPersistTaps="handled"
           onAccessibilityEscape={onClose}
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          contentContainerStyle={[styles.content, { paddingBottom: bottomPadding }]}
         >
           {title ? (
             <View style={styles.heading}>

@@ -1,7 +1,7 @@
 import { useState, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { fonts, radii, sizes, spacing, typography } from '@/constants/theme';
+import { fonts, fontScaleLimits, radii, sizes, spacing, typography } from '@/constants/theme';
 import { makeStyles } from '@/lib/theme/make-styles';
 import { useTheme } from '@/lib/theme/use-theme';
 
@@ -18,7 +18,7 @@ export function BareInput({ style, ...props }: BareInputProps) {
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.link}
       keyboardAppearance={scheme}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={fontScaleLimits.body}
       style={[styles.input, props.multiline && styles.multiline, style]}
       {...props}
     />

@@ -1,10 +1,13 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { typography, type ColorName, type TextVariant, type Tone } from '@/constants/theme';
+import {
+  fontScaleLimits,
+  typography,
+  type ColorName,
+  type TextVariant,
+  type Tone,
+} from '@/constants/theme';
 import { useTheme } from '@/lib/theme/use-theme';
-
-const MAX_FONT_SCALE = 2;
-const MAX_LARGE_TEXT_FONT_SCALE = 1.4;
 
 export type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -23,11 +26,11 @@ export function Text({
   ...props
 }: TextProps) {
   const { colors, tones } = useTheme();
-  const isLargeText = typography[variant].fontSize >= typography.title.fontSize;
+  const isTitle = typography[variant].fontSize >= typography.title.fontSize;
 
   return (
     <NativeText
-      maxFontSizeMultiplier={isLargeText ? MAX_LARGE_TEXT_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isTitle ? fontScaleLimits.compact : fontScaleLimits.body}
       style={[
         typography[variant],
         { color: tone ? tones[tone].foreground : colors[color] },

@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, sizes, spacing } from '@/constants/theme';
+import { fontScaleLimits, radii, sizes, spacing } from '@/constants/theme';
 import { useServices } from '@/lib/services/context';
 import { dismissToast, useToastStore, type Toast } from '@/lib/stores/toast-store';
 import { makeStyles } from '@/lib/theme/make-styles';
@@ -50,7 +50,13 @@ function ToastView({ toast }: { toast: Toast }) {
   return (
     <Animated.View testID="toast" style={[styles.toast, entranceStyle]}>
       <Icon name={toast.icon ?? 'check-circle'} size={20} color="onToast" />
-      <Text variant="subject" color="onToast" numberOfLines={3} style={styles.message}>
+      <Text
+        variant="subject"
+        color="onToast"
+        numberOfLines={3}
+        maxFontSizeMultiplier={fontScaleLimits.compact}
+        style={styles.message}
+      >
         {toast.message}
       </Text>
       {toast.actions?.map((action) => (
@@ -62,7 +68,11 @@ function ToastView({ toast }: { toast: Toast }) {
             action.onPress();
           }}
         >
-          <Text variant="bodyStrong" color="toastAction" maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="bodyStrong"
+            color="toastAction"
+            maxFontSizeMultiplier={fontScaleLimits.compact}
+          >
             {action.label}
           </Text>
         </Touchable>
@@ -97,8 +107,8 @@ function CountdownBar({ toast }: { toast: Toast }) {
 const useStyles = makeStyles(({ colors, shadows }) => ({
   host: {
     position: 'absolute',
-    left: spacing.xxl,
-    right: spacing.xxl,
+    left: spacing.xl,
+    right: spacing.xl,
     borderRadius: radii.button,
     boxShadow: shadows.floating,
   },
@@ -112,8 +122,14 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     borderRadius: radii.button,
     backgroundColor: colors.toast,
   },
-  message: { flex: 1, padding: 10 },
-  action: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.sm },
+  // A message may begin with a right-to-left subject, but is a sentence in the app's language.
+  message: { flex: 1, padding: 10, writingDirection: 'ltr' },
+  action: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+  },
   countdown: {
     position: 'absolute',
     left: 0,

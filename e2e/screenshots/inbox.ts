@@ -11,6 +11,8 @@ import {
 } from '../support';
 import { expectTopSubject, getTopCard, swipeSubject } from '../support/stack';
 
+const MAIL_URL_PATTERN = /\/(stack|inbox)(\?|$)/;
+
 test('the Stack and its swipes', async ({ app, google, page }) => {
   await app.signIn(await google.loadDemoMailboxes());
   await expect(getTopCard(page)).toBeVisible();
@@ -20,6 +22,9 @@ test('the Stack and its swipes', async ({ app, google, page }) => {
   await page.screenshot({ path: 'screenshots/inbox/undo-light.png' });
   await expect(page.getByTestId('toast')).toBeHidden();
   await captureScreenshots(page, 'inbox/stack');
+  await app.setOffline(true);
+  await captureScreenshots(page, 'inbox/stack-offline');
+  await app.setOffline(false);
 
   const touch = await startTouch(getTopCard(page));
   const offsets = { done: { x: 150, y: 10 }, later: { x: -150, y: 10 }, mute: { x: 0, y: 200 } };
@@ -106,20 +111,47 @@ test('long content, banners and the mute question', async ({ app, mailbox, page 
   await captureScreenshots(page, 'inbox/reconnect');
 });
 
+test('right-to-left mail', async ({ app, mailbox, page }) => {
+  const subject = 'زيارتي إلى بوسطن في 20 يناير';
+  await mailbox.deliver(
+    buildRequestEmail({
+      sender: 'ليلى حداد <layla@example.com>',
+      subject,
+      text: 'سأزور بوسطن الشهر القادم لحضور مؤتمر. هل لديك وقت لنشرب القهوة معاً؟',
+    }),
+  );
+  await app.signIn(mailbox);
+  await expectTopSubject(page, subject);
+  await captureScreenshots(page, 'inbox/right-to-left');
+
+  await app.setOffline(true);
+  await swipeSubject(page, subject, 'left');
+  await page.getByRole('button', { name: 'Show as a list' }).tap();
+  await captureScreenshots(page, 'inbox/right-to-left-list');
+});
+
 test('loading and failure', async ({ app, mailbox, page }) => {
-  await page.route('**/stack', () => {});
+  await page.route(MAIL_URL_PATTERN, () => {});
   await app.signIn(mailbox);
   await expect(page.getByText('Getting your mail')).toBeVisible();
   await captureScreenshots(page, 'inbox/loading');
+  await page.getByRole('button', { name: 'Show as a list' }).tap();
+  await captureScreenshots(page, 'inbox/list-loading');
 
-  await page.route('**/stack', (route) => route.abort());
+  await page.route(MAIL_URL_PATTERN, (route) => route.abort());
   await app.open();
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreenshots(page, 'inbox/list-error');
+  await page.getByRole('button', { name: 'Show one at a time' }).tap();
   await captureScreenshots(page, 'inbox/error');
+
+  await app.setOffline(true);
+  await expect(page.getByText('You’re offline')).toBeVisible();
+  await captureScreenshots(page, 'inbox/offline-empty');
 });
 
 for (const kind of ['login_code', 'flight_change', 'invite']) {
-  test(`a ${kind} card`, async ({ app, mailbox, page }) => {
+  test(`the card for ${kind}`, async ({ app, mailbox, page }) => {
     await app.signIn(mailbox);
     await mailbox.deliverSample(kind);
     await expect(getTopCard(page)).toBeVisible();

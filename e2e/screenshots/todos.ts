@@ -8,6 +8,7 @@ const REQUESTS = [
   ['Elena Lopez', 'Photos from Saturday', 'by Friday'],
   ['Marcus Okafor', 'Design review notes', 'by Friday'],
 ] as const;
+const SEGMENTS = ['Todos', 'Later', 'Recent'] as const;
 
 test('the sheets and the Todos tab', async ({ app, mailbox, page }) => {
   await mailbox.deliverAll(
@@ -34,7 +35,7 @@ test('the sheets and the Todos tab', async ({ app, mailbox, page }) => {
   await page.getByRole('button', { name: 'Save for later' }).tap();
   await expect(page.getByTestId('toast')).toBeHidden();
 
-  for (const segment of ['Todos', 'Later', 'Recent'] as const) {
+  for (const segment of SEGMENTS) {
     await openTodosSegment(page, segment);
     await captureScreenshots(page, `todos/${segment.toLowerCase()}`);
   }
@@ -53,11 +54,29 @@ test('the sheets and the Todos tab', async ({ app, mailbox, page }) => {
 test('a past date and the empty tab', async ({ app, mailbox, page }) => {
   await mailbox.deliver(buildRequestEmail({ age_minutes: 6 * 24 * 60 }));
   await app.signIn(mailbox);
-  await openTodosSegment(page, 'Todos');
-  await captureScreenshots(page, 'todos/empty');
+  for (const segment of SEGMENTS) {
+    await openTodosSegment(page, segment);
+    await captureScreenshots(page, `todos/${segment.toLowerCase()}-empty`);
+  }
 
   await page.getByRole('tab', { name: 'Inbox' }).tap();
   await page.getByTestId('todo-button').tap();
   await expect(page.getByText(/has passed/)).toBeVisible();
   await captureScreenshots(page, 'todos/todo-sheet-past');
+});
+
+test('loading, failure and offline', async ({ app, mailbox, page }) => {
+  await page.route('**/stack', () => {});
+  await app.signIn(mailbox);
+  await openTodosSegment(page, 'Todos');
+  await captureScreenshots(page, 'todos/loading');
+
+  await page.route('**/stack', (route) => route.abort());
+  await app.open();
+  await openTodosSegment(page, 'Todos');
+  await expect(page.getByTestId('todos-screen').getByText('That didn’t load')).toBeVisible();
+  await captureScreenshots(page, 'todos/error');
+
+  await app.setOffline(true);
+  await captureScreenshots(page, 'todos/offline');
 });
