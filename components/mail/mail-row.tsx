@@ -99,6 +99,7 @@ export const MailRow = memo(function MailRow({
               variant="secondary"
               color="textSecondary"
               maxFontSizeMultiplier={fontScaleLimits.compact}
+              style={styles.timestamp}
             >
               {timestamp}
             </Text>
@@ -137,6 +138,7 @@ const styles = StyleSheet.create({
   lines: { flex: 1, gap: 1 },
   firstLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   sender: { flexShrink: 1 },
+  timestamp: { flexShrink: 0 },
   spacer: { flexGrow: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
 });

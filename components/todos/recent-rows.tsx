@@ -106,7 +106,7 @@ export function PendingActionRow({ action, syncState }: PendingActionRowProps) {
       <View style={styles.line}>
         {!isLargeText && <IconSquare {...APPEARANCES[getListedKind(action.kind)]} />}
         <View style={styles.text}>
-          <Text variant="bodyMedium" numberOfLines={3}>
+          <Text variant="bodyMedium" numberOfLines={isLargeText ? undefined : 3}>
             {label}
           </Text>
           {syncState && <SyncBadge syncState={syncState} />}
