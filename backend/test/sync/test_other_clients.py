@@ -103,3 +103,14 @@ def test_mass_change_runs_fewer_statements_than_it_has_messages(user, is_deleted
 
     assert user.get_stack_cards() == []
     assert len(statements) < len(messages)
+
+
+def test_reply_to_an_earlier_message_does_not_answer_a_newer_one(user):
+    first = user.receive_email(headers={"Message-ID": "<first@example.com>"})
+    user.receive_email(subject="Newer", thread_id=first.thread_id)
+
+    user.receive_email(
+        sender=user.mailbox.address, labels={"SENT"}, in_reply_to="<first@example.com>"
+    )
+
+    assert user.get_stack_subjects() == ["Newer"]

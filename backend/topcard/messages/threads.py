@@ -91,7 +91,6 @@ def _project_messages(all_messages: list[Message]) -> Thread:
     inbox_messages = [message for message in messages if message.is_in_inbox]
     received_messages = [message for message in messages if not message.is_outgoing]
     card_message = (inbox_messages or received_messages or messages)[-1]
-    later_messages = messages[messages.index(card_message) + 1 :]
     return Thread(
         message_id=card_message.id,
         sender_address=card_message.sender_address,
@@ -101,8 +100,18 @@ def _project_messages(all_messages: list[Message]) -> Thread:
         is_in_inbox=bool(inbox_messages),
         is_unread=any(UNREAD in message.labels for message in inbox_messages or messages),
         is_starred=any(STARRED in message.labels for message in messages),
-        is_answered=any(message.is_outgoing for message in later_messages),
+        is_answered=_is_answered(messages, messages.index(card_message)),
         is_discarded=card_message.is_discarded,
+    )
+
+
+def _is_answered(messages: list[Message], index: int) -> bool:
+    """A later reply to a message before `index` was written without seeing the one at `index`."""
+    earlier_ids = {message.rfc_message_id for message in messages[:index]}
+    earlier_ids.discard(messages[index].rfc_message_id)
+    return any(
+        message.is_outgoing and earlier_ids.isdisjoint(message.references[-1:])
+        for message in messages[index + 1 :]
     )
 
 
