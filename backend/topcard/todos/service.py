@@ -30,18 +30,18 @@ def find_threads_with_todos(
     return {thread.id: (thread, todo) for thread, todo in rows}
 
 
-def save_todo(
-    session: Session,
-    thread: Thread,
-    due_at: datetime,
-    source_text: str | None,
-    status: TodoStatus = TodoStatus.OPEN,
-) -> None:
+def save_todo(session: Session, thread: Thread, due_at: datetime, source_text: str | None) -> None:
     todo = _find_todo(session, thread) or Todo(account_id=thread.account_id, thread_id=thread.id)
     todo.due_at = due_at
     todo.source_text = source_text
-    todo.status = status
+    todo.status = TodoStatus.OPEN
     session.add(todo)
+
+
+def restore_todo(session: Session, thread: Thread, due_at: datetime, status: TodoStatus) -> None:
+    todo = _find_todo(session, thread)
+    if todo is not None:
+        todo.due_at, todo.status = due_at, status
 
 
 def complete_todo(session: Session, thread: Thread) -> None:

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 from topcard.messages.models import Thread, ThreadState
 from topcard.messages.threads import set_thread_state
 from topcard.todos.models import Todo
-from topcard.todos.service import complete_todo, find_threads_with_todos, save_todo
+from topcard.todos.service import complete_todo, find_threads_with_todos, restore_todo
 from topcard.triage.targets import group_by_account
 from topcard.triage.undo_data import ThreadSnapshot, TodoSnapshot, UndoData
 
@@ -74,7 +74,7 @@ def _restore_state(
         if todo is None:
             complete_todo(session, thread)
         else:
-            save_todo(session, thread, todo.due_at, todo.source_text, todo.status)
+            restore_todo(session, thread, todo.due_at, todo.status)
 
     if thread.message_id == before.message_id:
         set_thread_state(thread, before.state, before.snoozed_until)

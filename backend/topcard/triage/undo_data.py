@@ -20,8 +20,9 @@ class LabelChange(BaseModel):
 
 
 class TodoSnapshot(BaseModel):
+    """Omits `source_text`, which is mail content and could outlast a login code's purge."""
+
     due_at: datetime
-    source_text: str | None
     status: TodoStatus
 
 
