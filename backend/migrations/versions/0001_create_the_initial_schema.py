@@ -28,6 +28,7 @@ def upgrade() -> None:
         sa.Column("google_subject", sa.Text(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("picture_url", sa.Text(), nullable=True),
         sa.Column("alias_addresses", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("label", sa.Text(), nullable=False),
         sa.Column(

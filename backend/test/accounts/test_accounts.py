@@ -119,3 +119,19 @@ def test_deleting_the_user_leaves_no_rows(user):
     user.request("DELETE", "/me")
 
     assert set(count_rows_by_table(user.context).values()) == {0}
+
+
+@pytest.mark.parametrize(
+    ("claims", "expected_url"),
+    [
+        ({"picture": "https://pictures.example/alex"}, "https://pictures.example/alex"),
+        ({"picture": "http://pictures.example/alex"}, None),
+        ({}, None),
+    ],
+)
+def test_account_has_its_https_picture(server, google, mailbox, claims, expected_url):
+    google.oauth.id_token_overrides = claims
+
+    user = server.sign_in(mailbox.address)
+
+    assert get_account_values(user, "picture_url") == [expected_url]

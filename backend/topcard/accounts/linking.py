@@ -44,6 +44,7 @@ def save_account(context: AppContext, session: Session, user_id: UUID, grant: Gr
         account = _build_account(context, user_id, grant, accounts)
     account.email = grant.email.lower()
     account.name = grant.name
+    account.picture_url = grant.picture_url
 
     # Google omits the refresh token on some repeat sign-ins; the stored one then stays valid.
     if grant.refresh_token is not None:

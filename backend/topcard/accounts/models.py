@@ -40,6 +40,7 @@ class Account(Base):
     google_subject: Mapped[str] = mapped_column(unique=True)
     email: Mapped[str]
     name: Mapped[str]
+    picture_url: Mapped[str | None]
     alias_addresses: Mapped[list[str]] = mapped_column(default=list)
     label: Mapped[str]
     color: Mapped[AccountColor]

@@ -26,6 +26,7 @@ class Account(Schema):
     id: UUID
     email: str
     name: str
+    picture_url: str | None
     label: str
     color: AccountColor
     status: AccountStatus

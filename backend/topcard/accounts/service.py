@@ -42,6 +42,7 @@ def describe_account(session: Session, account: Account) -> schemas.Account:
         id=account.id,
         email=account.email,
         name=account.name,
+        picture_url=account.picture_url,
         label=account.label,
         color=account.color,
         status=account.status,

@@ -19,6 +19,8 @@ class Grant:
     """The ID token's `sub`, which identifies the Google account."""
     email: str
     name: str
+    picture_url: str | None
+    """The ID token's `picture`, when that is an HTTPS URL."""
     hosted_domain: str | None
     """The ID token's `hd`, present for Google Workspace accounts."""
     scopes: frozenset[str]

@@ -64,10 +64,12 @@ class OAuthClient:
         except requests.RequestException as error:
             raise TransientError(f"Code exchange failed: {type(error).__name__}") from None
         claims = self._verify_id_token(token.get("id_token", ""), nonce)
+        picture_url = claims.get("picture", "")
         grant = Grant(
             subject=claims["sub"],
             email=claims["email"],
             name=claims.get("name", ""),
+            picture_url=picture_url if picture_url.startswith("https://") else None,
             hosted_domain=claims.get("hd"),
             scopes=frozenset(token.get("scope", ())),
             refresh_token=token.get("refresh_token"),
