@@ -60,6 +60,7 @@ export function buildAccount(overrides: Partial<Account> = {}): Account {
     status: 'active',
     has_calendar_scope: true,
     has_filter_scope: true,
+    picture_url: null,
     sync: null,
     ...overrides,
   };

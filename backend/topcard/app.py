@@ -23,6 +23,7 @@ async def _run_background_services(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
     async with AsyncExitStack() as stack:
         stack.callback(context.engine.dispose)
+        stack.callback(context.services.language_model.close)
         await stack.enter_async_context(app.state.event_hub.listen_for_events())
         if context.config.is_scheduler_enabled:
             stack.enter_context(run_scheduler(context))

@@ -18,6 +18,7 @@ from topcard.replies.uploads import delete_abandoned_uploads
 from topcard.search.jobs import delete_old_questions, run_next_follow_up
 from topcard.sync.jobs import run_next_backfill, run_next_poll
 from topcard.todos.jobs import send_later_reminders, send_todo_reminders
+from topcard.triage.jobs import delete_old_actions
 
 
 @dataclass(frozen=True)
@@ -39,6 +40,7 @@ JOBS = (
     Job(sync_next_plan, interval_seconds=0.5, max_thread_count=4),
     Job(advance_next_run, interval_seconds=0.25, max_thread_count=4),
     Job(delete_expired_runs, interval_seconds=3600),
+    Job(delete_old_actions, interval_seconds=3600),
     Job(delete_expired_plans, interval_seconds=3600),
     Job(run_next_follow_up, interval_seconds=1, max_thread_count=2),
     Job(delete_old_questions, interval_seconds=600),

@@ -225,6 +225,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_actions")),
     )
     op.create_index(op.f("ix_actions_account_id"), "actions", ["account_id"], unique=False)
+    op.create_index(op.f("ix_actions_created_at"), "actions", ["created_at"], unique=False)
     op.create_index(
         op.f("ix_actions_user_id_created_at"), "actions", ["user_id", "created_at"], unique=False
     )
@@ -1022,6 +1023,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_backlog_accounts_account_id"), table_name="backlog_accounts")
     op.drop_table("backlog_accounts")
     op.drop_index(op.f("ix_actions_user_id_created_at"), table_name="actions")
+    op.drop_index(op.f("ix_actions_created_at"), table_name="actions")
     op.drop_index(op.f("ix_actions_account_id"), table_name="actions")
     op.drop_table("actions")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")

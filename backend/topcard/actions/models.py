@@ -21,7 +21,7 @@ class ActionRecord(Base):
     """The server's log of one queued action, keyed by the id that the app gave it."""
 
     __tablename__ = "actions"
-    __table_args__ = (Index(None, "user_id", "created_at"),)
+    __table_args__ = (Index(None, "user_id", "created_at"), Index(None, "created_at"))
 
     user_id: Mapped[UserForeignKey] = mapped_column(primary_key=True)
     id: Mapped[UUID] = mapped_column(primary_key=True)

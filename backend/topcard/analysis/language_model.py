@@ -57,3 +57,6 @@ class LanguageModel(Protocol):
 
     def answer_question(self, answer_input: AnswerInput) -> Answer | None:
         """Answer from the retrieved messages alone, or return None when they lack evidence."""
+
+    def close(self) -> None:
+        """Release the connections, when the server shuts down."""

@@ -19,8 +19,7 @@ from topcard.backlog.models import (
 from topcard.errors import NotFoundError
 from topcard.messages.models import Thread
 from topcard.preferences.models import DoneAction
-from topcard.todos.models import Todo
-from topcard.triage.cards import THREAD_TODO_JOIN
+from topcard.todos.models import THREAD_TODO_JOIN, Todo
 
 MESSAGE_COUNT_SUM = func.sum(func.cardinality(RunThread.message_ids))
 IS_THREAD_SCHEDULED = Thread.snoozed_until.is_not(None) | exists(

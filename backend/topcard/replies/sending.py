@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from topcard.accounts.queries import get_user_account
+from topcard.accounts.queries import get_user_account, lock_accounts
 from topcard.actions.log import lock_action
 from topcard.actions.models import ActionStatus
 from topcard.context import AppContext
@@ -23,7 +23,6 @@ from topcard.senders.history import ensure_sender
 from topcard.senders.learning import REPLY_STEP, adjust_score
 from topcard.sync.on_demand import cache_messages
 from topcard.todos.service import find_open_todo
-from topcard.triage.execution import lock_accounts
 
 ACTION_KIND = "send"
 

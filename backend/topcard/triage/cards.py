@@ -15,7 +15,7 @@ from topcard.messages.models import Message, Thread, ThreadState
 from topcard.plans.queries import ThreadPlans, load_thread_plans
 from topcard.replies.recipients import compute_reply_defaults
 from topcard.senders.models import Sender
-from topcard.todos.models import Todo, TodoStatus
+from topcard.todos.models import THREAD_TODO_JOIN, Todo
 from topcard.triage.priority import resolve_priority, resolve_reason
 from topcard.triage.schemas import Card, CardState, CardTodo, Contact, LoginCode, ProposedDue
 from topcard.unsubscribe.options import build_unsubscribe_options
@@ -29,11 +29,6 @@ THREAD_SENDER_JOIN = (Sender.account_id == Thread.account_id) & (
     Sender.address == Thread.sender_address
 )
 THREAD_MESSAGE_JOIN = (Message.account_id == Thread.account_id) & (Message.id == Thread.message_id)
-THREAD_TODO_JOIN = (
-    (Todo.account_id == Thread.account_id)
-    & (Todo.thread_id == Thread.id)
-    & (Todo.status != TodoStatus.DONE)
-)
 
 
 def format_card_version(

@@ -14,9 +14,9 @@ from topcard.messages.models import Thread, ThreadState
 from topcard.preferences.models import DoneAction
 from topcard.preferences.service import get_preferences
 from topcard.senders.models import IS_SENDER_SILENCED, Sender
-from topcard.todos.models import Todo
+from topcard.todos.models import THREAD_TODO_JOIN, Todo
 from topcard.triage.activity import count_day_actions
-from topcard.triage.cards import THREAD_SENDER_JOIN, THREAD_TODO_JOIN, format_card_version
+from topcard.triage.cards import THREAD_SENDER_JOIN, format_card_version
 from topcard.triage.priority import resolve_priority
 from topcard.triage.schemas import Stack, StackEntry
 from topcard.triage.window import get_window_start

@@ -7,6 +7,7 @@ import pytest
 from test.factories.analysis import CORRESPONDENT, LIST_HEADERS, build_input
 from test.factories.plans import build_calendar, build_calendar_attachment
 from test.fakes.model import ModelResponse, create_completion
+from test.support.server import build_services, start_server
 from topcard.analysis.builtin.model import BuiltinModel
 from topcard.analysis.chat.model import ChatCompletionsModel
 from topcard.analysis.drafting.types import DraftContext
@@ -190,3 +191,13 @@ def test_failure_gives_builtin_revision(model, model_server):
     arguments = ("Thursday works.", "change Thursday to Friday", DraftContext())
 
     assert model.revise_draft(*arguments) == BuiltinModel().revise_draft(*arguments)
+
+
+def test_server_shutdown_closes_the_client(model_server, config, google):
+    model = ChatCompletionsModel(model_server.base_url, "test-model", None)
+
+    with start_server(config, build_services(google, model), google):
+        pass
+
+    with pytest.raises(RuntimeError, match="closed"):
+        model.summarize_thread("Budget", [ThreadMessage(Address("maya@example.com"), TEXT)])

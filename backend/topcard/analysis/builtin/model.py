@@ -50,3 +50,6 @@ class BuiltinModel:
 
     def answer_question(self, answer_input: AnswerInput) -> Answer | None:
         return answer_question(answer_input)
+
+    def close(self) -> None:
+        """Holds no connection."""
