@@ -10,11 +10,13 @@ import { ServerProcess } from './server-process';
 import { World } from './world';
 
 const EPISODE_TIMEOUT_MS = 300_000;
-const { MODEL_STEPS = '200', MODEL_SEED = '1', MODEL_REPORT } = process.env;
+const STEP_COUNT = Number(process.env.MODEL_STEPS ?? 200);
+const FIRST_SEED = Number(process.env.MODEL_SEED ?? 1);
+const REPORT_PATH = process.env.MODEL_REPORT;
 
 const seeds = Array.from(
-  { length: Math.ceil(Number(MODEL_STEPS) / EPISODE_STEP_COUNT) },
-  (_, index) => Number(MODEL_SEED) + index,
+  { length: Math.ceil(STEP_COUNT / EPISODE_STEP_COUNT) },
+  (_, index) => FIRST_SEED + index,
 );
 const counts = new Map<string, number>();
 const traces: Record<number, string[]> = {};
@@ -29,7 +31,7 @@ beforeAll(() => {
 afterAll(async () => {
   await server.stop();
   const report = { counts: Object.fromEntries([...counts].sort()), traces };
-  if (MODEL_REPORT) writeFileSync(MODEL_REPORT, JSON.stringify(report, null, 2));
+  if (REPORT_PATH) writeFileSync(REPORT_PATH, JSON.stringify(report, null, 2));
 }, EPISODE_TIMEOUT_MS);
 
 test.each(seeds)(

@@ -6,16 +6,18 @@ import { ADDRESSES, getLabelKey, getMuteKey, getScheduleKey, NO_SCHEDULE } from 
 import type { Message } from './server-process';
 import type { World } from './world';
 
+type LabelChange = { add?: string[]; remove?: string[] };
+
 const PEOPLE = ['maya', 'priya', 'tom', 'lena', 'omar', 'yuki'] as const;
 const NEWSLETTERS = ['news', 'offers', 'weekly'] as const;
 const ORGANIZER = 'host@example.com';
-const EXTERNAL_CHANGES = [
+const EXTERNAL_CHANGES: [LabelChange, ...LabelChange[]] = [
   { remove: ['INBOX'] },
   { add: ['INBOX'], remove: ['TRASH'] },
   { remove: ['UNREAD'] },
   { add: ['UNREAD'] },
   { add: ['TRASH'], remove: ['INBOX'] },
-] as const;
+];
 
 async function deliverEmail(world: World, address: string, email: Email): Promise<void> {
   const { model } = world;
@@ -110,7 +112,7 @@ export async function changeLabelsElsewhere(world: World): Promise<void> {
   world.logDetail(`${address} message ${message.id}: ${JSON.stringify(change)}`);
   await world.callMailbox(address, 'modify_labels', { message_id: message.id, ...change });
 
-  const changedLabels: string[] = Object.values(change).flat();
+  const changedLabels = Object.values(change).flat();
   const { labels } =
     world.getThreadMessages(address, message.threadId).find(({ id }) => id === message.id) ??
     message;

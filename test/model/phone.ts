@@ -9,7 +9,7 @@ import type * as AppModules from './app-modules';
 import { ProcessStorage } from './storage';
 
 /** These hold no state of the app, and evaluating them again would slow every launch. */
-const SHARED_LIBRARY_NAMES = ['axios', 'date-fns', 'i18next', 'react', 'react-i18next'];
+const SHARED_LIBRARY_NAMES = ['axios', 'i18next', 'react', 'react-i18next'];
 const sharedLibraries = SHARED_LIBRARY_NAMES.map((name) => [name, jest.requireActual(name)]);
 
 type AppStateStatus = 'active' | 'background';

@@ -1,11 +1,11 @@
-import fc from 'fast-check';
+import { infiniteStream, nat, noBias, sample } from 'fast-check';
 
 /** The only source of randomness in an episode. */
 export class Random {
   private readonly numbers: Iterator<number, never>;
 
   constructor(seed: number) {
-    const [stream] = fc.sample(fc.noBias(fc.infiniteStream(fc.nat())), { seed, numRuns: 1 });
+    const [stream] = sample(noBias(infiniteStream(nat())), { seed, numRuns: 1 });
     this.numbers = stream as Iterator<number, never>;
   }
 
