@@ -27,6 +27,18 @@ def find_local_time(text, *, subject="", received_at=MONDAY, time_zone=LONDON):
         ("Due date: January 20th, 2027", "2027-01-20 09:00"),
         ("Deadline: 2027-02-03", "2027-02-03 09:00"),
         ("Bitte bis 03.02.2027 antworten", "2027-02-03 09:00"),
+        ("Rent is due on the first.", "2027-02-01 09:00"),
+        ("The deadline has moved from 15 January to 22 January.", "2027-01-22 09:00"),
+        ("The deadline was extended to January 29.", "2027-01-29 09:00"),
+        ("Get it to me a week on Friday.", "2027-01-22 09:00"),
+        ("Could you finish by mid-February?", "2027-02-15 09:00"),
+        ("Please do this over the next two weeks.", "2027-01-25 09:00"),
+        ("I'm off on Tuesday. The report needs to be in on Thursday.", "2027-01-14 09:00"),
+        ("Hello,\n\nYou are receiving this because support ends on 28 Feb.", "2027-02-28 09:00"),
+        ("Merci de répondre avant le 15 janvier.", "2027-01-15 09:00"),
+        ("BITTE BIS FREITAG ANTWORTEN", "2027-01-15 09:00"),
+        ("Прошу подписать до 15 января.", "2027-01-15 09:00"),
+        ("1月15日までにお送りください。", "2027-01-15 09:00"),
         ("Rent is due on the 1st.", "2027-02-01 09:00"),
         ("I need it EOD.", "2027-01-11 17:00"),
         ("I need it by EOD Wednesday.", "2027-01-13 17:00"),
@@ -124,10 +136,32 @@ def test_numeric_date_order_follows_user_zone(zone_name, expected):
     assert find_local_time("Due 5/3/27", time_zone=ZoneInfo(zone_name)) == expected
 
 
+@pytest.mark.parametrize(
+    "text",
+    [
+        "How are you today?",
+        "I'm out of the office until 18 January.",
+        "Your statement for 1 Dec is ready.",
+        "Running late <eom>",
+        "Danke für Freitag.",
+    ],
+)
+def test_incidental_date_is_not_proposed(text):
+    assert find_local_time(text) is None
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"), [("Send it by Friday.", True), ("The fair is on Friday.", False)]
+)
+def test_only_time_limit_is_deadline(text, expected):
+    assert find_due_date("", text, MONDAY, LONDON).is_deadline is expected
+
+
 FRAGMENTS = [
     *("by ", "in ", "the ", "of ", "at ", "next ", "last ", "after ", "end of ", "UTC+", "pm"),
     *("31", "0", "2", "999 ", "2099", "9999", "th ", "twenty ", "ninth "),
     *("feb ", "may ", "fri ", "month ", "years ", "business days ", "easter "),
+    *(" mai", " MÄRZ", "bis ", "freıtag", "月", "日"),
     *"/-:. ſ\n",
 ]
 

@@ -21,6 +21,9 @@ codes = st.text("0123456789", min_size=4, max_size=8)
         ("Security alert", "G-482913 is your verification code."),
         ("Acme", "Use this code to sign in to your account: 482913."),
         ("Your booking", "Your verification code is 482913."),
+        ("Your verification code", f"{'We need to check who you are. ' * 10}\n482913"),
+        ("Acme", "Type these digits into the app to sign in:\n482913"),
+        ("Acme", "Use 482913 to approve your payment."),
         ("Acme", "Enter 482913 to sign in."),
         ("Acme", "YOUR ONE-TIME PASSCODE: 482913"),
         ("Acme", "Your verification code for order 55512345 is 482913"),
@@ -109,6 +112,21 @@ def test_rejects_other_numbers(text):
 
 def test_recognizes_announcement_without_digits():
     assert has_login_code_wording("Your Acme verification code")
+
+
+def test_code_that_resembles_year_is_found_after_colon():
+    assert find_login_code("Acme", "Enter this verification code to sign in:\n2026") == "2026"
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "If this wasn't you, reset your password.\nAcme, San Francisco, CA\n94104",
+        "Give the driver your PIN 4821 to start the trip.",
+    ],
+)
+def test_number_near_unrelated_noun_is_not_code(text):
+    assert find_login_code("Acme", text) is None
 
 
 def test_promotion_is_not_an_announcement():

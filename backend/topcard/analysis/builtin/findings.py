@@ -1,17 +1,11 @@
 """The structured facts that the extractors find in one message."""
 
-import re
 from dataclasses import dataclass
 
 from topcard.analysis.due_dates import find_due_date
 from topcard.analysis.login_codes import find_login_code
 from topcard.analysis.plans import ExtractedPlan, extract_plans
 from topcard.analysis.types import AnalysisInput, DueDate
-
-_TIME_LIMIT_PATTERN = re.compile(
-    r"\b(?:by|before|due|deadline|later than|within|until|expires?|closes?|eo[bdw]|cob|end of)\b",
-    re.IGNORECASE,
-)
 
 
 @dataclass(frozen=True, slots=True)
@@ -22,9 +16,7 @@ class Findings:
 
     @property
     def deadline_phrase(self) -> str | None:
-        """The due date's phrase when it sets a limit ("by Friday") and not just a day."""
-        phrase = self.due_date.phrase if self.due_date else ""
-        return phrase if _TIME_LIMIT_PATTERN.search(phrase) else None
+        return self.due_date.phrase if self.due_date and self.due_date.is_deadline else None
 
     @property
     def confirmed_plan(self) -> ExtractedPlan | None:

@@ -43,9 +43,10 @@ class _Link(IntEnum):
 def find_login_code(subject: str, text: str) -> str | None:
     """Return the digits of the login code in `subject` or `text`, without separators."""
     content = _normalize_text(f"{subject}\n{text[:MAX_TEXT_LENGTH]}")
+    is_announced = has_login_code_wording(subject)
     best_code, best_score = None, 0
     for _, number in zip(range(MAX_NUMBER_COUNT), _NUMBER.finditer(content), strict=False):
-        score = _score_number(number)
+        score = _score_number(number, is_announced)
         if score > best_score:
             best_score = score
             best_code = "".join(str(int(digit)) for digit in number[0] if digit.isdecimal())
@@ -55,7 +56,11 @@ def find_login_code(subject: str, text: str) -> str | None:
 def has_login_code_wording(text: str) -> bool:
     """Return whether `text`, such as a subject and snippet, announces a login code."""
     content = _normalize_text(text[:MAX_TEXT_LENGTH])
-    return bool(wording.CODE_NOUN.search(content) and wording.AUTHENTICATION.search(content))
+    return any(
+        wording.AUTHENTICATION.search(_get_noun_phrase(noun)) and not _is_account_password(noun)
+        for noun in wording.CODE_NOUN.finditer(content)
+        if not _names_other_code(noun)
+    )
 
 
 def _normalize_text(text: str) -> str:
@@ -66,8 +71,11 @@ def _normalize_text(text: str) -> str:
     return _LINE_BREAK.sub("\n", text).strip()
 
 
-def _score_number(number: re.Match[str]) -> int:
-    """Return 0 when `number` is not a login code, and otherwise the strength of the evidence."""
+def _score_number(number: re.Match[str], is_announced: bool) -> int:
+    """Return 0 when `number` is not a login code, and otherwise the strength of the evidence.
+
+    `is_announced` is True when the subject names a login code, however far away `number` is.
+    """
     content, start, end = number.string, number.start(), number.end()
     nouns = list(
         wording.CODE_NOUN.finditer(content, max(0, start - _NOUN_DISTANCE), end + _NOUN_DISTANCE)
@@ -75,9 +83,11 @@ def _score_number(number: re.Match[str]) -> int:
     if wording.OTHER_NUMBER_UNIT.match(content, end):
         return 0
     best_score = int(_Link.INTRODUCED) if _is_code_without_noun(number) else 0
+    if is_announced and _is_displayed_alone(number):
+        best_score = max(best_score, _Link.OWN_LINE)
     for noun in nouns:
         link = _classify_link(noun, number)
-        if link is None:
+        if link is None or (link is _Link.OWN_LINE and _is_account_password(noun)):
             continue
         if _names_other_code(noun):
             if link is _Link.DIRECT and noun.end() <= start:
@@ -92,12 +102,20 @@ def _is_code_without_noun(number: re.Match[str]) -> bool:
         return True
     if _search_before(wording.ENTRY_VERB, number):
         return bool(wording.ENTRY_PURPOSE.search(_get_context(number, _SENTENCE_DISTANCE)))
+    context = _get_context(number, _SENTENCE_DISTANCE)
+    return _is_displayed_alone(number) and bool(wording.VERIFICATION_REQUEST.search(context))
+
+
+def _is_displayed_alone(number: re.Match[str]) -> bool:
     return (
         _is_on_own_line(number)
         and len(number[0]) != _POSTAL_CODE_LENGTH
         and not _looks_like_other_number(number)
-        and bool(wording.VERIFICATION_REQUEST.search(_get_context(number, _SENTENCE_DISTANCE)))
     )
+
+
+def _is_account_password(noun: re.Match[str]) -> bool:
+    return noun[0] == "password" and not _search_before(wording.ONE_TIME_QUALIFIER, noun)
 
 
 def _classify_link(noun: re.Match[str], number: re.Match[str]) -> _Link | None:
@@ -148,7 +166,8 @@ def _names_other_code(noun: re.Match[str]) -> bool:
 
 
 def _looks_like_other_number(number: re.Match[str]) -> bool:
-    return bool(_YEAR.fullmatch(number[0]) or _search_before(wording.OTHER_NUMBER_LABEL, number))
+    is_year = _YEAR.fullmatch(number[0]) and not number.string.endswith(":\n", 0, number.start())
+    return bool(is_year or _search_before(wording.OTHER_NUMBER_LABEL, number))
 
 
 def _is_on_own_line(number: re.Match[str]) -> bool:

@@ -16,7 +16,7 @@ CODE_NOUN = _compile_alternatives(
     r"(?:code|kode|kod(?:a|u|unuz)?|koodi|c[oó]digo|codice|(?<![a-z])cod|pin|otp|tan|2fa|mfa"
     r"|token|clave"
     rf"|password|passwort|kennwort|senha|contraseña|mot de passe|şifre\w{{0,4}}|mã){_WORD_END}",
-    r"verification number|ma (?:xac|kich)|口令|密[码碼]",
+    r"verification number|口令|密[码碼]",
     r"код|пароль|κωδικ|קוד|رمز|كود|کد|कोड|ओटीपी|รหัส",
     r"[验驗][证證][码碼]|校[验驗][码碼]|[动動][态態]密?[码碼]|[确確][认認][码碼]|安全[码碼]|代[码碼]|[认認][证證][码碼]",
     r"コード|認証番号|確認番号|パスワード|인증\s?번호|코드",
@@ -31,14 +31,15 @@ AUTHENTICATION = _compile_alternatives(
     r"(?:not|never|n't) (?:share|give)|confirm your (?:e-?mail|account|identity|phone)|temporary",
     r"bestätig|sicherheits|anmelde|einmal|connexion|sécurité|usage unique|seguridad|segurança",
     r"sicurezza|acce?ss?o\b|inicio de sesión|inlog|beveilig|engångs|doğrulama|onay",
-    r"x[aá]c (?:minh|th[ựu]c)|kich hoat",
+    r"x[aá]c (?:minh|th[ựu]c)",
     r"подтвер|провероч|вход|авториз|никому|підтвер|אימות|تحقق|تأكيد|सत्यापन|ओटीपी|ยืนยัน",
     r"[验驗][证證]|校[验驗]|[动動][态態]|登[录錄入]|[认認][证證]|安全[码碼]|認証|確認|[确][认]|ワンタイム|ログイン|인증",
 )
 
 OTHER_CODE_QUALIFIER = _compile_alternatives(
     r"promo\w{0,8}|discount|coupon|voucher|offer|gift(?: card)?|referral|invite|rabatt|gutschein",
-    r"zip|post(?:al)?|area|country|dial(?:ing)?|sort|swift|bank|branch|tax|billing|cost|dress",
+    r"zip|post(?:al)?|area|country|dial(?:ing)?|sort|swift|bank|branch|tax|billing|dress",
+    r"cost(?: cent(?:er|re))?|budget|department|customer|support",
     r"error|status|exit|fault|source|product|item|course|class|project|employee|reference|bar|qr",
     r"tracking|order|booking|reservation|transaction|pick-?up|collection|delivery|locker",
     r"card|sim|voicemail|(?:e-)?ticket|(?:failed|exited) with|return(?:s|ed)",
@@ -48,6 +49,9 @@ OTHER_CODE_QUALIFIER = _compile_alternatives(
     suffix=r"[ -]?\Z",
 )
 """Directly before the noun: "promo code"."""
+
+ONE_TIME_QUALIFIER = re.compile(r"(?:one[ -]?time|single[ -]use|temporary) (?:\w{1,15} )?\Z")
+"""Directly before "password", which otherwise names the account's own password."""
 
 OTHER_CODE_COMPLEMENT = re.compile(
     r" (?:postal|promo|de (?:descuento|desconto|réduction|suivi|rastre|reserva|barras)|sconto"
@@ -61,6 +65,8 @@ OTHER_PURPOSE = _compile_alternatives(
     r"reservation|booking|itinerary|flight|check-in|(?:code|pin) (?:for|to) (?:the|my|our)\b",
     r"checkout|[\d%] off\b|discount|coupon|free shipping|redeem|\boffer\b|gift card|card number",
     r"receipt|approved",
+    # A login code is typed, never told to a person.
+    r"(?<!not )(?<!never )(?<!n't )\b(?:give|tell|show|quote) (?:it|the|this)\b",
     r"\b(?:door|gate|garage|lockbox|locker|keypad|parcel|wi-?fi)\b",
 )
 """Nearby, these explain a code whose own name has no authentication word."""
@@ -106,13 +112,13 @@ REVERSE_LINK = re.compile(
 ENTRY_VERB = re.compile(r"\b(?:use|enter|type|input)[: ]{1,2}(?:[a-z]{1,3}-)?\Z")
 ENTRY_PURPOSE = re.compile(
     r"\b(?:to|for) (?:[\w-]{1,15} ){0,3}(?:verif|authenticat|authori[sz]|log ?in|sign[ -]?in)"
-    r"|to confirm your|as your (?:[\w-]{1,15} ){0,2}password"
+    r"|to (?:confirm|approve) your|as your (?:[\w-]{1,15} ){0,2}password"
 )
 """With `ENTRY_VERB`, marks a code that has no noun: "enter 123456 to sign in"."""
 
 VERIFICATION_REQUEST = re.compile(
     r"(?:verify|confirm) your (?:e-?mail|account|identity|phone)|(?:not|never|n't) share"
-    r"|[验驗][证證]您"
+    r"|\b(?:enter|type)\b[^.\n]{0,40}\bto (?:log|sign)[ -]?in|[验驗][证證]您"
 )
 """Marks a number on its own line as a code."""
 

@@ -1,4 +1,4 @@
-"""Finds days and clock times in English prose and resolves them against a reference day."""
+"""Finds days and clock times in prose and resolves them against a reference day."""
 
 from topcard.analysis.time_expressions.finder import find_time_expressions
 from topcard.analysis.time_expressions.types import DayKind, TimeExpression

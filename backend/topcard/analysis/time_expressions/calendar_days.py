@@ -55,7 +55,7 @@ _FOLLOWING_NOUN = compile_pattern(
 )
 
 
-def _infer_year(
+def infer_year(
     match: re.Match[str], today: date, build_day: Callable[[int], date | None]
 ) -> date | None:
     """Return the day in the year that `match` states, or else in the most plausible year."""
@@ -76,7 +76,7 @@ def _resolve_named_month(match: re.Match[str], reference: Reference) -> date | N
     if is_ambiguous and not is_confirmed and _FOLLOWING_NOUN.match(match.string, match.end()):
         return None
     month, day = parse_month(match["month"]), parse_number(match["day"])
-    return _infer_year(match, reference.today, lambda year: build_date(year, month, day))
+    return infer_year(match, reference.today, lambda year: build_date(year, month, day))
 
 
 def _resolve_year_first(match: re.Match[str], _reference: Reference) -> date | None:
@@ -95,7 +95,7 @@ def _resolve_numeric(match: re.Match[str], reference: Reference) -> date | None:
     month, day = (first, second) if is_month_first else (second, first)
     if month > 12:
         month, day = day, month
-    return _infer_year(match, reference.today, lambda year: build_date(year, month, day))
+    return infer_year(match, reference.today, lambda year: build_date(year, month, day))
 
 
 def _resolve_in_month(
@@ -104,7 +104,7 @@ def _resolve_in_month(
     """Apply `build_day` to the first day of the month that `_MONTH_REFERENCE` matched."""
     if match["month"]:
         month = parse_month(match["month"])
-        return _infer_year(match, today, lambda year: build_day(date(year, month, 1)))
+        return infer_year(match, today, lambda year: build_day(date(year, month, 1)))
     month_count = 1 if match["shift"].lower() == "next" else 0
     return build_day(today + relativedelta(months=month_count, day=1))
 
@@ -118,6 +118,10 @@ def _resolve_day_of_month(match: re.Match[str], reference: Reference) -> date | 
 
 def _resolve_month_end(match: re.Match[str], reference: Reference) -> date | None:
     return _resolve_in_month(match, reference.today, lambda first: first + relativedelta(day=31))
+
+
+def _resolve_month_middle(match: re.Match[str], reference: Reference) -> date | None:
+    return _resolve_in_month(match, reference.today, lambda first: first.replace(day=15))
 
 
 def _resolve_nth_weekday(match: re.Match[str], reference: Reference) -> date | None:
@@ -150,7 +154,7 @@ def _build_holiday_rule(name_pattern: str, build_day: Callable[[int], date]) -> 
         is_adjective = _FOLLOWING_NOUN.match(match.string, match.end()) is not None
         if is_adjective or not is_preceded_by(match, _PREPOSITION):
             return None
-        return _infer_year(match, reference.today, build_day)
+        return infer_year(match, reference.today, build_day)
 
     pattern = compile_pattern(rf"\b(?:{name_pattern})(?: day)?\b{_YEAR}")
     return DayRule(pattern, resolve_holiday, DayKind.CALENDAR)
@@ -171,6 +175,7 @@ _RESOLVERS_BY_PATTERN = {
     r"(?:(?P=separator)(?P<year>(?:19|20)?\d\d))?\b(?![-/.]\d)": _resolve_numeric,
     rf"\b(?P<day>{ORDINAL}) (?:day )?(?:of )?{_MONTH_REFERENCE}{_YEAR}": _resolve_day_of_month,
     rf"\b(?:end|last day) of {_MONTH_REFERENCE}{_YEAR}": _resolve_month_end,
+    rf"\b(?:mid[ -]|middle of ){_MONTH_REFERENCE}{_YEAR}": _resolve_month_middle,
     rf"\b(?P<position>{ORDINAL}|last) (?P<weekday>{WEEKDAY}) (?:of|in) {_MONTH_REFERENCE}{_YEAR}": (
         _resolve_nth_weekday
     ),

@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterable, Iterator
 from dataclasses import replace
 from datetime import datetime
+from itertools import islice
 from typing import TypeVar
 from zoneinfo import ZoneInfo
 
@@ -15,9 +16,10 @@ from topcard.analysis.time_expressions.relative_days import (
     RELATIVE_RULES,
     add_duration,
 )
-from topcard.analysis.time_expressions.rules import Reference
+from topcard.analysis.time_expressions.rules import DayRule, Reference
+from topcard.analysis.time_expressions.translated_days import TRANSLATED_RULES
 from topcard.analysis.time_expressions.types import ClockMatch, DayKind, DayMatch, TimeExpression
-from topcard.analysis.time_expressions.vocabulary import MONTH, WEEKDAY, compile_pattern
+from topcard.analysis.time_expressions.vocabulary import MONTH, ORDINAL, WEEKDAY, compile_pattern
 
 MAX_TEXT_LENGTH = 6_000
 MAX_TRIGGER_COUNT = 60
@@ -34,10 +36,10 @@ _TRIGGER = compile_pattern(
     rf"\b(?:\d\d?(?:[:/.h-]\d|st|nd|rd|th| ?[ap]\.?m\b| ?o'?clock|{MONTH})|(?:at|around) \d"
     rf"|(?:{MONTH}|{WEEKDAY}|to(?:day|night|nite|mm?orr?ow)|tmrw?|yesterday|eo[bdwmqy]|cob|noon"
     r"|midday|midnight|morning|afternoon|evening|(?:day|week|fortnight|month|year)s?|weekend"
-    rf"|quarter|(?:end|close) of|{HOLIDAY_TRIGGER})(?![a-z]))"
+    rf"|quarter|(?:end|close) of|(?:on|by|before) the {ORDINAL}|{HOLIDAY_TRIGGER})(?![a-z]))"
 )
 _OFFSET_BEFORE_DAY = compile_pattern(
-    rf"\b{DURATION} (?P<direction>from|after|before|prior to) (?:the )?\Z"
+    rf"\b{DURATION} (?P<direction>from|after|before|prior to|(?<=\ba\sweek\s)on) (?:the )?\Z"
 )
 _WEEKDAY_BEFORE_DATE = compile_pattern(rf"\b(?:(?:this|next) )?{WEEKDAY}\.?,? \(?(?:the )?\Z")
 _END_OF_DAY = compile_pattern(END_OF_DAY)
@@ -66,10 +68,12 @@ def find_time_expressions(
         today=reference_at.astimezone(time_zone).date(),
         is_month_first=_MONTH_FIRST_ZONE.match(time_zone.key) is not None,
     )
-    day_matches: list[DayMatch] = []
+    # The triggers are English, so the few translated rules read the whole text.
+    translated_days = _find_days(TRANSLATED_RULES, text, 0, len(text) + 1, reference)
+    day_matches = list(islice(translated_days, MAX_TRIGGER_COUNT))
     clock_matches: list[ClockMatch] = []
     for start, end in _find_windows(text):
-        day_matches.extend(_find_days(text, start, end, reference))
+        day_matches.extend(_find_days(_DAY_RULES, text, start, end, reference))
         clock_matches.extend(find_clock_times(text, start, end))
     days = _merge_adjacent_days(text, _remove_overlaps(day_matches))
     return _combine_days_and_times(text, days, _remove_overlaps(clock_matches))
@@ -92,8 +96,10 @@ def _find_windows(text: str) -> list[tuple[int, int]]:
     return windows
 
 
-def _find_days(text: str, start: int, end: int, reference: Reference) -> Iterator[DayMatch]:
-    for rule in _DAY_RULES:
+def _find_days(
+    rules: Iterable[DayRule], text: str, start: int, end: int, reference: Reference
+) -> Iterator[DayMatch]:
+    for rule in rules:
         for match in rule.pattern.finditer(text, start, end):
             # A match that touches the window's end may be a truncated word.
             if match.end() < end and (day := rule.resolve(match, reference)):
@@ -115,7 +121,7 @@ def _merge_adjacent_days(text: str, days: list[DayMatch]) -> list[DayMatch]:
     for day in days:
         search_start = max(0, day.start - 2 * _WINDOW_MARGIN)
         if offset := _OFFSET_BEFORE_DAY.search(text, search_start, day.start):
-            sign = 1 if offset["direction"].lower() in ("from", "after") else -1
+            sign = 1 if offset["direction"].lower() in ("from", "after", "on") else -1
             day = DayMatch(
                 offset.start(), day.end, add_duration(day.day, offset, sign), DayKind.RELATIVE
             )

@@ -134,7 +134,7 @@ _RULE_DEFINITIONS = [
     (rf"\b{_WEEKDAY},? (?:of |in )?(?:the )?{_WEEK}", _resolve_weekday_of_week, DayKind.RELATIVE),
     (rf"\b{_WEEK}[,-]? (?:on |- )?{_WEEKDAY}", _resolve_weekday_of_week, DayKind.RELATIVE),
     (
-        rf"\b(?:in|within) (?:the next |about |another )?{DURATION}",
+        rf"\b(?:(?:in|within) (?:the next |about |another )?|over the next ){DURATION}",
         _resolve_future_duration,
         DayKind.RELATIVE,
     ),
@@ -146,7 +146,8 @@ _RULE_DEFINITIONS = [
         DayKind.RELATIVE,
     ),
     (r"\b(?P<period>week|month|quarter|year)[ -]end\b", _resolve_period_end, DayKind.RELATIVE),
-    (r"\beo(?P<period>[wmqy])\b", _resolve_period_end, DayKind.RELATIVE),
+    # In brackets, "EOM" means "end of message".
+    (r"\b(?<![<(\[])eo(?P<period>[wmqy])\b", _resolve_period_end, DayKind.RELATIVE),
     (r"\bthis (?P<period>week|month)\b(?!'s)", _resolve_period_end, DayKind.PERIOD),
     (r"\bnext (?P<period>week|month)\b(?!'s)", _resolve_next_period, DayKind.PERIOD),
     (r"\b(?P<modifier>this|next|the) weekend\b", _resolve_weekend, DayKind.PERIOD),
