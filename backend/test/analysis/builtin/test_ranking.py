@@ -1,14 +1,7 @@
-from dataclasses import replace
-
 import pytest
 
-from test.factories.analysis import CORRESPONDENT, LIST_HEADERS, build_input
-from test.factories.plans import (
-    build_calendar,
-    build_calendar_attachment,
-    build_flight_reservation,
-    build_markup,
-)
+from test.factories.analysis import CORRESPONDENT, build_input
+from test.factories.ranking_cases import CASES, REQUEST
 from topcard.analysis.builtin.model import BuiltinModel
 from topcard.analysis.scoring import (
     Priority,
@@ -17,9 +10,6 @@ from topcard.analysis.scoring import (
     get_initial_sender_score,
 )
 from topcard.analysis.types import RankReason
-
-SERVICE = "Acme <no-reply@acme.example>"
-REQUEST = "Hi Alex,\n\nCould you review the launch checklist?"
 
 
 def get_scores(analysis_input):
@@ -38,126 +28,6 @@ def get_priority(analysis_input):
 
 def get_reason(analysis_input):
     return BuiltinModel().analyze_message(analysis_input).reason
-
-
-CASES = {
-    "deadline": (
-        build_input("Could you sign the lease by Thursday?", correspondence=CORRESPONDENT),
-        Priority.HIGH,
-        RankReason.DEADLINE,
-    ),
-    "urgent_request": (
-        build_input("Please call the bank ASAP.", correspondence=CORRESPONDENT),
-        Priority.HIGH,
-        RankReason.ASKS_YOU,
-    ),
-    "login_code": (
-        build_input("Your verification code is 482913.", sender=SERVICE),
-        Priority.HIGH,
-        RankReason.LOGIN_CODE,
-    ),
-    "request": (
-        build_input(REQUEST, correspondence=CORRESPONDENT),
-        Priority.IMPORTANT,
-        RankReason.ASKS_YOU,
-    ),
-    "reply": (
-        build_input(
-            "The second option is fine with me.",
-            subject="Re: Venue",
-            correspondence=replace(CORRESPONDENT, has_written_in_thread=True),
-        ),
-        Priority.IMPORTANT,
-        RankReason.REPLY_TO_YOU,
-    ),
-    "invite": (
-        build_input(
-            "Design review",
-            attachments=[build_calendar_attachment(build_calendar())],
-        ),
-        Priority.IMPORTANT,
-        RankReason.INVITE,
-    ),
-    "booking": (
-        build_input(html=build_markup(build_flight_reservation()), sender=SERVICE),
-        Priority.IMPORTANT,
-        RankReason.BOOKING,
-    ),
-    "security_alert": (
-        build_input("We noticed a sign-in from a new device.", sender=SERVICE),
-        Priority.IMPORTANT,
-        RankReason.SECURITY_ALERT,
-    ),
-    "bill": (
-        build_input("Your bill of $40.00 is due on January 20.", sender=SERVICE),
-        Priority.IMPORTANT,
-        RankReason.DEADLINE,
-    ),
-    "receipt_with_list_headers": (
-        build_input("You paid $12.", subject="Your receipt", sender=SERVICE, headers=LIST_HEADERS),
-        Priority.NORMAL,
-        RankReason.RECEIPT,
-    ),
-    "order_without_headers": (
-        build_input("It arrives on Thursday.", subject="Your Acme order 1042"),
-        Priority.NORMAL,
-        RankReason.RECEIPT,
-    ),
-    "failed_payment": (
-        build_input("We could not charge you.", subject="Payment failed", sender=SERVICE),
-        Priority.IMPORTANT,
-        RankReason.ASKS_YOU,
-    ),
-    "offer_without_headers": (
-        build_input("Our sale is here!", subject="50% off everything"),
-        Priority.LOW,
-        RankReason.PROMOTION,
-    ),
-    "notification": (
-        build_input("Your export has finished.", sender=SERVICE),
-        Priority.NORMAL,
-        RankReason.AUTOMATED,
-    ),
-    "copied": (
-        build_input("The room is booked.", to="lee@example.com", cc="alex@example.com"),
-        Priority.NORMAL,
-        RankReason.COPIED,
-    ),
-    "stranger_broadcast": (
-        build_input("The street is closed.", to=[f"n{index}@a.example" for index in range(80)]),
-        Priority.NORMAL,
-        RankReason.GROUP_MESSAGE,
-    ),
-    "newsletter": (
-        build_input("Please read our guide to password reset flows.", headers=LIST_HEADERS),
-        Priority.LOW,
-        RankReason.MAILING_LIST,
-    ),
-    "newsletter_without_headers": (
-        build_input("Our spring issue is out.\n\nUnsubscribe at any time."),
-        Priority.LOW,
-        RankReason.MAILING_LIST,
-    ),
-    "promotion_with_false_urgency": (
-        build_input(
-            "Could you claim it by Friday?",
-            subject="Action required: final notice",
-            labels=["CATEGORY_PROMOTIONS", "IMPORTANT"],
-        ),
-        Priority.LOW,
-        RankReason.PROMOTION,
-    ),
-    "social": (
-        build_input("You have 3 new followers.", sender=SERVICE, labels=["CATEGORY_SOCIAL"]),
-        Priority.LOW,
-        RankReason.SOCIAL,
-    ),
-    "starred_newsletter": (
-        build_input("Our spring issue is out.", headers=LIST_HEADERS, labels=["STARRED"]),
-        Priority.IMPORTANT,
-        RankReason.STARRED,
-    ),
-}
 
 
 @pytest.mark.parametrize("name", CASES)
@@ -216,4 +86,9 @@ def test_request_to_another_recipient_does_not_ask_user():
 
 def test_offer_to_answer_questions_does_not_ask_user():
     text = "The report is ready. Please let me know if you have any questions."
+    assert get_reason(build_input(text)) is RankReason.SENT_TO_YOU
+
+
+def test_sender_own_plan_does_not_ask_user():
+    text = "I will meet Alan tomorrow to discuss the schedule."
     assert get_reason(build_input(text)) is RankReason.SENT_TO_YOU

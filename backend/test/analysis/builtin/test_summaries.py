@@ -39,6 +39,12 @@ def get_summary(text=None, **fields):
         ("Are you free for lunch on Tuesday?", "Maya asks if you are free for lunch on Tuesday."),
         ("Let me know which venue you prefer.", "Maya asks which venue you prefer."),
         ("Don’t forget to renew the permit.", "Maya reminds you to renew the permit."),
+        ("Send me the hiring plan by Friday.", "Maya asks you to send the hiring plan by Friday."),
+        (
+            "PLEASE SIGN THE LEASE BY 22ND JANUARY.",
+            "Maya asks you to sign the lease by 22nd January.",
+        ),
+        ("hi alex could you order the banners", "Maya asks you to order the banners."),
         ("Alex, could you order the banners?", "Maya asks you to order the banners."),
     ],
 )
@@ -92,6 +98,36 @@ def test_one_word_answer_is_not_taken_for_greeting():
 def test_brief_sentence_is_joined_to_next():
     text = "The permit came through. We start digging in March."
     assert get_summary(text) == "The permit came through; we start digging in March."
+
+
+def test_list_follows_its_introduction():
+    text = "I still need the following:\n\n- Bank statement\n- Mileage log"
+    assert get_summary(text) == "I still need the following: Bank statement, Mileage log."
+
+
+def test_context_skips_sentence_that_starts_with_pronoun():
+    text = "Dad had a fall at home. He is fine now. Call me when you get this."
+    assert get_summary(text) == "Dad had a fall at home; call me when you get this."
+
+
+def test_outcome_is_preferred_to_preamble():
+    outcome = "Unfortunately, we have decided to close the position."
+    assert get_summary(f"We know how much time goes into applying. {outcome}") == outcome
+
+
+def test_unpunctuated_question_gets_question_mark():
+    text = "should we put in an offer on the flat near the station"
+    assert get_summary(text) == "Should we put in an offer on the flat near the station?"
+
+
+def test_sales_pitch_summary_gives_offer_instead_of_request():
+    offer = "We help companies like yours hire engineers faster."
+    assert get_summary(f"{offer} Would you be open to a quick call on Thursday?") == offer
+
+
+def test_notification_of_labels_falls_back_to_subject():
+    fields = {"subject": "Run failed on main", "sender": "CI <no-reply@ci.example>"}
+    assert get_summary("Repository: acme/api\nWorkflow: Tests", **fields) == "Run failed on main."
 
 
 CONTENT = "The warehouse will move to the north site in spring."

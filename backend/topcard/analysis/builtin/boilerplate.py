@@ -51,7 +51,10 @@ FOOTER_PATTERN = re.compile(
     r"|intended recipient|privacy (?:policy|notice|statement)|terms (?:of (?:use|service)|apply)"
     r"|(?:manage|update|change) (?:your )?(?:e-?mail |notification )?(?:preferences|subscription)"
     r"|(?:do not|don't) (?:reply|respond) (?:directly )?to this|automat\w+ (?:e-?mail|message)\b"
-    r"|to be removed from|^sent (?:from my|via|with)\b|^get outlook for",
+    r"|to be removed from|^sent (?:from my|via|with)\b|^get outlook for"
+    r"|\b(?:download|get) (?:the|our) (?:\w+ ){0,3}app\b|^get (?:\w+ ){1,3}on your phone"
+    r"|^get your free|^visit (?:our|the) (?:help|support)\b|^questions\?$"
+    r"|\b(?:fax|cell|office|mobile|tel)[:;.] ?[+(]?\d[\d ().-]{8}|\d{4} (?:fax|cell)\b",
     re.IGNORECASE,
 )
 
@@ -70,15 +73,19 @@ NAVIGATION_PATTERN = re.compile(
 COURTESY_PATTERN = re.compile(
     r"^(?:i |we )?(?:hope|trust) (?:that )?(?:you|this|all|your|everything|things|the week)"
     r"|^how(?: are|'s| is| was| have) (?:you|it going|things|everything|your (?:week|day))"
-    r"|^(?:many )?thank(?:s| you)\b[^,;:\d–—]{0,60}$|^(?:sorry|apologies) for\b[^,;]{0,40}$"
+    r"|^(?:many )?thank(?:s| you)\b[^,;:?\d–—]{0,60}$"
+    r"|^(?:sorry|apologies) for\b[^,;]{0,40}$"
     r"|\b(?:any|you have|with|further|other) (?:\w+ )?(?:questions?|concerns|queries)\b"
     r"|\bif you have (?:any )?(?:trouble|problems)|^for (?:more|further) (?:info|details)"
-    r"|^no (?:action|reply|need to)\b|^nothing (?:is )?(?:needed|to do)\b|\bif\b.*anything else"
+    r"|^no (?:action|reply|need to)\b|^nothing (?:is )?(?:needed|to do)\b"
+    r"|\bif\b.{0,80}anything else"
     r"|be of (?:any |further )?(?:help|assistance)|^hope(?:fully)? (?:this|that)\b"
     r"|hesitate to|feel free to|(?:need|want) anything else|look(?:ing)? forward to"
     r"|^have an? (?:good|great|nice|lovely)|^happy (?:monday|friday|new year)\W*$"
     r"|^(?:just )?(?:a )?(?:quick (?:one|question|note|update)|fyi|good news|heads[ -]up)\W*$"
     r"|(?:ignore|disregard) this|^if (?:this was|you did(?:n't| not))|\bclick (?:here|below)"
+    r"|\bwelcome (?:back )?to (?:\S+ ){0,4}(?:newsletter|edition|issue)\b"
+    r"|^(?:great|perfect|got it|noted|cheers|thx)(?:,? thank(?:s| you))?\W*$"
     r"|^espero que|^أتمنى أن|^j'espère que|^ich hoffe|お世話になって|お疲れ様|よろしくお願い",
     re.IGNORECASE,
 )

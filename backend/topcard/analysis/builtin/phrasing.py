@@ -16,7 +16,17 @@ _FILLER_PATTERN = re.compile(
 # Only a word that is never a proper noun can lose its capital letter.
 _FUNCTION_WORD_PATTERN = re.compile(
     r"(?:\d+|I|It|We|You|They|He|She|The|This|That|These|Those|There|An?|Any\w*|Can|Could|Would|Do"
-    r"|Does|Did|Is|Are|Has|Have|Should|What|When|Which|How|Please|Let|My|Our|Your|If|No|Not)\b"
+    r"|Does|Did|Is|Are|Has|Have|Should|What|When|Which|How|Please|Let|My|Our|Your|If|No|Not"
+    r"|Call|Send|Tell|Give|Take)\b"
+)
+_PLAIN_WORD_PATTERN = re.compile(r"\b(?:[^\W\d]+|\d\d?(?:ST|ND|RD|TH|[AP]M))\b")
+_PROPER_WORD_PATTERN = re.compile(
+    r"\b(?:i|(?:mon|tues|wednes|thurs|fri|satur|sun)day|january|february|march|april|june|july"
+    r"|august|september|october|november|december|may(?= \d))\b"
+)
+_QUESTION_START_PATTERN = re.compile(
+    r"(?:Are|Do|Did|Can|Could|Would|Will|Shall|Have) (?:you|we)\b"
+    r"|(?:Is|Does) it\b|Should (?:we|I)\b"
 )
 _TERMINATORS = (".", "!", "?", "。", "！", "？", "؟", "।", ELLIPSIS)
 
@@ -37,6 +47,20 @@ def remove_filler(sentence: str) -> str:
     return sentence[match.end() :] if match else sentence
 
 
+def remove_vocative(sentence: str, first_name: str) -> str:
+    """Remove the "hi Sam" or "Sam -" with which `sentence` addresses `first_name`."""
+    name, separator = re.escape(first_name), r"(?: ?[,:]| ?[-–—]{2}| [-–—]) ?"
+    source = rf"(?:(?:hi|hey|hello) {name}(?: |{separator})|{name}{separator})(?!and\b)(?=\w)"
+    match = re.match(source, sentence, re.IGNORECASE) if first_name else None
+    return _capitalize_first_word(sentence[match.end() :]) if match else sentence
+
+
+def convert_to_sentence_case(sentence: str) -> str:
+    """Lower the words of an all-capitals `sentence`, except dates, "I" and codes such as "K7Q2"."""
+    lowered = _PLAIN_WORD_PATTERN.sub(lambda match: match[0].lower(), sentence)
+    return _capitalize_first_word(_PROPER_WORD_PATTERN.sub(lambda match: match[0].title(), lowered))
+
+
 def is_terminated(text: str) -> bool:
     return text.rstrip("\"'”’)」』").endswith(_TERMINATORS)
 
@@ -51,11 +75,18 @@ def join_sentences(first: str, second: str, max_length: int) -> str | None:
 
 
 def punctuate_sentence(text: str) -> str:
-    """Capitalise `text` and end it with a full stop where it lacks both."""
-    text = text.rstrip(" ,;:-–—")
-    # A word such as "iPhone" or an address keeps its case.
-    if (first_word := text.partition(" ")[0]).islower() and not re.search(r"[@.]\w", first_word):
-        text = text[0].upper() + text[1:]
+    """Capitalise `text` and end it with a full stop or question mark where it lacks one."""
+    text = _capitalize_first_word(text.rstrip(" ,;:-–—"))
     if not text or is_terminated(text):
         return text
+    if _QUESTION_START_PATTERN.match(text):
+        return f"{text}?"
     return f"{text}." if text[-1].isascii() or " " in text else text
+
+
+def _capitalize_first_word(text: str) -> str:
+    # A word such as "iPhone" or an address keeps its case.
+    first_word = text.partition(" ")[0]
+    if first_word.islower() and not re.search(r"[@.]\w", first_word):
+        return text[0].upper() + text[1:]
+    return text

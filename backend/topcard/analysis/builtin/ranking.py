@@ -19,6 +19,7 @@ GMAIL_IMPORTANT_RANK = Rank(0.35, RankReason.GMAIL_IMPORTANT)
 CATEGORY_RANKS = {
     Category.SECURITY_ALERT: Rank(0.75, RankReason.SECURITY_ALERT),
     Category.ACTION_REQUIRED: Rank(0.6, RankReason.ASKS_YOU),
+    Category.PROBLEM: Rank(0.6, RankReason.PROBLEM),
     Category.MENTION: Rank(0.42, RankReason.SENT_TO_YOU),
     Category.RECEIPT: Rank(0.28, RankReason.RECEIPT),
     Category.NOTIFICATION: Rank(0.2, RankReason.AUTOMATED),
@@ -45,7 +46,7 @@ def rank_message(
     if category not in BULK_CATEGORIES:
         if "IMPORTANT" in analysis_input.labels:
             ranks.append(GMAIL_IMPORTANT_RANK)
-        if findings.due_date and category is Category.ACTION_REQUIRED:
+        if findings.deadline_phrase and category is Category.ACTION_REQUIRED:
             ranks.append(DEADLINE_RANK)
     plan = findings.confirmed_plan
     # A meeting that a person mentions is neither an invite nor a booking.

@@ -114,6 +114,37 @@ _CUES = {
     "unfinished": r"[a-z,]\s*$",
     "marketing": r"\b(?:free|offers?|click|online|website|subscri\w+|receive)\b|!|\$|%",
 }
+DIRECTIVE_CUES = frozenset(
+    {
+        "please",
+        "question",
+        "modal_you",
+        "modal_we",
+        "auxiliary_question",
+        "invitation",
+        "let_me_know",
+        "keep_informed",
+        "lets",
+        "imperative_contact",
+        "imperative_task",
+        "imperative_clause",
+        "vocative_request",
+        "reminder",
+        "prohibition",
+        "you_obligation",
+        "we_obligation",
+        "speaker_need",
+        "speaker_wish",
+        "wish_for_you",
+        "need_from_you",
+        "appreciation",
+        "if_you_could",
+        "possibility",
+        "indirect_question",
+        "advice",
+    }
+)
+"""The cues that address the reader. "I will call you on Friday" has none of them."""
 _CUE_PATTERNS = {name: re.compile(pattern) for name, pattern in _CUES.items()}
 
 

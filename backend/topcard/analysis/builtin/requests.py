@@ -3,7 +3,7 @@
 import re
 
 from topcard.analysis.builtin.linear_model import compute_log_odds, compute_sigmoid, load_weights
-from topcard.analysis.builtin.request_cues import extract_request_features
+from topcard.analysis.builtin.request_cues import DIRECTIVE_CUES, extract_request_features
 
 REQUEST_THRESHOLD = 0.4
 TRANSLATED_REQUEST_PROBABILITY = 0.8
@@ -22,3 +22,11 @@ def compute_request_probability(sentence: str) -> float:
     if _TRANSLATED_REQUEST_PATTERN.search(sentence):
         return TRANSLATED_REQUEST_PROBABILITY
     return compute_sigmoid(compute_log_odds(extract_request_features(sentence), _WEIGHTS))
+
+
+def is_directive(sentence: str) -> bool:
+    """Return whether `sentence` expects something of the reader; a proposal need not."""
+    return bool(
+        _TRANSLATED_REQUEST_PATTERN.search(sentence)
+        or DIRECTIVE_CUES & extract_request_features(sentence).keys()
+    )

@@ -24,6 +24,7 @@ _TEMPLATES = tuple(
         (r"do you have ", "asks if you have"),
         (r"are you (?=free|available|able|around|still|coming|interested|ok)", "asks if you are"),
         (rf"(?:please|kindly) {_ADVERBS}(?!can |could |do |don't |feel |let )", "asks you to"),
+        (rf"(?=(?:{_TASK_VERBS}) (?:me|us|the|your) )", "asks you to"),
         (r"i need you to ", "needs you to"),
         (r"(?:don't forget|do not forget|remember) to ", "reminds you to"),
     )
@@ -54,6 +55,8 @@ def report_request(sentence: str, speaker_name: str) -> str | None:
         if match := pattern.fullmatch(normalize_apostrophes(sentence)):
             clause = sentence[match.start("clause") : match.end("clause")]
             clause = _INDIRECT_OBJECT_PATTERN.sub(r"\1 ", clause)
+            if match.start("clause") == 0:  # An imperative starts with its verb.
+                clause = clause[0].lower() + clause[1:]
             if not clause[0].islower() or _UNSAFE_CLAUSE_PATTERN.search(clause):
                 return None
             return f"{speaker_name} {template} {clause}."

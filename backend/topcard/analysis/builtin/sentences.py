@@ -11,19 +11,22 @@ from topcard.analysis.builtin.boilerplate import (
     NAVIGATION_PATTERN,
     SIGN_OFF_PATTERN,
 )
+from topcard.analysis.builtin.phrasing import convert_to_sentence_case
 
 MAX_TEXT_LENGTH = 6_000
 MAX_SENTENCE_COUNT = 30
 MIN_WRAPPED_LINE_LENGTH = 55
 MAX_WRAPPED_LINE_LENGTH = 82
 MAX_SIGNATURE_LINE_LENGTH = 60
+MIN_UPPER_CASE_WORD_COUNT = 6
+"""Fewer words in capitals may be acronyms or a heading."""
 
 # Zero-width characters pad preheaders. Some scripts need U+200C and U+200D inside words.
 _INVISIBLE_PATTERN = re.compile(
     r"[\u00ad\u034f\u200b\u2060\u2800\ufeff\u202a-\u202e\u2066-\u2069]|(?<!\S)[\u200c\u200d]+"
 )
 _LINK_PATTERN = re.compile(
-    r"[<(\[] ?(?:https?://|mailto:|cid:|image:)[^>)\]]{0,2000}[>)\]]|<<[^>]{0,200}>>|\[image\]"
+    r"[<(\[] ?(?:https?://|mailto:|cid:|image:|img:)[^>)\]]{0,2000}[>)\]]|<<[^>]{0,200}>>|\[image\]"
     r"|(?:https?://|www\.)\S*[^\s.,;:!?)]",
     re.IGNORECASE,
 )
@@ -72,6 +75,8 @@ def parse_body(text: str, sender_first_name: str = "") -> Body:
         sentences += filter(_has_content, split_sentences(paragraph))
         if len(sentences) >= MAX_SENTENCE_COUNT:
             break
+    if _is_upper_case(" ".join(sentences)):
+        sentences = list(map(convert_to_sentence_case, sentences))
     return Body(greeting, tuple(dict.fromkeys(sentences[:MAX_SENTENCE_COUNT])))
 
 
@@ -106,6 +111,10 @@ def is_field(line: str) -> bool:
 def normalize_apostrophes(text: str) -> str:
     """Return `text` with the ASCII apostrophe that the patterns expect; indexes are unchanged."""
     return text.replace("’", "'")
+
+
+def _is_upper_case(text: str) -> bool:
+    return text.isupper() and len(text.split()) >= MIN_UPPER_CASE_WORD_COUNT
 
 
 def _clean_line(line: str) -> str:

@@ -6,13 +6,20 @@ from dataclasses import dataclass
 from topcard.analysis.builtin.boilerplate import COURTESY_PATTERN
 from topcard.analysis.builtin.categories import Category, classify_message
 from topcard.analysis.builtin.names import get_first_name
-from topcard.analysis.builtin.requests import REQUEST_THRESHOLD, compute_request_probability
+from topcard.analysis.builtin.phrasing import remove_vocative
+from topcard.analysis.builtin.requests import (
+    REQUEST_THRESHOLD,
+    compute_request_probability,
+    is_directive,
+)
+from topcard.analysis.builtin.sales_pitches import is_sales_pitch
 from topcard.analysis.builtin.sentences import normalize_apostrophes, parse_body
 from topcard.analysis.types import AnalysisInput
 
 MAX_SCORED_SENTENCE_COUNT = 15
 MAX_OPENING_WORD_COUNT = 6
 EXPLICIT_REQUEST_MINIMUM_PROBABILITY = 0.6
+CONSUMER_DOMAINS = ("gmail.com", "googlemail.com")
 
 # The request model counts these as requests, but they only point at information.
 _POINTER_PATTERN = re.compile(
@@ -21,23 +28,32 @@ _POINTER_PATTERN = re.compile(
     re.IGNORECASE,
 )
 # Questions in any script and reminders are requests even where the request model doubts it.
-_EXPLICIT_REQUEST_PATTERN = re.compile(r"[?？؟]$|^(?:don.t forget|remember) to ", re.IGNORECASE)
-_NEED_PATTERN = re.compile(r"\b(?:need(?:s|ed)?|due|deadline|must)\b", re.IGNORECASE)
+_EXPLICIT_REQUEST_PATTERN = re.compile(
+    r"[?？؟]$|^(?:don.t forget|remember) to "
+    r"|\b(?:i|we)(?:.ll)? (?:still |also |just )?need (?:the|your|you|these)\b",
+    re.IGNORECASE,
+)
+_NEED_PATTERN = re.compile(
+    r"\b(?:need(?:s|ed)?|due|deadline|must|closes"
+    r"|(?:like|want|to have) (?:it|this|these|them)(?: back)? (?:by|before))\b",
+    re.IGNORECASE,
+)
 
 
 @dataclass(frozen=True, slots=True)
 class Sentence:
     text: str
     is_courtesy: bool
-    request_probability: float
-
-    @property
-    def is_request(self) -> bool:
-        return self.request_probability >= REQUEST_THRESHOLD
+    request_probability: float = 0.0
+    """Counts proposals too, such as "I will call you on Friday"."""
+    is_request: bool = False
 
     @property
     def states_need(self) -> bool:
         return bool(_NEED_PATTERN.search(self.text))
+
+    def contains_phrase(self, phrase: str | None) -> bool:
+        return phrase is not None and phrase.casefold() in self.text.casefold()
 
 
 @dataclass(frozen=True, slots=True)
@@ -50,6 +66,15 @@ class Signals:
     """True when the body addresses the user by name."""
     is_addressee: bool
     """True when the body's "you" means the user, and not only another recipient."""
+    greets_other_recipient: bool
+    is_known_sender: bool
+    """True for a correspondent, and for a colleague at the user's own domain."""
+    is_sales_pitch: bool
+
+    @property
+    def is_courtesy_only(self) -> bool:
+        """True for a body such as "Thanks!"."""
+        return bool(self.sentences) and all(sentence.is_courtesy for sentence in self.sentences)
 
     @property
     def request_probability(self) -> float:
@@ -72,13 +97,23 @@ def extract_signals(analysis_input: AnalysisInput) -> Signals:
         first_name.casefold() in re.findall(r"\w+", opening.casefold())[:MAX_OPENING_WORD_COUNT]
         or any(sentence.startswith(f"{first_name}, ") for sentence in body.sentences)
     )
+    greets_other_recipient = not is_greeted and _greets_recipient(analysis_input, opening)
+    is_personal = category is Category.PERSONAL
+    is_known_sender = _is_known_sender(analysis_input)
+    is_pitch = (
+        is_personal and not is_known_sender and is_sales_pitch(message.subject, message.new_text)
+    )
+    texts = tuple(remove_vocative(text, first_name) for text in body.sentences)
     return Signals(
         category=category,
-        sentences=score_sentences(body.sentences, detects_requests=category is Category.PERSONAL),
+        sentences=score_sentences(texts, detects_requests=is_personal and not is_pitch),
         is_in_to=is_in_to,
         is_in_cc=any(recipient.address in user_addresses for recipient in message.cc),
         is_greeted=is_greeted,
-        is_addressee=is_greeted or (is_in_to and not _greets_recipient(analysis_input, opening)),
+        is_addressee=is_greeted or (is_in_to and not greets_other_recipient),
+        greets_other_recipient=greets_other_recipient,
+        is_known_sender=is_known_sender,
+        is_sales_pitch=is_pitch,
     )
 
 
@@ -92,11 +127,27 @@ def score_sentences(texts: tuple[str, ...], *, detects_requests: bool) -> tuple[
             and not is_courtesy
             and not _POINTER_PATTERN.search(text)
         )
-        probability = compute_request_probability(text) if is_candidate else 0.0
-        if is_candidate and _EXPLICIT_REQUEST_PATTERN.search(text):
-            probability = max(probability, EXPLICIT_REQUEST_MINIMUM_PROBABILITY)
-        sentences.append(Sentence(text, is_courtesy, probability))
+        sentences.append(_score_candidate(text) if is_candidate else Sentence(text, is_courtesy))
     return tuple(sentences)
+
+
+def _score_candidate(text: str) -> Sentence:
+    probability = compute_request_probability(text)
+    if _EXPLICIT_REQUEST_PATTERN.search(text):
+        probability = max(probability, EXPLICIT_REQUEST_MINIMUM_PROBABILITY)
+        is_request = True
+    else:
+        is_request = probability >= REQUEST_THRESHOLD and is_directive(text)
+    return Sentence(text, is_courtesy=False, request_probability=probability, is_request=is_request)
+
+
+def _is_known_sender(analysis_input: AnalysisInput) -> bool:
+    history = analysis_input.correspondence
+    domain = analysis_input.message.sender.address.rpartition("@")[2]
+    is_colleague = domain not in CONSUMER_DOMAINS and any(
+        address.endswith(f"@{domain}") for address in analysis_input.user_addresses
+    )
+    return is_colleague or history.has_written_to_sender or history.has_written_in_thread
 
 
 def _greets_recipient(analysis_input: AnalysisInput, opening: str) -> bool:

@@ -12,7 +12,7 @@ from topcard.analysis.builtin.descriptions import (
     describe_plan,
 )
 from topcard.analysis.builtin.findings import Findings
-from topcard.analysis.builtin.names import get_first_name, get_short_name
+from topcard.analysis.builtin.names import get_short_name
 from topcard.analysis.builtin.phrasing import (
     ELLIPSIS,
     is_terminated,
@@ -25,6 +25,7 @@ from topcard.analysis.builtin.selection import (
     Excerpt,
     add_context,
     depends_on_context,
+    is_label,
     select_sentence_index,
     shares_words,
 )
@@ -41,7 +42,9 @@ MAX_SHORT_SENTENCE_LENGTH = 30
 MIN_TRUNCATED_SNIPPET_LENGTH = 150
 
 _PLAN_CATEGORIES = (Category.RECEIPT, Category.NOTIFICATION, Category.MAILING_LIST)
-_NEED_PATTERN = re.compile(r"\b(?:need (?:it|this|them|that)|(?:it|this)(?:'s| is) due)\b", re.I)
+_NEED_PATTERN = re.compile(
+    r"\b(?:(?:need|like|to have) (?:it|this|these|them|that)|(?:it|this)(?:'s| is) due)\b", re.I
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -66,6 +69,12 @@ def summarize_message(
     index = select_sentence_index(
         sentences, topic, deadline_phrase, prefers_request=signals.is_addressee
     )
+    if (
+        topic
+        and signals.category is not Category.PERSONAL
+        and is_label(sentences[index], deadline_phrase)
+    ):
+        return _create_summary(topic, sentences)
     excerpt = add_context(sentences, index, MAX_SUMMARY_LENGTH)
     if sentences[index].is_request and signals.is_addressee:
         excerpt = _report_request(analysis_input, sentences, index) or excerpt
@@ -105,7 +114,7 @@ def _get_sentences(analysis_input: AnalysisInput, signals: Signals) -> tuple[Sen
     if not last.text[-1].isalnum() or not snippet.endswith(last.text):
         return sentences
     text = (last.text.rpartition(" ")[0] or last.text).rstrip(",;:") + ELLIPSIS
-    return (*sentences[:-1], Sentence(text, last.is_courtesy, request_probability=0.0))
+    return (*sentences[:-1], Sentence(text, last.is_courtesy))
 
 
 def _describe_findings(
@@ -125,7 +134,6 @@ def _report_request(
     analysis_input: AnalysisInput, sentences: tuple[Sentence, ...], index: int
 ) -> Excerpt | None:
     text = remove_filler(sentences[index].text)
-    text = text.removeprefix(f"{get_first_name(analysis_input.user_name)}, ")
     if index > 0:
         text = resolve_pronoun(text, sentences[index - 1].text)
     reported = report_request(text, get_short_name(analysis_input.message.sender))
@@ -137,11 +145,11 @@ def _append_deadline(
 ) -> Excerpt:
     """Add the limit that a following "I need it by Friday" sets on the request."""
     next_index = excerpt.sentence_indexes[-1] + 1
-    following = sentences[next_index].text if next_index < len(sentences) else ""
-    text = excerpt.text
-    if not deadline_phrase or deadline_phrase not in following or not text.endswith((".", "?")):
+    text = punctuate_sentence(excerpt.text)
+    if next_index == len(sentences) or not text.endswith((".", "?")):
         return excerpt
-    if not _NEED_PATTERN.search(following):
+    following = sentences[next_index]
+    if not following.contains_phrase(deadline_phrase) or not _NEED_PATTERN.search(following.text):
         return excerpt
     return replace(excerpt, text=f"{text[:-1]} ({deadline_phrase}){text[-1]}")
 
