@@ -2,16 +2,16 @@
 
 import re
 
+from topcard.analysis.login_codes import find_login_code, has_login_code_wording
+from topcard.analysis.plans.prose.wording import CONFIRMATION, states_cancellation
 from topcard.google.interfaces import GmailMessage, MessageFormat
 from topcard.messages.labels import BULK_LABELS, INBOX
 from topcard.mime.types import ParsedMessage
 
-_CODE_OR_PLAN_PATTERN = re.compile(
-    r"\b(?:verif\w+|one[- ]time|otp|passcode|(?:security|log-?in|sign[- ]?in|your) code"
-    r"|is your \w+ code|código|bestätigungscode|code de"
-    r"|booking|booked|reservation|itinerary|boarding pass|e-?ticket|your (?:flight|trip|tickets?)"
-    r"|invitation|cancell?ed)\b"
-    r"|验证码|驗證碼|認証コード|確認コード|인증|код",
+# Subjects whose body holds a code, a calendar part or travel markup without naming a booking.
+_BODY_CUE_PATTERN = re.compile(
+    r"\b(?:verify|confirm) your (?:e-?mail|account|identity|device)|^(?:updated )?invitation:"
+    r"|\b(?:boarding pass|itinerary|your (?:flight|trip to))\b",
     re.IGNORECASE,
 )
 
@@ -23,8 +23,22 @@ def choose_format(labels: frozenset[str]) -> MessageFormat:
 
 def needs_body(message: GmailMessage, parsed: ParsedMessage) -> bool:
     """Return whether a message read as headers suggests a code, a booking or an invite."""
+    if message.format != MessageFormat.METADATA or INBOX not in message.labels:
+        return False
+    subject = parsed.subject
     return (
-        message.format == MessageFormat.METADATA
-        and INBOX in message.labels
-        and _CODE_OR_PLAN_PATTERN.search(f"{parsed.subject}\n{message.snippet}") is not None
+        bool(_BODY_CUE_PATTERN.search(subject))
+        or _suggests_login_code(subject, message.snippet)
+        or _suggests_plan(subject)
     )
+
+
+def _suggests_login_code(subject: str, snippet: str) -> bool:
+    return has_login_code_wording(f"{subject}\n{snippet}") or bool(
+        find_login_code(subject, snippet)
+    )
+
+
+def _suggests_plan(subject: str) -> bool:
+    """Only the subject counts, because advertisements mention bookings in their text."""
+    return bool(CONFIRMATION.search(f"{subject} ")) or states_cancellation(subject)
