@@ -100,3 +100,11 @@ it('moves the due time when a due Todo is saved for Later', () => {
 
   expect(result).toMatchObject({ state: 'todo', todo: { due_at: getTimestamp(22) } });
 });
+
+it('keeps a Done card off the Stack when it falls back to an earlier message', () => {
+  const card = buildCard({ received_at: '2027-01-11T09:00:00Z' });
+  const done = buildQueuedAction(card, { kind: 'done', payload: { card: getCardRef(card) } });
+  const earlierCard = { ...card, message_id: 'earlier', received_at: '2027-01-10T09:00:00Z' };
+
+  expect(createOverlay([done], 'archive')(earlierCard).state).toBe('done');
+});

@@ -3,6 +3,7 @@ import type { Card, CardRef, Preferences } from '@/lib/api/types';
 import { getSenderKey, getThreadKey } from './cards';
 import { memoizeByIdentity } from './memoize';
 import type { QueuedAction } from './queued-action';
+import { getReceivedTime } from './stack-order';
 
 export type DoneAction = Preferences['done_action'];
 
@@ -19,6 +20,13 @@ const getOrderKeys = memoizeByIdentity((card: Card) => ({
 /** A message that arrived after the action brings the card back, so the action must not hide it. */
 function showsMessage(card: Card, ref: CardRef | null): boolean {
   return ref?.message_id === card.message_id && ref.thread_id === card.thread_id;
+}
+
+/** The card falls back to an earlier message when another client archives the displayed one. */
+function showsEarlierMessage(card: Card, { card: original }: QueuedAction): boolean {
+  return (
+    original?.thread_id === card.thread_id && getReceivedTime(card) < getReceivedTime(original)
+  );
 }
 
 function markDone(card: Card, doneAction: DoneAction): Card {
@@ -40,7 +48,7 @@ function revertTo(card: Card, previous: Card): Card {
 }
 
 function applyAction(card: Card, action: QueuedAction, doneAction: DoneAction): Card {
-  const isTarget = showsMessage(card, action.cardRef);
+  const isTarget = showsMessage(card, action.cardRef) || showsEarlierMessage(card, action);
   switch (action.kind) {
     case 'done':
       return isTarget ? markDone(card, doneAction) : card;
