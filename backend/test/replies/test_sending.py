@@ -4,7 +4,7 @@ from uuid import UUID
 
 import pytest
 
-from test.factories.mail import build_attachment
+from test.factories.mail import build_attachment, build_email
 from topcard.mime.types import Address
 from topcard.senders.models import Sender
 
@@ -97,6 +97,18 @@ def test_mail_that_arrived_before_a_queued_reply_stays_in_the_stack(user, clock,
     clock.advance_time(timedelta(minutes=1))
 
     send(message)
+
+    assert [card["message_id"] for card in user.get_stack_cards()] == [newer_message.id]
+
+
+def test_mail_that_is_synced_after_a_queued_reply_enters_the_stack(user, mailbox, clock, send):
+    message = user.receive_email()
+    clock.advance_time(timedelta(minutes=1))
+    newer_message = mailbox.deliver(build_email(), thread_id=message.thread_id)
+    clock.advance_time(timedelta(minutes=1))
+
+    send(message)
+    user.sync_mail()
 
     assert [card["message_id"] for card in user.get_stack_cards()] == [newer_message.id]
 

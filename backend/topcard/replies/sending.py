@@ -1,7 +1,6 @@
 """The send action: send once, then update the card and the sender's score."""
 
 from contextlib import suppress
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy.orm import Session
@@ -67,7 +66,7 @@ def _execute_send(context: AppContext, user_id: UUID, action: SendAction) -> Non
         if record.status != ActionStatus.STARTED:
             return
         if answered is not None:
-            _record_reply(session, answered, context.get_now())
+            _record_reply(session, answered)
         # The day's "Replied" figure sums this count, and so leaves out forwards and new mail.
         record.card_count = 1 if answered else 0
         record.status = ActionStatus.APPLIED
@@ -83,7 +82,7 @@ def _find_answered_message(session: Session, user_id: UUID, action: SendAction) 
     return session.get(Message, (action.source.account_id, action.source.message_id))
 
 
-def _record_reply(session: Session, answered: Message, now: datetime) -> None:
+def _record_reply(session: Session, answered: Message) -> None:
     thread = session.get(Thread, (answered.account_id, answered.thread_id))
     if thread is None:
         return
@@ -94,8 +93,3 @@ def _record_reply(session: Session, answered: Message, now: datetime) -> None:
         return
     if thread.received_at <= answered.received_at:
         set_thread_state(thread, ThreadState.DONE)
-    elif thread.state == ThreadState.NEW and thread.is_in_inbox:
-        # Mail arrived while the reply waited in the queue. A Later that has already ended
-        # keeps it in the Stack, although the thread now counts as answered.
-        set_thread_state(thread, ThreadState.LATER, now)
-        thread.is_reminder_pending = False
