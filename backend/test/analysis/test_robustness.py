@@ -3,6 +3,8 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from test.support.extractors import EXTRACTORS
+from topcard.mime.limits import MAX_TEXT_LINE_COUNT
+from topcard.mime.parser import parse_message
 
 MAX_REPETITION_COUNT = 30
 
@@ -17,3 +19,9 @@ def test_extractor_accepts_any_text_without_raising(name, data):
     text = "".join(fragment * count for fragment, count in runs)
 
     extractor.run(text[: extractor.max_length])
+
+
+def test_text_past_line_limit_is_truncated():
+    message = parse_message(b"Subject: Log\n\n" + b"line\n" * (MAX_TEXT_LINE_COUNT + 1))
+
+    assert len(message.text.splitlines()) == MAX_TEXT_LINE_COUNT

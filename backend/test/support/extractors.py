@@ -80,6 +80,10 @@ def _parse_body(content_type: str, body: str) -> ParsedMessage:
     return parse_message(f"Content-Type: {content_type}; charset=utf-8\n\n{body}".encode())
 
 
+def _render_text(text: str) -> object:
+    return render_body(subject="", text=_parse_body("text/plain", text).text, body_html=None)
+
+
 def _parse_headers(value: str) -> object:
     return parse_message("".join(f"{name}: {value}\n" for name in _HEADER_NAMES).encode())
 
@@ -110,9 +114,7 @@ EXTRACTORS = {
         MARKUP_FRAGMENTS,
     ),
     "invites": Extractor(_analyze_calendar, MAX_TEXT_CHARACTERS, CALENDAR_FRAGMENTS),
-    "text renderer": Extractor(
-        lambda text: render_body(subject="", text=text, body_html=None), MAX_TEXT_CHARACTERS
-    ),
+    "text renderer": Extractor(_render_text, MAX_TEXT_CHARACTERS),
     "HTML sanitiser": Extractor(
         lambda html: render_body(subject="", text="", body_html=html),
         MAX_HTML_CHARACTERS,

@@ -7,7 +7,7 @@ from email.message import Message
 from urllib.parse import unquote
 
 from topcard.mime.decoding import decode_bytes, decode_parameter, decode_raw_header
-from topcard.mime.limits import MAX_HTML_CHARACTERS, MAX_TEXT_CHARACTERS
+from topcard.mime.limits import MAX_HTML_CHARACTERS, MAX_TEXT_CHARACTERS, MAX_TEXT_LINE_COUNT
 from topcard.mime.text import convert_html_to_text, normalize_plain_text, unwrap_flowed_text
 from topcard.mime.tree import get_children, get_content, get_file_name, is_file_part
 from topcard.mime.types import Attachment
@@ -41,7 +41,8 @@ def extract_body(root: Message) -> tuple[str, str | None]:
     """Return the visible text, and the HTML when the message has any."""
     renderings = _collect_renderings(root)
     text = "\n\n".join(_render_text(section) for section in renderings.plain)
-    text = text[:MAX_TEXT_CHARACTERS].strip()
+    lines = text[:MAX_TEXT_CHARACTERS].strip().split("\n", MAX_TEXT_LINE_COUNT)
+    text = "\n".join(lines[:MAX_TEXT_LINE_COUNT])
     if not any(section.is_html for section in renderings.rich):
         return text, None
     return text, "".join(_render_html(section) for section in renderings.rich)[:MAX_HTML_CHARACTERS]

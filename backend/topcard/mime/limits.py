@@ -14,6 +14,8 @@ MAX_HTML_ATTRIBUTE_COUNT = 500
 MAX_HTML_DEPTH = 1_000
 """HTML parsers search the stack of open elements, so deep nesting takes quadratic time."""
 MAX_TEXT_CHARACTERS = 1_000_000
+MAX_TEXT_LINE_COUNT = 20_000
+"""Quote detection and rendering take time for each line, however short it is."""
 
 
 class UnreadableMessageError(Exception):
