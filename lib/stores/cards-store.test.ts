@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Card } from '@/lib/api/types';
 import { getCardRef } from '@/lib/triage/cards';
+import { computeDayCounts, NO_DAY_COUNTS } from '@/lib/triage/day-counts';
 import { buildStack } from '@/lib/triage/stack-order';
 import {
   emitServerEvent,
@@ -16,6 +17,7 @@ import { failWith } from '@/test/fake-api';
 import { TEST_NOW } from '@/test/fake-clock';
 
 import { enqueueAction } from './action-queue';
+import { useCardsStore } from './cards-store';
 import { getReminders, useDisplayStore } from './displayed-cards';
 import { getActions } from './queue-store';
 
@@ -152,4 +154,20 @@ it('lists a Todo made offline from old mail as a reminder', async () => {
   enqueueAction({ kind: 'todo', payload, card, label: 'Todo' });
 
   expect(getReminders()).toMatchObject([{ kind: 'todo', dueAt: dueAt.getTime() }]);
+});
+
+it('does not count an action whose response is still pending twice', async () => {
+  const card = buildCard();
+  const app = await startSignedInApp([card]);
+  let respond = (_body: unknown) => {};
+  app.routes['POST /actions/done'] = () => new Promise((resolve) => (respond = resolve));
+  enqueueAction({ kind: 'done', payload: { card: getCardRef(card) }, card, label: 'Done' });
+  await flushPromises();
+  app.routes['GET /stack'] = () => ({ entries: [], today: { ...NO_DAY_COUNTS, done_count: 1 } });
+
+  await emitServerEvent('mail_changed');
+
+  const { today, refreshedAt } = useCardsStore.getState();
+  expect(computeDayCounts(today, refreshedAt, getActions(), TEST_NOW).done_count).toBe(1);
+  respond(undefined);
 });

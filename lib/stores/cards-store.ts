@@ -8,7 +8,7 @@ import {
 import { ApiError } from '@/lib/api/client';
 import type { Card } from '@/lib/api/types';
 import { getThreadKey } from '@/lib/triage/cards';
-import { NO_DAY_COUNTS } from '@/lib/triage/day-counts';
+import { computeDayCounts, NO_DAY_COUNTS } from '@/lib/triage/day-counts';
 import type { QueuedAction } from '@/lib/triage/queued-action';
 import { compareByRank } from '@/lib/triage/stack-order';
 
@@ -83,6 +83,20 @@ async function fetchChangedCards(entries: readonly StackEntry[]): Promise<void> 
 }
 
 /**
+ * `serverCounts` may already include an action whose request overlapped the refresh, which the
+ * overlay would then add again. The refresh that follows that request brings exact counts.
+ */
+function selectDayCounts(serverCounts: DayCounts, sentActions: readonly QueuedAction[]): DayCounts {
+  const hasOverlap = getActions().some(
+    ({ id, status }) =>
+      (status === 'sending' || status === 'sent') && !sentActions.some((sent) => sent.id === id),
+  );
+  if (!hasOverlap) return serverCounts;
+  const { today, refreshedAt } = useCardsStore.getState();
+  return computeDayCounts(today, refreshedAt, sentActions, new Date(getCurrentTime()));
+}
+
+/**
  * Brings the working set up to date, fetching only the cards whose version changed, best first.
  * Then drops from the overlay the actions that had been sent before this refresh began.
  */
@@ -93,7 +107,11 @@ export const refreshCards = createRefresher(async () => {
     await fetchChangedCards(entries);
     // The cache is written first: a restart must not find an old card without its action.
     await saveCachedCards([...useCardsStore.getState().cards.values()]);
-    useCardsStore.setState({ today, refreshedAt: getCurrentTime(), hasRefreshFailed: false });
+    useCardsStore.setState({
+      today: selectDayCounts(today, sentActions),
+      refreshedAt: getCurrentTime(),
+      hasRefreshFailed: false,
+    });
   } catch (error) {
     if (error instanceof ApiError && error.code !== 'cancelled' && error.status !== 401) {
       useCardsStore.setState({ hasRefreshFailed: true });
