@@ -10,6 +10,8 @@ import { useDictation } from '@/components/voice/use-dictation';
 import { ignoreApiError } from '@/lib/api/client';
 import { hasUserContent, isReply, type Draft } from '@/lib/compose/draft';
 import { refreshAddressBook } from '@/lib/stores/address-book-store';
+import { getDraftKey } from '@/lib/stores/draft-store';
+import { dismissToast } from '@/lib/stores/toast-store';
 import type { RootStackParamList } from '@/navigation/types';
 
 import { ReviewStep } from './review-step';
@@ -45,6 +47,8 @@ function DraftLoader({ params }: { params: RootStackParamList['Compose'] }) {
 
 function DraftSteps({ initialDraft }: { initialDraft: Draft }) {
   const editor = useDraftEditor(initialDraft);
+  // The draft's own banner repeats what its failure toast says.
+  useEffect(() => dismissToast(getDraftKey(initialDraft)), [initialDraft]);
   const { to, cc } = editor.draft;
   const [step, setStep] = useState<'voice' | 'review' | 'keyboard'>(
     isReply(initialDraft.mode) && !hasUserContent(initialDraft) ? 'voice' : 'review',

@@ -5,7 +5,7 @@ import { Group } from '@/components/ui/panel';
 import { Text } from '@/components/ui/text';
 import { BareInput } from '@/components/ui/text-field';
 import { Touchable } from '@/components/ui/touchable';
-import { sizes, typography } from '@/constants/theme';
+import { fontScaleLimits, sizes, typography } from '@/constants/theme';
 import { isReply, MAX_SUBJECT_LENGTH, type RecipientField } from '@/lib/compose/draft';
 import { toggleReplyAll, type RecipientError } from '@/lib/compose/recipients';
 
@@ -84,7 +84,7 @@ function ReplyAllToggle({ editor: { draft, updateDraft } }: { editor: DraftEdito
 
   return (
     <Touchable style={styles.toggle} onPress={() => updateDraft(toggleReplyAll)}>
-      <Text variant="secondaryStrong" color="link" maxFontSizeMultiplier={1.4}>
+      <Text variant="secondaryStrong" color="link" maxFontSizeMultiplier={fontScaleLimits.compact}>
         {draft.mode === 'reply'
           ? t('replyAll', { count: reply.to.length + reply.others.length })
           : t('replyOnly')}

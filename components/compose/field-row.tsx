@@ -3,21 +3,20 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PANEL_PADDING } from '@/components/ui/panel';
 import { Text } from '@/components/ui/text';
-import { sizes, spacing } from '@/constants/theme';
+import { fontScaleLimits, sizes, spacing } from '@/constants/theme';
 
 const LABEL_WIDTH = 48;
-const MAX_LABEL_FONT_SCALE = 1.4;
 
 /** One line of the envelope: a label, and its control beside it. */
 export function FieldRow({ label, children }: PropsWithChildren<{ label: string }>) {
-  const minWidth = LABEL_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_LABEL_FONT_SCALE);
+  const minWidth = LABEL_WIDTH * Math.min(useWindowDimensions().fontScale, fontScaleLimits.compact);
   return (
     <View style={styles.row}>
       <View aria-hidden style={[styles.label, { minWidth }]}>
         <Text
           variant="secondary"
           color="textSecondary"
-          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          maxFontSizeMultiplier={fontScaleLimits.compact}
         >
           {label}
         </Text>

@@ -6,7 +6,7 @@ import { Chip } from '@/components/ui/chip';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { BareInput } from '@/components/ui/text-field';
-import { spacing, typography } from '@/constants/theme';
+import { fontScaleLimits, spacing, typography } from '@/constants/theme';
 import type { Correspondent } from '@/lib/api/replies';
 import type { Draft, RecipientField } from '@/lib/compose/draft';
 import {
@@ -84,6 +84,7 @@ export function RecipientInput({ editor, field, error, isActive, ...events }: Re
             autoCorrect={false}
             submitBehavior="submit"
             maxLength={MAX_TYPED_RECIPIENTS_LENGTH}
+            maxFontSizeMultiplier={fontScaleLimits.compact}
             style={styles.input}
             onFocus={events.onFocus}
             onChangeText={handleText}

@@ -4,12 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { sizes, spacing } from '@/constants/theme';
+import { fontScaleLimits, sizes, spacing } from '@/constants/theme';
 import type { Correspondent } from '@/lib/api/replies';
 import type { RecipientField } from '@/lib/compose/draft';
 import { getDisplayName } from '@/lib/compose/recipients';
 
 import { FieldRow } from './field-row';
+
+const TEXT_PROPS = { numberOfLines: 2, maxFontSizeMultiplier: fontScaleLimits.control };
 
 type RecipientSummaryProps = PropsWithChildren<{
   field: RecipientField;
@@ -35,11 +37,11 @@ export function RecipientSummary({ field, recipients, onPress, children }: Recip
           style={styles.value}
           onPress={onPress}
         >
-          <Text variant="bodyMedium" numberOfLines={2}>
+          <Text variant="bodyMedium" {...TEXT_PROPS}>
             {names}
           </Text>
           {addresses ? (
-            <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+            <Text variant="secondary" color="textSecondary" {...TEXT_PROPS}>
               {addresses}
             </Text>
           ) : null}

@@ -8,6 +8,7 @@ import type { Dictation } from '@/components/voice/use-dictation';
 import { useHoldToTalk } from '@/components/voice/use-hold-to-talk';
 import { Waveform } from '@/components/voice/waveform';
 import { sizes, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { makeStyles } from '@/lib/theme/make-styles';
 
 import type { DraftEditor } from './use-draft-editor';
@@ -20,8 +21,10 @@ export function ReviewFooter({ editor, dictation, onSend }: ReviewFooterProps) {
   const { pressableProps, isHeld } = useHoldToTalk(dictation);
   const hasText = editor.draft.text.trim() !== '';
   const isPending = editor.pendingRequest !== null;
-  const idleLabel = hasText ? t('changeByVoice') : t('dictate');
-  const activeLabel = isHeld ? t('letGo') : t('tapToFinish');
+  const isLargeText = useIsLargeText();
+  const idleKey = hasText ? 'changeByVoice' : 'dictate';
+  const activeKey = isHeld ? 'letGo' : 'tapToFinish';
+  const labelKey = dictation.isActive ? activeKey : idleKey;
 
   return (
     <>
@@ -41,7 +44,8 @@ export function ReviewFooter({ editor, dictation, onSend }: ReviewFooterProps) {
           testID="voice-button"
           variant={dictation.isActive ? 'primary' : 'tinted'}
           icon={dictation.isActive && !isHeld ? 'stop' : 'mic'}
-          label={dictation.isActive ? activeLabel : idleLabel}
+          label={t(isLargeText ? `short.${labelKey}` : labelKey)}
+          aria-label={t(labelKey)}
           disabled={isPending}
           style={styles.voice}
           {...pressableProps}

@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/screen';
 import { DictationBanner } from '@/components/voice/dictation-banner';
 import type { Dictation } from '@/components/voice/use-dictation';
 import { spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { hasUserContent } from '@/lib/compose/draft';
 import { commitTypedRecipients, type RecipientError } from '@/lib/compose/recipients';
 
@@ -39,6 +40,8 @@ export function ReviewStep({ editor, dictation, focusesText }: ReviewStepProps) 
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const visibleHeight = useWindowDimensions().height - keyboardHeight;
   const isTypingText = activeField === 'text' && keyboardHeight > 0;
+  // With large text, a footer with more than its buttons would cover the draft.
+  const isLargeText = useIsLargeText();
   const send = useSend(editor, (error) => {
     setRecipientError(error);
     setActiveField(error.field);
@@ -51,6 +54,13 @@ export function ReviewStep({ editor, dictation, focusesText }: ReviewStepProps) 
     setActiveField(field);
   }
 
+  const noticeBanner = notice && (
+    <Banner icon="info" message={t(`notice.${notice.kind}`, { instruction: notice.instruction })} />
+  );
+  const quickChanges = keyboardHeight === 0 && !dictation.isActive && (
+    <QuickChanges editor={editor} />
+  );
+
   return (
     <Screen
       isScrollable
@@ -59,17 +69,13 @@ export function ReviewStep({ editor, dictation, focusesText }: ReviewStepProps) 
       header={<ReviewHeader editor={editor} />}
       footer={
         <>
-          {notice && (
-            <Banner
-              icon="info"
-              message={t(`notice.${notice.kind}`, { instruction: notice.instruction })}
-            />
-          )}
-          {keyboardHeight === 0 && !dictation.isActive && <QuickChanges editor={editor} />}
+          {!isLargeText && noticeBanner}
+          {!isLargeText && quickChanges}
           <ReviewFooter editor={editor} dictation={dictation} onSend={send.requestSend} />
         </>
       }
     >
+      {isLargeText && noticeBanner}
       {draft.mode === 'new' && !hasUserContent(draft) && <DraftsBanner includesSaved />}
       {draft.problem && !isTypingText && (
         <Banner tone="danger" icon="error" message={t(`problem.${draft.problem}`)} />
@@ -96,6 +102,7 @@ export function ReviewStep({ editor, dictation, focusesText }: ReviewStepProps) 
         isCompact={isTypingText}
         onFocus={() => activateField('text')}
       />
+      {isLargeText && quickChanges}
       <SendAgainSheet
         draft={draft}
         isOpen={send.isConfirming}

@@ -17,7 +17,7 @@ import {
   saveDraft,
 } from '@/lib/stores/draft-store';
 import { findAction } from '@/lib/stores/queue-store';
-import { dismissToast, showToast, type ToastAction } from '@/lib/stores/toast-store';
+import { showToast, type ToastAction } from '@/lib/stores/toast-store';
 import { UNDO_WINDOW_MS } from '@/lib/triage/queue-rules';
 import type { QueuedActionOf } from '@/lib/triage/queued-action';
 import { navigationRef } from '@/navigation/navigation-ref';
@@ -38,8 +38,6 @@ export function getRecipientName(draft: Draft): string {
 }
 
 export function openDraft(draft: Draft): void {
-  // The draft's own banner repeats what its failure toast says.
-  dismissToast(getDraftKey(draft));
   navigationRef.navigate('Compose', { mode: draft.mode, draftId: draft.id });
 }
 

@@ -9,6 +9,7 @@ import { HoldToTalkButton } from '@/components/voice/hold-to-talk-button';
 import { LiveTranscript } from '@/components/voice/live-transcript';
 import type { Dictation } from '@/components/voice/use-dictation';
 import { sizes, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 import { getRecipientName } from './send-draft';
 import { SourceSummary } from './source-summary';
@@ -22,6 +23,8 @@ export function VoiceStep({
   onType,
 }: VoiceStepProps) {
   const { t } = useTranslation('compose');
+  // With large text the summary would leave the transcript no room.
+  const isLargeText = useIsLargeText();
 
   return (
     <Screen
@@ -41,7 +44,7 @@ export function VoiceStep({
         />
       }
     >
-      {draft.source && <SourceSummary source={draft.source} />}
+      {draft.source && !isLargeText && <SourceSummary source={draft.source} />}
       <DictationBanner problem={dictation.problem} />
       <LiveTranscript
         transcript={dictation}

@@ -5,7 +5,8 @@ import { Avatar } from '@/components/ui/avatar';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
-import { sizes, spacing } from '@/constants/theme';
+import { fontScaleLimits, sizes, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useNow } from '@/hooks/use-now';
 import type { ThreadMessage } from '@/lib/api/threads';
 import { formatTimestamp } from '@/lib/format/dates';
@@ -26,16 +27,22 @@ export function MessageHeader({
 }: MessageHeaderProps) {
   const { t } = useTranslation('detail');
   const now = useNow();
+  const isLargeText = useIsLargeText();
   const senderName = getSenderName(message) || t('message.unknownSender');
   const content = (
     <>
-      <Avatar name={senderName} />
+      {!isLargeText && <Avatar name={senderName} />}
       <View style={styles.text}>
         <View style={styles.line}>
           <Text variant="heading" numberOfLines={1} style={styles.name}>
             {message.is_from_user ? t('message.you') : senderName}
           </Text>
-          <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="secondary"
+            color="textSecondary"
+            maxFontSizeMultiplier={fontScaleLimits.compact}
+            style={styles.time}
+          >
             {formatTimestamp(message.received_at, now)}
           </Text>
         </View>
@@ -66,6 +73,8 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  name: { flex: 1 },
+  // Not stretched, so that a right-to-left name also stays beside its avatar.
+  name: { flexShrink: 1 },
+  time: { marginStart: 'auto' },
   subtitle: { flexShrink: 1 },
 });

@@ -1,21 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { markDone } from '@/components/mail/card-commands';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { getReturnTime } from '@/lib/triage/cards';
 
 import type { ThreadControlProps } from './thread-actions';
 import { useCompose } from './use-compose';
 
-/** Below this width in unscaled text points, Done has room for its icon only. */
-const MIN_LABELLED_WIDTH = 280;
-
 export function ThreadFooter({ card, thread, onLeave }: ThreadControlProps) {
   const { t } = useTranslation(['detail', 'inbox']);
-  const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const openCompose = useCompose(card, thread);
   const canMarkDone = card.is_in_inbox || getReturnTime(card) !== null;
   const doneProps = {
@@ -44,7 +42,7 @@ export function ThreadFooter({ card, thread, onLeave }: ThreadControlProps) {
         onPress={() => openCompose('forward')}
       />
       {canMarkDone &&
-        (width / fontScale < MIN_LABELLED_WIDTH ? (
+        (isLargeText ? (
           <IconButton variant="outlined" {...doneProps} />
         ) : (
           <Button variant="secondary" {...doneProps} />

@@ -8,7 +8,7 @@ import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { sizes, spacing } from '@/constants/theme';
+import { fontScaleLimits, sizes, spacing } from '@/constants/theme';
 import { useNow } from '@/hooks/use-now';
 import type { Card } from '@/lib/api/types';
 import { useSyncStates } from '@/lib/stores/sync-states';
@@ -38,7 +38,13 @@ export function ThreadHeading({ card }: { card: Card }) {
         {card.is_starred && <Badge tone="warning" icon="star" label={t('inbox:badge.starred')} />}
         {syncState && <SyncBadge syncState={syncState} />}
       </View>
-      <Text role="heading" variant="title" selectable style={styles.subject}>
+      <Text
+        role="heading"
+        variant="title"
+        selectable
+        maxFontSizeMultiplier={fontScaleLimits.fixed}
+        style={styles.subject}
+      >
         {getSubject(card)}
       </Text>
       {isSheetOpen && <ImportanceSheet card={card} onClose={() => setIsSheetOpen(false)} />}

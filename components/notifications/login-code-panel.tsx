@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Panel } from '@/components/ui/panel';
 import { Text } from '@/components/ui/text';
-import { spacing } from '@/constants/theme';
+import { fontScaleLimits, spacing } from '@/constants/theme';
 import { useNow } from '@/hooks/use-now';
 import { copyLoginCode } from '@/lib/notifications/copy-login-code';
 
@@ -35,6 +35,7 @@ export function LoginCodePanel({ loginCode, style }: LoginCodePanelProps) {
         <Text
           variant={CODE_VARIANTS[Number(isNarrow) + Number(code.length >= LONG_CODE_LENGTH)]}
           aria-label={t('code.spoken', { digits: [...code].join(' ') })}
+          maxFontSizeMultiplier={fontScaleLimits.fixed}
           style={styles.code}
         >
           {code}
@@ -48,7 +49,12 @@ export function LoginCodePanel({ loginCode, style }: LoginCodePanelProps) {
       </View>
       <View style={styles.countdown}>
         <Icon name="timer" size={16} tone="primary" />
-        <Text variant="secondary" tone="primary" style={styles.remaining}>
+        <Text
+          variant="secondary"
+          tone="primary"
+          maxFontSizeMultiplier={fontScaleLimits.compact}
+          style={styles.remaining}
+        >
           {t('code.remaining', { time: formatCountdown(remainingMs) })}
         </Text>
       </View>

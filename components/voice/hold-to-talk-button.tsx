@@ -3,7 +3,7 @@ import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import { MicrophoneCircle } from '@/components/ui/microphone-circle';
 import { Text } from '@/components/ui/text';
-import { radii, spacing } from '@/constants/theme';
+import { fontScaleLimits, radii, spacing } from '@/constants/theme';
 import { makeStyles } from '@/lib/theme/make-styles';
 import { useTheme } from '@/lib/theme/use-theme';
 
@@ -49,7 +49,12 @@ export function HoldToTalkButton({ dictation, busyMessage }: HoldToTalkButtonPro
           <MicrophoneCircle size={CIRCLE_SIZE} icon={isActive && !isHeld ? 'stop' : 'mic'} />
         </Pressable>
       )}
-      <Text variant="secondary" color="textSecondary" isCentered>
+      <Text
+        variant="secondary"
+        color="textSecondary"
+        isCentered
+        maxFontSizeMultiplier={fontScaleLimits.compact}
+      >
         {busyMessage ?? (isActive ? activeInstruction : t('voice.idle'))}
       </Text>
     </View>
