@@ -1,3 +1,5 @@
+import pytest
+
 from test.support.user import build_card_reference
 
 NEWSLETTER = {
@@ -14,6 +16,19 @@ def test_mute_removes_every_card_of_the_sender(user):
     user.apply_action("mute", user.get_card(message))
 
     assert user.get_stack_subjects() == ["Personal"]
+
+
+@pytest.mark.parametrize(
+    ("until", "expected_states"),
+    [("2027-01-11T08:00:00Z", []), ("2027-01-12T08:00:00Z", ["later"])],
+    ids=["returned", "waiting"],
+)
+def test_mute_removes_a_later_only_once_it_has_returned(user, until, expected_states):
+    user.apply_action("later", user.get_card(user.receive_email(**NEWSLETTER)), until=until)
+
+    user.apply_action("mute", user.get_card(user.receive_email(**NEWSLETTER)))
+
+    assert [card["state"] for card in user.get_stack_cards()] == expected_states
 
 
 def test_next_mail_of_a_muted_sender_skips_the_stack(user):

@@ -117,7 +117,11 @@ def _build_card(
 def _resolve_state(thread: Thread, sender: Sender) -> CardState:
     if thread.state == ThreadState.NEW and sender.blocked_at is not None:
         return CardState.BLOCKED
-    if thread.state == ThreadState.NEW and sender.muted_at is not None:
+    if sender.muted_at is not None and (
+        thread.state == ThreadState.NEW
+        # A Later that had returned was in the Stack; one still waiting keeps its return.
+        or (thread.snoozed_until is not None and thread.snoozed_until < sender.muted_at)
+    ):
         return CardState.MUTED
     return CardState(thread.state)
 

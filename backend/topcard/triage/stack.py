@@ -65,12 +65,13 @@ def _list_entries(
         .where(Thread.account_id.in_(account_ids))
     )
     is_new = build_awaiting_triage_condition(done_action, now) & ~IS_SENDER_SILENCED
+    was_muted_after_return = (Thread.snoozed_until < Sender.muted_at).is_(True)
     has_todo = Todo.due_at.is_not(None)
     # Three disjoint branches, each of which has its own index; an OR would scan the mailbox.
     rows = session.connection().execute(
         union_all(
             query.where(is_new, ~has_todo),
-            query.where(Thread.snoozed_until.is_not(None), ~has_todo),
+            query.where(Thread.snoozed_until.is_not(None), ~was_muted_after_return, ~has_todo),
             query.where(has_todo, Todo.account_id.in_(account_ids)),
         )
     )
