@@ -11,12 +11,12 @@ from topcard.analysis.__main__ import main
 
 @pytest.fixture
 def write_email(tmp_path):
-    def write(**fields):
+    def write_file(**fields):
         path = tmp_path / "message.eml"
         path.write_bytes(build_email(**fields))
         return str(path)
 
-    return write
+    return write_file
 
 
 def test_prints_documented_fields(write_email, capsys):

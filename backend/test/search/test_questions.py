@@ -32,11 +32,11 @@ def read_search_tables(context):
 
 @pytest.fixture
 def advance_minutes(server, clock):
-    def advance(minutes):
+    def advance_minutes(minutes):
         clock.advance_time(timedelta(minutes=minutes))
         server.run_jobs()
 
-    return advance
+    return advance_minutes
 
 
 def test_answer_cites_its_message(user):

@@ -63,7 +63,9 @@ def _advance_account(context: AppContext, run_account: RunAccount) -> None:
         logger.warning("Backlog run %s stopped after %s.", run.id, type(error).__name__)
         failure = AccountFailure.REFUSED
     # A count is never retried, because the set must not grow once the app has shown it.
-    _reschedule(context, run, run_account, None if run.phase == RunPhase.COUNT else due_at, failure)
+    _reschedule_run(
+        context, run, run_account, None if run.phase == RunPhase.COUNT else due_at, failure
+    )
 
 
 def _run_step(context: AppContext, run: BacklogRun, run_account: RunAccount) -> bool:
@@ -77,7 +79,7 @@ def _run_step(context: AppContext, run: BacklogRun, run_account: RunAccount) -> 
     return process_next_batch(context, run, run_account)
 
 
-def _reschedule(
+def _reschedule_run(
     context: AppContext,
     run: BacklogRun,
     claimed: RunAccount,

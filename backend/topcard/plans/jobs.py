@@ -51,19 +51,19 @@ def _sync_plan(context: AppContext, plan: Plan) -> None:
         account = get_account(session, plan.account_id)
         needs_sync = _needs_automatic_sync(session, account, plan, now)
     if not needs_sync:
-        _reschedule(context, plan, None)
+        _reschedule_plan(context, plan, None)
         return
     try:
         with calendar_sync.open_calendar(context, account) as calendar:
             link = calendar_sync.sync_event(context, calendar, plan, is_user_request=False)
     except TransientError as error:
         delay = max(MIN_RETRY_DELAY, timedelta(seconds=error.retry_after_seconds))
-        _reschedule(context, plan, now + delay)
+        _reschedule_plan(context, plan, now + delay)
     except (ReauthRequiredError, CalendarScopeMissingError):
-        _reschedule(context, plan, now + ACCESS_RETRY_DELAY)
+        _reschedule_plan(context, plan, now + ACCESS_RETRY_DELAY)
     except (GoogleError, AppError) as error:
         logger.warning("Plan %s stays manual after %s.", plan.id, type(error).__name__)
-        _reschedule(context, plan, None)
+        _reschedule_plan(context, plan, None)
     else:
         _record_sync(context, plan, link)
 
@@ -83,7 +83,7 @@ def _needs_automatic_sync(session: Session, account: Account, plan: Plan, now: d
     )
 
 
-def _reschedule(context: AppContext, plan: Plan, due_at: datetime | None) -> None:
+def _reschedule_plan(context: AppContext, plan: Plan, due_at: datetime | None) -> None:
     """Leave the row alone if newer mail has scheduled it again since it was claimed."""
     with context.begin_transaction() as session:
         session.execute(

@@ -44,11 +44,11 @@ def model(model_server):
 
 @pytest.fixture
 def analyze_with_output(model, model_server):
-    def analyze(analysis_input=None, **output_fields):
+    def analyze_with_output(analysis_input=None, **output_fields):
         model_server.set_output(OUTPUT | output_fields)
         return model.analyze_message(analysis_input or build_input(TEXT))
 
-    return analyze
+    return analyze_with_output
 
 
 def test_one_call_gives_score_and_summary(model, model_server):

@@ -24,13 +24,13 @@ MAX_BATCH_SIZE = 100
 BATCH_BOUNDARY = "batch_fake_google"
 
 
-def run_call(mailbox: Mailbox, call: Call, respond: Callable[[], Response]) -> Response:
-    """Record `call` and return `respond()`, unless an injected fault intervenes."""
+def run_call(mailbox: Mailbox, call: Call, build_response: Callable[[], Response]) -> Response:
+    """Record `call` and return `build_response()`, unless an injected fault intervenes."""
     fault = mailbox.traffic.record_call(call)
     if fault is None:
-        return respond()
+        return build_response()
     if fault.is_applied:
-        respond()
+        build_response()
     if fault.drops_connection:
         raise DroppedConnectionError
     raise ApiError(fault.status, fault.message, fault.reason)
@@ -67,14 +67,14 @@ class ApiGateway:
         route, path_parameters = match_route(self._routes, request)
         quota_units = route.api.get_quota_units(route.method, request)
 
-        def respond() -> Response:
+        def build_response() -> Response:
             route.validate_request(request, scopes)
             mailbox.traffic.charge_quota(quota_units, now, is_enforced=self._enforce_quota)
             body = route.api.handlers[route.method](ApiCall(mailbox, request, path_parameters))
             return Response(204) if body is None else build_json_response(body)
 
         parameters = {name: values[0] for name, values in request.query.items()} | path_parameters
-        return run_call(mailbox, Call(route.method, parameters, quota_units), respond)
+        return run_call(mailbox, Call(route.method, parameters, quota_units), build_response)
 
     def _handle_batch(self, request: Request) -> Response:
         parts = split_multipart(request)

@@ -71,9 +71,9 @@ class OAuthServer:
         mailbox = find_mailbox(self._mailboxes, form.get("code") or form.get("refresh_token", ""))
         if mailbox is None:
             return _build_error_response("invalid_grant")
-        respond = self._refresh_token if "refresh_token" in form else self._exchange_code
+        build_response = self._refresh_token if "refresh_token" in form else self._exchange_code
         call = Call("oauth.token", {"grant_type": form.get("grant_type")})
-        return run_call(mailbox, call, lambda: respond(mailbox, form))
+        return run_call(mailbox, call, lambda: build_response(mailbox, form))
 
     def handle_revocation_request(self, request: Request) -> Response:
         token = request.read_form().get("token", [""])[0]
@@ -81,11 +81,11 @@ class OAuthServer:
         if mailbox is None or token not in mailbox.refresh_tokens:
             return _build_error_response("invalid_token")
 
-        def respond() -> Response:
+        def build_response() -> Response:
             mailbox.revoke_tokens()
             return build_json_response({})
 
-        return run_call(mailbox, Call("oauth.revoke", {}), respond)
+        return run_call(mailbox, Call("oauth.revoke", {}), build_response)
 
     def handle_certificates_request(self, _request: Request) -> Response:
         public_key = get_signing_key().public_key()

@@ -34,7 +34,7 @@ MISSING_VALUE_PENALTY = 0.15
 PARTIAL_AMOUNT_PENALTY = 0.12
 MIN_TOTAL_SCORE = 0.6
 
-_SENTENCE_KINDS = frozenset({AnswerKind.STATEMENT, AnswerKind.THING, AnswerKind.PLACE})
+_SENTENCE_KINDS = frozenset({AnswerKind.STATEMENT, AnswerKind.ENTITY, AnswerKind.LOCATION})
 """The kinds that a sentence can answer although no value is recognised in it."""
 _ASKS_FOR_SENDER_PATTERN = re.compile(
     r"who (?:sent|wrote|e-?mailed|asked|invited|mentioned|recommended|suggested|shared|said)\b",
@@ -100,7 +100,7 @@ def _promote_total(answer_input: AnswerInput, passage: Passage) -> Passage:
 
 def _is_evidence(answer_input: AnswerInput, passage: Passage) -> bool:
     """A sentence that asks something proposes a time or a place, but states no other fact."""
-    may_be_proposal = answer_input.question.kind in (AnswerKind.TIME, AnswerKind.PLACE)
+    may_be_proposal = answer_input.question.kind in (AnswerKind.TIME, AnswerKind.LOCATION)
     is_report = _ASKS_FOR_REPORT_PATTERN.search(answer_input.question.text) is not None
     return (
         passage.score >= MIN_PASSAGE_SCORE
@@ -136,7 +136,7 @@ def _is_answer_by_itself(answer_input: AnswerInput, passage: Passage) -> bool:
 
 def _compute_penalty(answer_input: AnswerInput, passage: Passage, value: Value | None) -> float:
     kind = answer_input.question.kind
-    lacks_value = value is None and kind == AnswerKind.PLACE
+    lacks_value = value is None and kind == AnswerKind.LOCATION
     is_partial_amount = kind == AnswerKind.AMOUNT and not _TOTAL_PATTERN.search(passage.text)
     return (
         SUBJECT_PENALTY * passage.is_subject

@@ -89,7 +89,7 @@ def _build_answer(
         zone = answer_input.time_zone if is_in_user_zone and not plan.is_all_day else at.tzinfo
         answer_time = AnswerTime(at, str(zone), has_clock_time=not plan.is_all_day)
         headline = format_time(answer_time)
-    elif question.kind == AnswerKind.PLACE:
+    elif question.kind == AnswerKind.LOCATION:
         headline = plan.location
     elif _FLIGHT_NUMBER_PATTERN.search(question.text):
         headline = plan.flight_number

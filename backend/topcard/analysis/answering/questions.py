@@ -45,13 +45,13 @@ _KIND_SOURCES = {
     r"(?:price|cost|total|amount|fee|rent|balance|salary|pay|owe|worth)\b|多少钱|いくら",
     AnswerKind.PHONE: rf"{_WHAT}.* (?:phone|telephone|mobile|cell|fax)(?: number|$)",
     AnswerKind.EMAIL_ADDRESS: rf"{_WHAT}.* (?:e ?mail address|s e ?mail$)",
-    AnswerKind.PLACE: rf"\bwhere\b|{_WHAT} (?:city|country|town|venue|hotel|restaurant)\b"
+    AnswerKind.LOCATION: rf"\bwhere\b|{_WHAT} (?:city|country|town|venue|hotel|restaurant)\b"
     rf"|{_WHAT}.* (?:address|location)\b|哪里|哪裡|哪儿|どこ",
     AnswerKind.REFERENCE: rf"{_WHAT}.* (?:number|reference|code|password|passcode|pin|id)\b"
     rf"|{_WHAT}(?: \w+){{0,2}} (?:seats?|gate|room|terminal|platform)\b",
     AnswerKind.PERSON: r"\bwho(?:m|se)?\b|谁|誰",
     AnswerKind.STATEMENT: r"\b(?:why|how)\b|\bwhat (?:did|does|do) .*(?:say|think|want|ask|write)",
-    AnswerKind.THING: _WHAT,
+    AnswerKind.ENTITY: _WHAT,
 }
 _KIND_PATTERNS = {kind: re.compile(source) for kind, source in _KIND_SOURCES.items()}
 

@@ -23,11 +23,11 @@ class AnswerKind(StrEnum):
     DURATION = "duration"
     PERCENTAGE = "percentage"
     PERSON = "person"
-    PLACE = "place"
+    LOCATION = "location"
     PHONE = "phone"
     EMAIL_ADDRESS = "email_address"
     REFERENCE = "reference"
-    THING = "thing"
+    ENTITY = "entity"
     STATEMENT = "statement"
     """Why, how, or yes or no: a sentence answers it, and no single value does."""
 

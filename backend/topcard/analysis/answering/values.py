@@ -49,13 +49,13 @@ _SOURCES_BY_KIND: dict[AnswerKind, tuple[str, ...]] = {
         rf"({_CODE}|[^\s.,]{{4,40}}(?=[.,]?$|[.,] ))",
         f"({_CODE})",
     ),
-    AnswerKind.PLACE: (
+    AnswerKind.LOCATION: (
         rf"((?:(?<=at ){_NAME}, )?{_STREET})",
         rf"(?:\b(?:at|in|on|to|near) (?:the )?|(?i:location|where|venue|address|room): )"
         rf"({_NAME}(?: \d\w{{0,3}}\b(?![:.]\d))?(?:(?: in| on|,) {_NAME}){{0,2}})",
     ),
     AnswerKind.PERSON: (rf"(?<![\w'’])({_NAME})",),
-    AnswerKind.THING: (rf"{_LABELLED}(?:the )?[\"“]?({_NAME})", r"[\"“]([^\"“”]{2,60})[\"”]"),
+    AnswerKind.ENTITY: (rf"{_LABELLED}(?:the )?[\"“]?({_NAME})", r"[\"“]([^\"“”]{2,60})[\"”]"),
 }
 _PATTERNS_BY_KIND = {
     kind: [re.compile(source) for source in sources] for kind, sources in _SOURCES_BY_KIND.items()
@@ -69,7 +69,7 @@ _NOT_A_PERSON_PATTERN = re.compile(
     r"|\b(?:[A-Z]{2,}|Inc|Corp|Ltd|Company|Group|Team|Center|University)\b"
 )
 _THING_INTRODUCTION_PATTERN = re.compile(r"(?:\b(?:the|an?|in|at|on|our|your)|\d) $", re.IGNORECASE)
-_NAME_KINDS = frozenset({AnswerKind.PERSON, AnswerKind.PLACE, AnswerKind.THING})
+_NAME_KINDS = frozenset({AnswerKind.PERSON, AnswerKind.LOCATION, AnswerKind.ENTITY})
 
 
 @dataclass(frozen=True, slots=True)
