@@ -10,7 +10,7 @@ import { ServerProcess } from './server-process';
 import { World } from './world';
 
 const EPISODE_TIMEOUT_MS = 300_000;
-const STEP_COUNT = Number(process.env.MODEL_STEPS ?? 200);
+const STEP_COUNT = Number(process.env.MODEL_STEPS ?? 300);
 const FIRST_SEED = Number(process.env.MODEL_SEED ?? 1);
 const REPORT_PATH = process.env.MODEL_REPORT;
 

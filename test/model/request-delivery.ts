@@ -40,6 +40,10 @@ export async function deliverRequest(world: World, exchange: Exchange): Promise<
   if (status < 400) {
     intent?.allowedChanges.clear();
     intent?.target?.allowedChanges.clear();
+    // A duplicate is the worst failure, so it is checked more often than faults would cause one.
+    if (intent?.kind === 'send' || intent?.kind === 'rsvp') {
+      await world.runServer('send_request', { request }, intent);
+    }
   }
   return fault === 'lost response' ? 'ECONNABORTED' : null;
 }
