@@ -55,3 +55,11 @@ test('an unreachable server is explained', async () => {
 
   expect(await screen.findByText(/can’t connect right now/)).toBeOnTheScreen();
 });
+
+test('an expired session is explained', () => {
+  useSessionStore.setState({ hasExpired: true });
+
+  renderScreen(<WelcomeScreen />);
+
+  expect(screen.getByText(/You were signed out/)).toBeOnTheScreen();
+});

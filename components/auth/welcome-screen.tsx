@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Banner } from '@/components/ui/banner';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
+import { useSessionStore } from '@/lib/stores/session-store';
 
 import { Footnote } from './footnote';
 import { SignInButton } from './sign-in-button';
@@ -16,6 +18,7 @@ const HEADLINE_MIN_WIDTH = 375;
 export function WelcomeScreen() {
   const { t } = useTranslation(['auth', 'common']);
   const { width } = useWindowDimensions();
+  const hasExpired = useSessionStore((state) => state.hasExpired);
 
   return (
     <Screen
@@ -29,6 +32,7 @@ export function WelcomeScreen() {
         </View>
       }
     >
+      {hasExpired && <Banner icon="lock-clock" message={t('welcome.expired')} />}
       <WelcomeIllustration />
       <Text role="heading" variant={width >= HEADLINE_MIN_WIDTH ? 'headline' : 'display'}>
         {t('welcome.title')}

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +7,7 @@ import { useCardActions } from '@/components/mail/use-card-actions';
 import { Banner } from '@/components/ui/banner';
 import { EmptyState, ErrorState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
-import { RefreshControl } from '@/components/ui/refresh-control';
+import { RefreshControl, usePullToRefresh } from '@/components/ui/refresh-control';
 import { Screen } from '@/components/ui/screen';
 import { SectionLabel } from '@/components/ui/section-label';
 import { spacing } from '@/constants/theme';
@@ -28,21 +28,15 @@ import { useDisplayedPlans } from './use-displayed-plans';
 export function PlansScreen() {
   const { t } = useTranslation('plans');
   const accounts = useAccounts();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(refreshPlans);
   useFocusEffect(useCallback(() => void refreshPlans(), []));
-
-  async function handleRefresh(): Promise<void> {
-    setIsRefreshing(true);
-    await refreshPlans();
-    setIsRefreshing(false);
-  }
 
   return (
     <Screen
       isScrollable
       testID="plans-screen"
       header={<Header title={t('title')} actions={<TabHeaderActions />} />}
-      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={handleRefresh} />}
+      refreshControl={<RefreshControl {...refreshProps} />}
     >
       <View style={styles.column}>
         <StaleBanner />

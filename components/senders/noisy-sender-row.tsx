@@ -6,7 +6,7 @@ import { Badge } from '@/components/ui/badge';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { PANEL_PADDING } from '@/components/ui/panel';
 import { Text } from '@/components/ui/text';
-import { spacing } from '@/constants/theme';
+import { fontScaleLimits, spacing } from '@/constants/theme';
 import type { NoisySender } from '@/lib/api/senders';
 import { formatNumber } from '@/lib/format/numbers';
 import { getDisplayName } from '@/lib/senders/identity';
@@ -43,8 +43,14 @@ export function NoisySenderRow({ sender, status, syncState }: NoisySenderRowProp
           })}
           style={styles.count}
         >
-          <Text variant="navigation">{formatNumber(sender.unopened_count)}</Text>
-          <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.4}>
+          <Text variant="navigation" maxFontSizeMultiplier={fontScaleLimits.compact}>
+            {formatNumber(sender.unopened_count)}
+          </Text>
+          <Text
+            variant="secondary"
+            color="textSecondary"
+            maxFontSizeMultiplier={fontScaleLimits.fixed}
+          >
             {t('noisy.unopened')}
           </Text>
         </View>

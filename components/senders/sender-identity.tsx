@@ -5,6 +5,7 @@ import { Avatar } from '@/components/ui/avatar';
 import { Dot } from '@/components/ui/dot';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import type { SenderRef } from '@/lib/api/senders';
 import { getDisplayName } from '@/lib/senders/identity';
 import { useAccount } from '@/lib/stores/profile-store';
@@ -12,14 +13,15 @@ import { useAccount } from '@/lib/stores/profile-store';
 /** A sender's avatar, name, account colour and address, with `children` as further lines. */
 export function SenderIdentity({ sender, children }: PropsWithChildren<{ sender: SenderRef }>) {
   const account = useAccount(sender.account_id);
+  const isLargeText = useIsLargeText();
   const name = getDisplayName(sender);
 
   return (
     <View accessible style={styles.identity}>
-      <Avatar name={name} />
+      {!isLargeText && <Avatar name={name} />}
       <View style={styles.lines}>
         <View style={styles.nameLine}>
-          <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+          <Text variant="bodyStrong" numberOfLines={isLargeText ? 2 : 1} style={styles.name}>
             {name}
           </Text>
           {account && <Dot tone={account.color} />}

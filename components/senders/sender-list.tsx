@@ -1,11 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SectionedList, type Section } from '@/components/mail/sectioned-list';
 import { Banner } from '@/components/ui/banner';
 import { ErrorState } from '@/components/ui/empty-state';
+import { RefreshControl, usePullToRefresh } from '@/components/ui/refresh-control';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { sizes, spacing } from '@/constants/theme';
@@ -37,15 +38,9 @@ export function SenderList<Item>({
 }: SenderListProps<Item>) {
   const { t } = useTranslation(['cleanup', 'common']);
   const isOnline = useIsOnline();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(onRefresh);
   useFocusEffect(useCallback(() => void onRefresh(), [onRefresh]));
   useEffect(() => subscribeToEvent('ready', () => void onRefresh()), [onRefresh]);
-
-  async function handlePull(): Promise<void> {
-    setIsRefreshing(true);
-    await onRefresh();
-    setIsRefreshing(false);
-  }
 
   const placeholder = hasRefreshFailed ? (
     <ErrorState onRetry={onRefresh} />
@@ -68,7 +63,7 @@ export function SenderList<Item>({
       <SectionedList
         {...listProps}
         emptyState={isLoaded ? emptyState : placeholder}
-        refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={handlePull} />}
+        refreshControl={<RefreshControl {...refreshProps} />}
         ListFooterComponent={
           <Text variant="secondary" color="textSecondary" style={styles.footnote}>
             {footnote}

@@ -39,7 +39,7 @@ export function Screen({
   const bottomInset = isInTab ? 0 : insets.bottom;
   const contentBottomInset = footer ? 0 : bottomInset;
   // In a tab, the footer also clears the microphone that rises above the tab bar.
-  const footerPadding = isInTab ? spacing.xxl : bottomInset + spacing.md;
+  const footerPadding = isInTab ? spacing.xxxl : bottomInset + spacing.md;
 
   return (
     <View testID={testID} style={[styles.screen, { paddingTop: insets.top }]}>

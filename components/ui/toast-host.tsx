@@ -10,6 +10,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { fontScaleLimits, radii, sizes, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useServices } from '@/lib/services/context';
 import { dismissToast, useToastStore, type Toast } from '@/lib/stores/toast-store';
 import { makeStyles } from '@/lib/theme/make-styles';
@@ -37,6 +38,7 @@ export function ToastHost() {
 
 function ToastView({ toast }: { toast: Toast }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const entrance = useSharedValue(0);
   const entranceStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - entrance.get()) * spacing.sm }],
@@ -49,11 +51,11 @@ function ToastView({ toast }: { toast: Toast }) {
 
   return (
     <Animated.View testID="toast" style={[styles.toast, entranceStyle]}>
-      <Icon name={toast.icon ?? 'check-circle'} size={20} color="onToast" />
+      {!isLargeText && <Icon name={toast.icon ?? 'check-circle'} size={20} color="onToast" />}
       <Text
         variant="subject"
         color="onToast"
-        numberOfLines={3}
+        numberOfLines={4}
         maxFontSizeMultiplier={fontScaleLimits.compact}
         style={styles.message}
       >
@@ -123,7 +125,7 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     backgroundColor: colors.toast,
   },
   // A message may begin with a right-to-left subject, but is a sentence in the app's language.
-  message: { flex: 1, padding: 10, writingDirection: 'ltr' },
+  message: { flex: 1, minWidth: 0, padding: 10, writingDirection: 'ltr' },
   action: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useId, useRef, useState } from 'react';
+import { useCallback, useEffect, useId, useRef, useState } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -19,11 +19,14 @@ export function ToastInset(props: Omit<ViewProps, 'onLayout'>) {
     return () => removeToastInset(id);
   }, [id, isFocused, top, frame.height]);
 
-  function measureTop() {
+  const measureTop = useCallback(() => {
     viewRef.current?.measure((_x, _y, _width, height, _pageX, pageY) =>
       setTop(height > 0 ? pageY : null),
     );
-  }
+  }, []);
+
+  // `onLayout` does not fire when only an ancestor moves, as when the window is resized.
+  useEffect(measureTop, [measureTop, frame.height]);
 
   return <View ref={viewRef} collapsable={false} onLayout={measureTop} {...props} />;
 }
