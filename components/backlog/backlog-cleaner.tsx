@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { EmptyState, ErrorState } from '@/components/ui/empty-state';
+import { RefreshControl } from '@/components/ui/refresh-control';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { sizes, spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/use-is-online';

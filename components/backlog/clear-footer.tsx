@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.screenMargin,
     paddingTop: spacing.md,
     // Clears the microphone that rises above the tab bar.
-    paddingBottom: spacing.xxl,
+    paddingBottom: spacing.xxxl,
   },
 });

@@ -8,6 +8,7 @@ import { Chip } from '@/components/ui/chip';
 import { PANEL_PADDING } from '@/components/ui/panel';
 import { Text } from '@/components/ui/text';
 import { sizes, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { recordDecision, type DecisionRequest, type ReviewItem } from '@/lib/api/backlog';
 import { useServices } from '@/lib/services/context';
 import { useDisplayedCard } from '@/lib/stores/displayed-cards';
@@ -26,6 +27,7 @@ type ReviewRowProps = { runId: string; item: ReviewItem };
 function DecisionChips({ runId, item }: ReviewRowProps) {
   const { t } = useTranslation(['backlog', 'common']);
   const { haptics } = useServices();
+  const isLargeText = useIsLargeText();
   const { account_id, thread_id } = item.card;
   const mutationKey = ['backlog-decision', getThreadKey(item.card)];
   const { mutate } = useBacklogMutation(
@@ -46,7 +48,7 @@ function DecisionChips({ runId, item }: ReviewRowProps) {
   }
 
   return (
-    <View style={styles.chips}>
+    <View style={[styles.chips, isLargeText && styles.chipsWithoutAvatar]}>
       {CHOICES.map(({ value, icon }) => (
         <Chip
           key={value}
@@ -87,4 +89,5 @@ const styles = StyleSheet.create({
     paddingEnd: PANEL_PADDING,
     paddingBottom: spacing.sm,
   },
+  chipsWithoutAvatar: { paddingStart: PANEL_PADDING },
 });

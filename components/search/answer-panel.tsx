@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Group, Panel } from '@/components/ui/panel';
 import { Row } from '@/components/ui/row';
+import { PanelLabel } from '@/components/ui/section-label';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
@@ -28,9 +29,7 @@ export function AnswerPanel({ answer }: { answer: SearchAnswer | null }) {
   const label = t(isInOtherZone(answer) ? 'answer.otherZoneLabel' : 'answer.label');
   return (
     <Panel testID="answer" tone="primary" aria-live="polite" style={styles.panel}>
-      <Text variant="label" tone="primary" style={styles.label}>
-        {headline ? label : t('answer.passageLabel')}
-      </Text>
+      <PanelLabel>{headline ? label : t('answer.passageLabel')}</PanelLabel>
       {headline && (
         <Text role="heading" variant="title" selectable>
           {headline}
@@ -54,9 +53,7 @@ export function AnswerSkeleton() {
       aria-label={t('answer.loading')}
       style={styles.panel}
     >
-      <Text variant="label" tone="primary" style={styles.label}>
-        {t('answer.loading')}
-      </Text>
+      <PanelLabel>{t('answer.loading')}</PanelLabel>
       <Skeleton width="65%" height={24} style={barStyle} />
       <Skeleton width="90%" style={barStyle} />
     </Panel>
@@ -81,6 +78,5 @@ export function AnswerRequestRow({ onPress }: { onPress: () => void }) {
 
 const styles = StyleSheet.create({
   panel: { gap: 6, marginTop: spacing.sm, padding: spacing.lg },
-  label: { letterSpacing: 0.5, textTransform: 'uppercase' },
   request: { marginTop: spacing.sm },
 });

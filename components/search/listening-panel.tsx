@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { LiveTranscript } from '@/components/voice/live-transcript';
 import type { Dictation } from '@/components/voice/use-dictation';
 import { Waveform } from '@/components/voice/waveform';
-import { spacing } from '@/constants/theme';
+import { fontScaleLimits, spacing } from '@/constants/theme';
 
 type ListeningPanelProps = { dictation: Dictation; onType: () => void };
 
@@ -25,7 +25,13 @@ export function ListeningPanel({ dictation, onType }: ListeningPanelProps) {
       />
       <View style={styles.controls}>
         <Waveform volume={dictation.volume} />
-        <Text variant="secondary" color="textSecondary" isCentered aria-live="polite">
+        <Text
+          variant="secondary"
+          color="textSecondary"
+          isCentered
+          maxFontSizeMultiplier={fontScaleLimits.compact}
+          aria-live="polite"
+        >
           {hasHeard
             ? t('listening.status')
             : t('listening.hint', { example: t('examples.flight') })}

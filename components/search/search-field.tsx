@@ -4,7 +4,7 @@ import { View, type TextInput } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { BareInput } from '@/components/ui/text-field';
-import { radii, spacing, typography } from '@/constants/theme';
+import { fontScaleLimits, radii, spacing, typography } from '@/constants/theme';
 import { makeStyles } from '@/lib/theme/make-styles';
 
 type SearchFieldProps = {
@@ -42,7 +42,7 @@ export function SearchField({
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={fontScaleLimits.compact}
         style={styles.input}
         {...inputProps}
       />

@@ -8,7 +8,7 @@ import { Row } from '@/components/ui/row';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { sizes, spacing } from '@/constants/theme';
+import { fontScaleLimits, sizes, spacing } from '@/constants/theme';
 import { clearRecentSearches, useRecentSearchesStore } from '@/lib/stores/recent-searches-store';
 
 const EXAMPLES = [
@@ -48,7 +48,11 @@ export function Suggestions({ onSearch, onInsert }: SuggestionsProps) {
               onPress={clearRecentSearches}
               style={styles.clear}
             >
-              <Text variant="secondaryStrong" color="link">
+              <Text
+                variant="secondaryStrong"
+                color="link"
+                maxFontSizeMultiplier={fontScaleLimits.compact}
+              >
                 {t('recent.clear')}
               </Text>
             </Touchable>

@@ -74,7 +74,7 @@ test('a refused Unblock returns the sender to the list and says why', async () =
   await advanceTime(UNDO_WINDOW_MS);
 
   expect(screen.getByText('Blocked · 1')).toBeOnTheScreen();
-  expect(screen.getByText(/Still blocked/)).toBeOnTheScreen();
+  expect(screen.getByText(/Couldn’t unblock/)).toBeOnTheScreen();
 });
 
 test('senders of a removed account are not listed', async () => {

@@ -9,6 +9,7 @@ import { PANEL_PADDING } from '@/components/ui/panel';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import type { SenderStatus } from '@/lib/api/senders';
 import { formatShortDate } from '@/lib/format/dates';
 import { getDisplayName, getKeyOfSender } from '@/lib/senders/identity';
@@ -70,12 +71,13 @@ function EntryRow({ sender, reversal, syncState }: Entry & { syncState: SyncStat
   const { t } = useTranslation('cleanup');
   const account = useAccount(sender.account_id);
   const now = useServices().clock.getNow();
+  const isLargeText = useIsLargeText();
   const changedAt = (reversal === 'unmute' ? sender.muted_at : sender.blocked_at) ?? now;
 
   return (
-    <View testID="silenced-sender" style={styles.row}>
+    <View testID="silenced-sender" style={[styles.row, isLargeText && styles.stackedRow]}>
       <SenderIdentity sender={sender}>
-        <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+        <Text variant="secondary" color="textSecondary" numberOfLines={2}>
           {t('silenced.since', { account: account?.label, date: formatShortDate(changedAt, now) })}
         </Text>
         {syncState && (
@@ -97,5 +99,6 @@ function EntryRow({ sender, reversal, syncState }: Entry & { syncState: SyncStat
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: PANEL_PADDING },
+  stackedRow: { flexDirection: 'column', alignItems: 'stretch' },
   badge: { alignItems: 'flex-start', marginTop: 6 },
 });

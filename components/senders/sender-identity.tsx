@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';
 import { Dot } from '@/components/ui/dot';
 import { Text } from '@/components/ui/text';
-import { spacing } from '@/constants/theme';
+import { fontScaleLimits, spacing } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 import type { SenderRef } from '@/lib/api/senders';
 import { getDisplayName } from '@/lib/senders/identity';
@@ -21,7 +21,12 @@ export function SenderIdentity({ sender, children }: PropsWithChildren<{ sender:
       {!isLargeText && <Avatar name={name} />}
       <View style={styles.lines}>
         <View style={styles.nameLine}>
-          <Text variant="bodyStrong" numberOfLines={isLargeText ? 2 : 1} style={styles.name}>
+          <Text
+            variant="bodyStrong"
+            numberOfLines={isLargeText ? 2 : 1}
+            maxFontSizeMultiplier={fontScaleLimits.control}
+            style={styles.name}
+          >
             {name}
           </Text>
           {account && <Dot tone={account.color} />}
@@ -38,7 +43,7 @@ export function SenderIdentity({ sender, children }: PropsWithChildren<{ sender:
 }
 
 const styles = StyleSheet.create({
-  identity: { flex: 1, flexDirection: 'row', gap: spacing.md },
+  identity: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: spacing.md },
   lines: { flex: 1, justifyContent: 'center', gap: 1 },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flexShrink: 1 },

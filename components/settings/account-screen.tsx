@@ -37,7 +37,12 @@ export function AccountScreen() {
       {account && (
         <>
           <View style={styles.identity}>
-            <Avatar name={account.label} tone={account.color} size={72} />
+            <Avatar
+              name={account.label}
+              tone={account.color}
+              size={72}
+              pictureUrl={account.picture_url}
+            />
             <Text
               variant="heading"
               isCentered

@@ -24,14 +24,18 @@ export function AccountsSection() {
     <>
       <SectionLabel style={styles.label}>{t('sections.accounts')}</SectionLabel>
       <Group>
-        {accounts.map(({ id, label, email, color, status }) => (
+        {accounts.map(({ id, label, email, color, status, picture_url }) => (
           <Row
             key={id}
             title={label}
             subtitle={email}
             numberOfLines={1}
             leading={
-              isLargeText ? <Dot tone={color} size={12} /> : <Avatar name={label} tone={color} />
+              isLargeText ? (
+                <Dot tone={color} size={12} />
+              ) : (
+                <Avatar name={label} tone={color} pictureUrl={picture_url} />
+              )
             }
             trailing={
               status === 'reauth_needed' && (

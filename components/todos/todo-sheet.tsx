@@ -9,6 +9,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { Panel } from '@/components/ui/panel';
+import { PanelLabel } from '@/components/ui/section-label';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { fontScaleLimits, spacing } from '@/constants/theme';
@@ -58,9 +59,7 @@ export function TodoSheet({ card, onApplied, onClose }: CardSheetProps) {
         )}
         {!isPast && (
           <Panel tone="primary" testID="todo-due" style={styles.due}>
-            <Text variant="label" tone="primary" style={styles.dueLabel}>
-              {t('todoSheet.due')}
-            </Text>
+            <PanelLabel>{t('todoSheet.due')}</PanelLabel>
             <Text variant="navigation" maxFontSizeMultiplier={fontScaleLimits.control}>
               {t('common:dates.dayAndTime', {
                 day: formatDate(dueAt, { weekday: 'long', day: 'numeric', month: 'long' }),
@@ -107,6 +106,5 @@ export function TodoSheet({ card, onApplied, onClose }: CardSheetProps) {
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
   due: { gap: spacing.xs },
-  dueLabel: { letterSpacing: 0.5, textTransform: 'uppercase' },
   presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import { fonts, radii, sizes, type Tone } from '@/constants/theme';
@@ -7,6 +8,9 @@ import { useTheme } from '@/lib/theme/use-theme';
 import { Icon } from './icon';
 import { Text } from './text';
 
+const FADE_DURATION_MS = 150;
+/** Leaves a ring of the tone around a picture. */
+const PICTURE_INSET = 2;
 const AVATAR_TONES: Tone[] = ['primary', 'cyan', 'success', 'warning', 'danger', 'violet'];
 
 type AvatarProps = {
@@ -15,6 +19,8 @@ type AvatarProps = {
   /** Defaults to a tone derived from `name`, so a sender always has the same one. */
   tone?: Tone;
   size?: number;
+  /** Covers the initials once it has loaded, so they remain while offline. */
+  pictureUrl?: string | null;
 };
 
 function selectTone(name: string): Tone {
@@ -22,7 +28,12 @@ function selectTone(name: string): Tone {
   return AVATAR_TONES[checksum % AVATAR_TONES.length] ?? 'primary';
 }
 
-export function Avatar({ name, tone = selectTone(name), size = sizes.avatar }: AvatarProps) {
+export function Avatar({
+  name,
+  tone = selectTone(name),
+  size = sizes.avatar,
+  pictureUrl,
+}: AvatarProps) {
   const backgroundColor = useTheme().tones[tone].background;
   const initials = getInitials(name);
   const textStyle = { fontFamily: fonts.bold, fontSize: size * 0.36, lineHeight: size * 0.5 };
@@ -36,10 +47,19 @@ export function Avatar({ name, tone = selectTone(name), size = sizes.avatar }: A
       ) : (
         <Icon name="person" size={size / 2} tone={tone} />
       )}
+      {pictureUrl ? (
+        <Image
+          testID="avatar-picture"
+          source={pictureUrl}
+          transition={FADE_DURATION_MS}
+          style={styles.picture}
+        />
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  picture: { position: 'absolute', inset: PICTURE_INSET, borderRadius: radii.pill },
 });

@@ -17,6 +17,11 @@ export function SectionLabel({ style, ...props }: TextProps) {
   );
 }
 
+/** A SectionLabel inside a primary-tinted Panel. */
+export function PanelLabel(props: TextProps) {
+  return <SectionLabel role={undefined} tone="primary" style={styles.inPanel} {...props} />;
+}
+
 const styles = StyleSheet.create({
   label: {
     marginTop: spacing.lg,
@@ -24,4 +29,5 @@ const styles = StyleSheet.create({
     letterSpacing: 0.5,
     textTransform: 'uppercase',
   },
+  inPanel: { marginTop: 0, marginBottom: 0 },
 });

@@ -20,3 +20,14 @@ test('signing in', async ({ app, mailbox, page }) => {
   await expect(page.getByRole('button', { name: 'Show my mail' })).toBeVisible();
   await captureScreenshots(page, 'auth/done-action');
 });
+
+test('an expired session', async ({ app, mailbox, page }) => {
+  const user = await app.signIn(mailbox);
+  await page.goto('about:blank');
+  await user.send('DELETE', '/auth/session');
+
+  await app.open();
+
+  await expect(page.getByText('You were signed out')).toBeVisible();
+  await captureScreenshots(page, 'auth/welcome-expired');
+});
