@@ -13,6 +13,19 @@ SPOKEN_WORDS = (
     "tell ask her him if she can to and that also um no wait i mean monday 3 pm comma period new "
     "line thanks sam priya hi the is works scratch not what say please it's you know but"
 )
+CONNECTING_PHRASES = (
+    "tell her,tell them that,ask if she has,ask him to,ask when,remind her,thank her for,say,um,"
+    "and,but,so,also,oh and,you know,the the,i think,we need,it is,can you,if,please,not,never,"
+    "tell her not to,she is,they,comma,new paragraph,thanks,send me,a,to,you can delete that"
+)
+CONTENT_WORDS = ["budget", "friday", "$250", "marcus", "kitchen", "10:30", "paint", "urgent"]
+GRAMMAR_WORDS = "could let just reminder remember are have your do does"
+IGNORED_WORDS = set(re.findall(r"\w+", f"{CONNECTING_PHRASES} {GRAMMAR_WORDS}")) - {"not", "never"}
+
+
+def list_content_words(text):
+    words = [word.strip(",.?") for word in text.lower().replace("don't", "not").split()]
+    return [word for word in words if word not in IGNORED_WORDS]
 
 
 def draft_body(transcript):
@@ -37,6 +50,12 @@ def test_draft_has_greeting_paragraphs_and_sign_off():
         ("i think we should wait", "I think we should wait."),
         ("i approve it also can we move it to march", "I approve it. Can we move it to March?"),
         ("does friday work if not monday is fine", "Does Friday work? If not, Monday is fine."),
+        ("i'm free all day pick a time", "I'm free all day. Pick a time."),
+        ("i hope the kids bring their own", "I hope the kids bring their own."),
+        ("it lands at 6 am take a taxi", "It lands at 6 am. Take a taxi."),
+        ("can marcus send the file", "Can Marcus send the file?"),
+        ("when does it get in i can wait", "When does it get in? I can wait."),
+        ("first we test it second we ship", "First we test it. Second we ship."),
     ],
 )
 def test_unpunctuated_speech_becomes_sentences(transcript, expected):
@@ -54,6 +73,12 @@ def test_unpunctuated_speech_becomes_sentences(transcript, expected):
         ("remind him to bring his laptop", "Please remember to bring your laptop."),
         ("okay tell him not to worry", "Please don't worry."),
         ("tell them i have the files and will read them", "I have the files and will read them."),
+        ("tell her marcus will call her", "Marcus will call you."),
+        ("tell her i'm in lisbon and she can visit", "I'm in Lisbon, and you can visit."),
+        ("tell her my dad is fine and she can rest", "My dad is fine, and you can rest."),
+        ("thank her and say i agree", "Thank you. I agree."),
+        ("thank her for the figs they were ripe", "Thank you for the figs. They were ripe."),
+        ("decline and say i'm away", "I'm afraid I have to decline. I'm away."),
     ],
 )
 def test_directive_is_written_to_the_recipient(transcript, expected):
@@ -69,6 +94,8 @@ def test_directive_is_written_to_the_recipient(transcript, expected):
         ("ask if he has time", "Do you have time?"),
         ("ask her to send the contract", "Could you send the contract?"),
         ("ask her what it costs and if there's a fee", "What does it cost? Is there a fee?"),
+        ("ask what the fee is and who i pay", "What is the fee? Who do I pay?"),
+        ("ask if he'd seen it", "Had you seen it?"),
     ],
 )
 def test_indirect_question_becomes_direct(transcript, expected):
@@ -81,6 +108,11 @@ def test_indirect_question_becomes_direct(transcript, expected):
         ("tell him marcus said he is away", "Marcus said he is away."),
         ("ask marcus if he can cover", "Ask Marcus if he can cover."),
         ("marcus is out can you tell him later", "Marcus is out. Can you tell him later?"),
+        ("tell her I spoke to Anna she agrees", "I spoke to Anna. She agrees."),
+        ("say i met the plumber he can come", "I met the plumber. He can come."),
+        ("tell them i got the chairs they are broken", "I got the chairs. They are broken."),
+        ("Tom is late. Tell him to hurry.", "Tom is late. Tell him to hurry."),
+        ("tell her to call Anna and ask her why", "Please call Anna and ask her why."),
     ],
 )
 def test_pronoun_for_a_third_party_is_kept(transcript, expected):
@@ -95,6 +127,7 @@ def test_pronoun_for_a_third_party_is_kept(transcript, expected):
         ("i'll take the 9 am slot actually make that 10 am", "I'll take the 10 am slot."),
         ("send the report i mean the slides", "Send the slides."),
         ("i can't come scratch that i will be there", "I will be there."),
+        ("it takes 2 weeks no 3 weeks", "It takes 3 weeks."),
     ],
 )
 def test_self_correction_replaces_what_was_said(transcript, expected):
@@ -109,10 +142,31 @@ def test_self_correction_replaces_what_was_said(transcript, expected):
         "please check whether she signed the form",
         "plus one from me",
         "like i said we need more time",
+        "it is an old draft you can delete that",
+        "you can scratch that idea",
+        "the bolt is 5 mm wide",
+        "i hope you know i tried",
+        "we check in in bora bora",
+        "i need two actually three would be better",
+        "we launch our exciting new line in march",
+        "please pass on our thanks",
+        "so many people came",
     ],
 )
 def test_words_that_only_resemble_a_correction_or_filler_are_kept(transcript):
     assert re.findall(r"\w+", draft_body(transcript).lower()) == transcript.split()
+
+
+@pytest.mark.parametrize(
+    ("transcript", "expected"),
+    [
+        ("i'm in on monday tuesday and friday", "I'm in on Monday, Tuesday and Friday."),
+        ("we need a desk two chairs and a lamp", "We need a desk, two chairs and a lamp."),
+        ("send the client the quote and the plan", "Send the client the quote and the plan."),
+    ],
+)
+def test_commas_separate_only_list_items(transcript, expected):
+    assert draft_body(transcript) == expected
 
 
 def test_spoken_punctuation_becomes_marks():
@@ -139,6 +193,26 @@ def test_recipient_without_a_name_gets_a_plain_greeting():
 
 def test_other_languages_are_left_as_spoken():
     assert draft_email("er kommt um acht", DraftContext(language="de-DE")) == "Er kommt um acht"
+
+
+def test_other_language_from_an_english_recogniser_is_left_as_spoken():
+    transcript = "Ich komme um 5 Uhr, er kommt um 6 Uhr."
+
+    assert draft_email(transcript, CONTEXT) == transcript
+
+
+@settings(derandomize=True, max_examples=400, deadline=None)
+@given(
+    st.lists(
+        st.sampled_from(CONNECTING_PHRASES.split(",")), min_size=1, max_size=len(CONTENT_WORDS)
+    )
+)
+def test_content_words_and_negations_are_neither_lost_nor_invented(phrases):
+    transcript = " ".join(
+        f"{phrase} {word}" for phrase, word in zip(phrases, CONTENT_WORDS, strict=False)
+    )
+
+    assert list_content_words(draft_body(transcript)) == list_content_words(transcript)
 
 
 @settings(derandomize=True, max_examples=400, deadline=None)

@@ -92,6 +92,8 @@ def test_removal_takes_only_the_named_part(instruction, expected_body):
         ("friday not thursday", "Thursday", "Friday"),
         ("change the time to 4 pm", "3", "4 pm"),
         ("actually make it monday", "Thursday", "Monday"),
+        ("no not thursday monday", "Thursday", "Monday"),
+        ("sign it sammy", "Sam", "Sammy"),
         ("change book a room to talk to tom", "book a room", "talk to tom"),
     ],
 )
@@ -103,6 +105,40 @@ def test_time_is_told_apart_from_other_numbers():
     assert (
         revise("change the time to 3 pm", "See you at 2 in room 4.") == "See you at 3 pm in room 4."
     )
+
+
+@pytest.mark.parametrize(
+    ("instruction", "old", "new"),
+    [
+        ("change the deposit to $300", "$3.50", "$300"),
+        ("the deposit should be $9", "$3.50", "$9"),
+        ("make it 200", "$3.50", "$200"),
+        ("change the time to 5", "3 pm", "5 pm"),
+        ("change 3 to 4", "3 pm", "4 pm"),
+        ("change the visit to friday", "Monday", "Friday"),
+    ],
+)
+def test_new_value_replaces_the_value_of_its_kind(instruction, old, new):
+    draft = "The visit is on Monday at 3 pm. The deposit is $3.50."
+
+    assert revise(instruction, draft) == draft.replace(old, new)
+
+
+@pytest.mark.parametrize(
+    ("instruction", "draft", "expected"),
+    [
+        ("remove tom", "I agree. Tom will join us.", "I agree."),
+        ("remove tom", "I'll come with Tom.", "I'll come."),
+        ("remove the plan", "Send the quote and the plan.", "Send the quote."),
+        ("remove the quote", "Send the quote and the plan.", "Send the plan."),
+    ],
+)
+def test_removal_leaves_whole_sentences(instruction, draft, expected):
+    assert revise(instruction, draft) == expected
+
+
+def test_formal_keeps_the_literal_sense_of_an_idiom():
+    assert "I cannot make it cheaper." in revise("more formal", "I can't make it cheaper.")
 
 
 def test_thanks_can_be_the_text_to_remove():
@@ -125,7 +161,8 @@ def test_unsupported_instruction_leaves_the_draft(instruction):
 
 
 @pytest.mark.parametrize(
-    "instruction", ["change monday to friday", "make it shorter and remove the part about lunch"]
+    "instruction",
+    ["change monday to friday", "change , to 4", "make it shorter and remove the part about lunch"],
 )
 def test_absent_text_leaves_the_draft(instruction):
     assert revise_draft(DRAFT, instruction, CONTEXT) == Revision(

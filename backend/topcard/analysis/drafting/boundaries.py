@@ -48,7 +48,7 @@ FORMULA = compile_phrases(
     "|have a (?:great|good|nice|lovely|safe|wonderful)|hope(?:fully)?|feel free|unfortunately"
     "|no (?:worries|rush|problem|need)|happy (?:to|birthday)|otherwise|good luck|well done"
     "|(?:great|good|nice) (?:job|work)|keep me posted|don't (?:worry|forget)|can't wait|take care"
-    "|go ahead|just (?:wanted|checking|let|send|keep)|take your time"
+    "|go ahead|just (?:wanted|checking|let|send|keep)|take your time|just one (?:thing|question)"
     "|please [a-z]+|if (?:not|so)"
 )
 INVERTED_QUESTION = compile_phrases(
@@ -63,11 +63,32 @@ OPEN_QUESTION = compile_phrases(
     "(?:is|are|was|were|do|does|did|can|could|will|would|should|shall|have|has|works|suits))"
     "|(?:how|what) about|how (?:much|many|long) [a-z]+ (?:is|are|do|does|will|should)"
 )
+# A verb that is also a common noun needs an object that cannot follow the noun.
+IMPERATIVE = compile_phrases(
+    "(?:bring|send|pick|take|give|tell|choose|grab|leave|put|keep|ask|add|invite|enjoy|ignore|wear)"
+    " (?:a|an|the|your|some|any|me|us|it|them|whatever|whichever)"
+    "|(?:call|text|email|ping|drop|ring|meet|help|check|use|book|sign|pay|try)"
+    " (?:me|us|your|yourself|it(?! is| was))|make sure|remember to|don't (?:be|bring|send|wait)"
+)
+# Shortly after one of these words, a bare verb belongs to the same clause: "can Tom bring it".
+BARE_VERB_GOVERNORS = (
+    MODALS
+    | COORDINATORS
+    | SUBORDINATORS
+    | QUESTION_WORDS
+    | EMBEDDING_WORDS
+    | parse_word_set("do does did let let's make help have that")
+) - {"anything", "everything", "something", "sorry", "then"}
+WORDS_BEFORE_BARE_VERB = parse_word_set(
+    "you go come gonna wanna better rather both all never people maybe then even"
+)
+GOVERNOR_WINDOW_TOKEN_COUNT = 3
 NOUNS_BEFORE_COPULA = parse_word_set("problem thing issue point news reason truth idea concern")
 # "Get it signed" has no second clause.
 CAUSATIVE_VERBS = parse_word_set("get got getting have had want need keep leave like consider")
 MAX_SUBJECT_TOKEN_COUNT = 4
 PHRASE_FINAL_PARTICLES = parse_word_set("in on by through")
+STRANDED_PREPOSITIONS = PHRASE_FINAL_PARTICLES | parse_word_set("to with about from at")
 
 
 def is_question_start(tokens: Sequence[str], index: int) -> bool:
@@ -123,6 +144,17 @@ def is_relative_clause(tokens: Sequence[str], index: int) -> bool:
     )
 
 
+def is_imperative_start(clause: Sequence[str], tokens: Sequence[str], index: int) -> bool:
+    recent_words = [normalize_word(token) for token in clause[-GOVERNOR_WINDOW_TOKEN_COUNT:]]
+    return (
+        bool(match_phrase(IMPERATIVE, tokens, index))
+        and (has_predicate(clause) or bool(match_phrase(IMPERATIVE, clause, 0)))
+        and BARE_VERB_GOVERNORS.isdisjoint(recent_words)
+        and recent_words[-1] not in WORDS_BEFORE_BARE_VERB
+        and not recent_words[-1].endswith("ly")
+    )
+
+
 def has_predicate(clause: Sequence[str]) -> bool:
     words = [normalize_word(token) for token in clause]
     return bool(match_phrase(FORMULA, clause, 0)) or any(
@@ -144,6 +176,8 @@ def can_end_clause(clause: Sequence[str]) -> bool:
         return False
     if len(clause) == 2 and previous_word in AUXILIARIES:
         return False
+    if last_word == "am" and get_value_kind(previous_word) is ValueKind.NUMBER:
+        return True
     if last_word == "that":
         return previous_word in PREPOSITIONS | {"do", "appreciate", "love", "need"}
     if last_word in {"me", "you", "us"} and previous_word in {"tell", "told", "remind", "assure"}:
@@ -164,7 +198,12 @@ def is_sentence_start(clause: Sequence[str], tokens: Sequence[str], index: int) 
         is_elliptical = (
             last_word in MODALS and get_word(clause, len(clause) - 2) in SUBJECT_PRONOUNS
         )
+        # A subject pronoun cannot be a preposition's object: "when you get in I can help".
+        if last_word in STRANDED_PREPOSITIONS:
+            return word.partition("'")[0] in {"i", "we", "he", "she", "they"}
         return is_elliptical and (word == "thanks" or is_contracted_subject(word))
+    if is_imperative_start(clause, tokens, index):
+        return True
     if match_phrase(FORMULA, tokens, index):
         return last_word not in {"you", "happy", "say", "big", "many", "be", "really", "no"}
     if match_phrase(INVERTED_QUESTION, tokens, index):

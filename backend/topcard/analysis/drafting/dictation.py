@@ -1,14 +1,15 @@
 """Writes an email from dictation, using only the speaker's own words."""
 
 import re
-from collections.abc import Collection
 
 from topcard.analysis.builtin.names import get_first_name
 from topcard.analysis.drafting.boundaries import is_question_start
 from topcard.analysis.drafting.capitalization import capitalize_tokens, collect_proper_nouns
-from topcard.analysis.drafting.directives import SpeechAct
+from topcard.analysis.drafting.directives import ACT_OPENINGS, SpeechAct
 from topcard.analysis.drafting.disfluency import clean_transcript
+from topcard.analysis.drafting.language import is_english
 from topcard.analysis.drafting.letter import Letter, format_letter, join_body
+from topcard.analysis.drafting.lists import insert_list_commas
 from topcard.analysis.drafting.perspective import (
     SECOND_PERSON_FORMS,
     convert_to_second_person,
@@ -19,12 +20,14 @@ from topcard.analysis.drafting.segmentation import Sentence, split_sentences
 from topcard.analysis.drafting.types import DraftContext
 from topcard.analysis.drafting.words import (
     AUXILIARIES,
+    DETERMINERS,
     QUESTION_WORDS,
     capitalize_first,
     compile_phrases,
     get_word,
     match_phrase,
     normalize_word,
+    parse_word_set,
 )
 
 SPOKEN_GREETING = compile_phrases(
@@ -33,19 +36,16 @@ SPOKEN_GREETING = compile_phrases(
 SPOKEN_CLOSING = re.compile(
     r"(?:^| )(many thanks|thanks|cheers|(?:kind |best |warm )?regards|best wishes|all the best)$"
 )
-ACT_OPENINGS = {
-    SpeechAct.THANK: "thank you",
-    SpeechAct.APOLOGIZE: "I'm sorry",
-    SpeechAct.CONGRATULATE: "congratulations",
-    SpeechAct.WISH: "I wish you",
-}
 IMPERATIVE_AUXILIARIES = {"do", "don't", "have", "will", "can't", "should", "would", "might"}
+WORDS_BEFORE_LITERAL_CLOSING = (DETERMINERS - {"that", "this", "all"}) | parse_word_set(
+    "say said says him them no send sends with of"
+)
 MAX_GREETED_NAME_COUNT = 2
 MAX_PARAGRAPH_SENTENCE_COUNT = 3
 
 
 def draft_email(transcript: str, context: DraftContext) -> str:
-    if not is_english(context):
+    if not is_english(transcript, context.language):
         return capitalize_first(transcript.strip())
     author_first_name = get_first_name(context.author_name)
     tokens, greeting = extract_greeting(clean_transcript(transcript), context)
@@ -53,10 +53,6 @@ def draft_email(transcript: str, context: DraftContext) -> str:
     body = write_body(tokens, context)
     closing = closing or ("Best," if "thank" in body.lower() else "Thanks,")
     return format_letter(Letter(greeting, body, closing, author_first_name))
-
-
-def is_english(context: DraftContext) -> bool:
-    return context.language.lower().partition("-")[0] == "en"
 
 
 def get_recipient_words(context: DraftContext) -> set[str]:
@@ -97,7 +93,7 @@ def extract_closing(tokens: list[str], author_first_name: str) -> tuple[list[str
         return tokens, ""
     body = unsigned[: -len(match[1].split())]
     # "Tell her thanks" and "no thanks" are the message itself.
-    if len(body) < 3 or get_word(body, len(body) - 1) in {"say", "her", "him", "them", "no", "my"}:
+    if len(body) < 3 or get_word(body, len(body) - 1) in WORDS_BEFORE_LITERAL_CLOSING:
         return tokens, ""
     return body, f"{capitalize_first(match[1])},"
 
@@ -105,34 +101,37 @@ def extract_closing(tokens: list[str], author_first_name: str) -> tuple[list[str
 def write_body(tokens: list[str], context: DraftContext) -> str:
     recipient_words = get_recipient_words(context)
     proper_nouns = collect_proper_nouns(context)
-    third_party_names = proper_nouns.keys() - recipient_words
     paragraphs: list[list[str]] = [[]]
     group: str | None = None
     is_reported = False
-    for sentence in split_sentences(tokens, recipient_words):
-        is_reported = is_reported or sentence.directive is not None
+    # The tokens since the last directive, among which a pronoun's antecedent may be.
+    report: list[str] = []
+    for sentence in split_sentences(capitalize_tokens(tokens, proper_nouns), recipient_words):
+        if sentence.directive:
+            # "That" keeps a name after the directive from counting as sentence-initial.
+            is_reported, report = True, ["that"]
+        start_index = len(report)
+        report += sentence.tokens
         if sentence.directive and sentence.directive.addressee in SECOND_PERSON_FORMS:
             group = sentence.directive.addressee
         if is_reported:
-            group = group or find_pronoun_group(sentence.tokens)
-        words, is_question = write_sentence(sentence, group, third_party_names)
+            group = group or find_pronoun_group(report, recipient_words)
+        if group:
+            sentence.tokens = convert_to_second_person(report, start_index, group, recipient_words)
+        words, is_question = write_sentence(sentence)
         if not words:
             continue
         is_first_question = is_question and not "".join(paragraphs[-1]).endswith("?")
         is_full = len(paragraphs[-1]) == MAX_PARAGRAPH_SENTENCE_COUNT
         if sentence.starts_paragraph or is_first_question or is_full:
             paragraphs.append([])
-        paragraphs[-1].append(punctuate(capitalize_tokens(words, proper_nouns), is_question))
+        paragraphs[-1].append(punctuate(insert_list_commas(words), is_question))
     return join_body(paragraphs)
 
 
-def write_sentence(
-    sentence: Sentence, group: str | None, third_party_names: Collection[str]
-) -> tuple[list[str], bool]:
+def write_sentence(sentence: Sentence) -> tuple[list[str], bool]:
     """Return the sentence's words as the recipient reads them, and whether it is a question."""
     words = sentence.tokens
-    if group:
-        words = convert_to_second_person(words, group, third_party_names)
     act = sentence.directive.act if sentence.directive else None
     first_word = get_word(words, 0)
     if act in ACT_OPENINGS:

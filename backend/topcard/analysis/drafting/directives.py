@@ -22,6 +22,18 @@ class SpeechAct(StrEnum):
     APOLOGIZE = "apologize"
     CONGRATULATE = "congratulate"
     WISH = "wish"
+    DECLINE = "decline"
+    ACCEPT = "accept"
+
+
+ACT_OPENINGS = {
+    SpeechAct.THANK: "thank you",
+    SpeechAct.APOLOGIZE: "I'm sorry",
+    SpeechAct.CONGRATULATE: "congratulations",
+    SpeechAct.WISH: "I wish you",
+    SpeechAct.DECLINE: "I'm afraid I have to decline",
+    SpeechAct.ACCEPT: "I'm happy to accept",
+}
 
 
 @dataclass(frozen=True, slots=True)
@@ -50,6 +62,11 @@ SAY = compile_phrases(
     " (?:saying|and say|to say|that|with)|reply(?= yes| no)|say(?! hi| hello| what)"
     "|mention|explain that|add that|point out"
 )
+# "Accept the changes" and "please decline" are requests to the recipient.
+ANSWER = compile_phrases(
+    "(?:politely )?(?:decline|accept)(?: politely)?"
+    "(?=$| (?:and|but|because) | (?:the|her|his|their) (?:invit|offer))"
+)
 ASK_COMPLEMENTS = INDIRECT_QUESTION_WORDS | {"for", "about"}
 
 
@@ -68,8 +85,11 @@ def match_directive(tokens: Sequence[str], index: int, names: Collection[str]) -
         act, index, target = SpeechAct.TELL, index + length, ""
     elif verb == "ask" and target in ASK_COMPLEMENTS:
         act, index, target = SpeechAct.ASK, index + 1, ""
-    elif verb in {"apologize", "apologise"} and target in {"for", "that"}:
+    elif verb in {"apologize", "apologise"} and target in {"for", "that", "and", ""}:
         act, index, target = SpeechAct.APOLOGIZE, index + 1, ""
+    elif index == 0 and (length := match_phrase(ANSWER, tokens, index)):
+        act = SpeechAct.DECLINE if "decline" in {verb, target} else SpeechAct.ACCEPT
+        index, target = index + length, ""
     else:
         return None
 

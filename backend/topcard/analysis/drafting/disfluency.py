@@ -2,14 +2,17 @@
 
 import re
 
+from topcard.analysis.drafting.boundaries import is_question_start, is_statement_start
+from topcard.analysis.drafting.corrections import apply_corrections
 from topcard.analysis.drafting.words import (
     DETERMINERS,
+    FUNCTION_WORDS,
     PARAGRAPH_BREAK,
-    PREPOSITIONS,
-    TIME_SUFFIXES,
+    ValueKind,
     compile_phrases,
     get_value_kind,
     get_word,
+    is_contracted_subject,
     is_finite_verb,
     match_phrase,
     normalize_word,
@@ -29,26 +32,17 @@ SPOKEN_MARKS = {
 SPOKEN_MARK = compile_phrases("|".join(SPOKEN_MARKS))
 SPOKEN_BREAK = compile_phrases("(?:new|next) (?:paragraph|line)")
 # After one of these words, the name of a mark is an ordinary noun.
-NOUN_MODIFIERS = (DETERMINERS - {"that", "this", "all", "her"}) | parse_word_set(
+NOUN_MODIFIERS = (DETERMINERS - {"that", "this", "all"}) | parse_word_set(
     "trial notice grace billing time waiting cooling-off reporting probation long short same "
     "busy holiday day week month year oxford big"
 )
+AMBIGUOUS_MARK = compile_phrases("period|colon|(?:new|next) line")
+WORDS_AFTER_NOUN = parse_word_set("of in for from between to with")
 FILLER = compile_phrases("u+m+|u+h+m*|erm?|a+h+|h+m+|m{2,}|basically")
 HEDGE = compile_phrases("you know")
-WORDS_BEFORE_LITERAL_HEDGE = parse_word_set("do did don't let if as when once what that would")
-WORDS_AFTER_LITERAL_HEDGE = parse_word_set(
-    "what how where when who why if whether that about me him her them best"
-)
-REPEATABLE_WORDS = parse_word_set("very really so that had bye no many much her you it")
-RESTART = compile_phrases("(?:no |actually )?(?:scratch|strike|delete) that")
-CORRECTION = compile_phrases(
-    "(?:(?:no|sorry|oh|wait|actually|oops|or) ){0,3}(?:i meant?|make (?:that|it)|rather)"
-    "|(?:(?:no|sorry|oh|wait|actually|oops) ){1,2}(?:no|sorry|wait|actually)"
-)
-# These words are corrections only between two values: "Tuesday, sorry, Wednesday".
-WEAK_CORRECTION = compile_phrases("no|sorry|actually|wait")
-LITERAL_CORRECTIONS = parse_word_set("make rather")
-CORRECTION_WINDOW_TOKEN_COUNT = 6
+WORDS_BEFORE_HEDGE = parse_word_set("is are was were a an the just like")
+# Any other word may be doubled on purpose: "check in in May", "Bora Bora".
+STUTTERED_WORDS = (FUNCTION_WORDS | {"just"}) - parse_word_set("so that had her you it do in on by")
 
 
 def clean_transcript(transcript: str) -> list[str]:
@@ -62,10 +56,7 @@ def remove_fillers(tokens: list[str]) -> list[str]:
     kept: list[str] = []
     index = 0
     while index < len(tokens):
-        # "ER" and "UM" in capitals are abbreviations.
-        length = 0 if tokens[index].isupper() else match_phrase(FILLER, tokens, index)
-        if match_phrase(HEDGE, tokens, index) and not is_literal_hedge(tokens, index):
-            length = 2
+        length = 2 if is_hedge(tokens, index) else int(is_filler(tokens, index))
         if not length:
             kept.append(tokens[index])
         elif kept and tokens[index + length - 1].endswith(","):
@@ -74,26 +65,54 @@ def remove_fillers(tokens: list[str]) -> list[str]:
     return kept
 
 
-def is_literal_hedge(tokens: list[str], index: int) -> bool:
-    return (
-        get_word(tokens, index - 1) in WORDS_BEFORE_LITERAL_HEDGE
-        or get_word(tokens, index + 2) in WORDS_AFTER_LITERAL_HEDGE
+def is_filler(tokens: list[str], index: int) -> bool:
+    is_abbreviation = tokens[index].isupper()
+    is_unit = get_word(tokens, index) == "mm" and (
+        get_value_kind(get_word(tokens, index - 1)) is ValueKind.NUMBER
     )
+    return bool(match_phrase(FILLER, tokens, index)) and not is_abbreviation and not is_unit
+
+
+def is_hedge(tokens: list[str], index: int) -> bool:
+    """Return True for a "you know" that cannot be a subject and its verb."""
+    if not match_phrase(HEDGE, tokens, index):
+        return False
+    previous_word = get_word(tokens, index - 1)
+    starts_clause = previous_word in {"", "and", "but"} or tokens[index - 1].endswith((",", "."))
+    if starts_clause:
+        return tokens[index + 1].endswith(",") or is_statement_start(tokens, index + 2)
+    return previous_word in WORDS_BEFORE_HEDGE or is_contracted_subject(previous_word)
 
 
 def remove_repeats(tokens: list[str]) -> list[str]:
     kept: list[str] = []
     for token in tokens:
         kept.append(token)
-        word = normalize_word(token)
         for length in (1, 2, 3):
             first = [item.lower() for item in kept[-2 * length : -length]]
             second = [normalize_word(item) for item in kept[-length:]]
-            is_intended = get_value_kind(word) or (length == 1 and word in REPEATABLE_WORDS)
-            if first == second and not is_intended:
+            if first == second and is_stutter(kept[-length:]):
                 del kept[-2 * length : -length]
                 break
     return kept
+
+
+def is_stutter(repeated: list[str]) -> bool:
+    words = [normalize_word(token) for token in repeated]
+    is_spelled = "A" in repeated or any(map(get_value_kind, words))
+    return not is_spelled and any(
+        word in STUTTERED_WORDS or is_contracted_subject(word) for word in words
+    )
+
+
+def is_noun(tokens: list[str], index: int, length: int) -> bool:
+    """Return True when the name of a mark, of `length` tokens at `index`, is meant as a word."""
+    following = get_word(tokens, index + length)
+    if get_word(tokens, index - 1) in NOUN_MODIFIERS or following == "of":
+        return True
+    is_subject = is_finite_verb(following) and not is_question_start(tokens, index + length)
+    is_ambiguous = bool(match_phrase(AMBIGUOUS_MARK, tokens, index))
+    return is_ambiguous and (is_subject or following in WORDS_AFTER_NOUN)
 
 
 def apply_spoken_marks(tokens: list[str]) -> list[str]:
@@ -102,11 +121,8 @@ def apply_spoken_marks(tokens: list[str]) -> list[str]:
     while index < len(tokens):
         mark_length = match_phrase(SPOKEN_MARK, tokens, index)
         break_length = match_phrase(SPOKEN_BREAK, tokens, index)
-        is_noun = (
-            get_word(tokens, index - 1) in NOUN_MODIFIERS
-            or get_word(tokens, index + (mark_length or break_length)) == "of"
-        )
-        if is_noun or not written or not (mark_length or break_length):
+        length = mark_length or break_length
+        if not length or not written or is_noun(tokens, index, length):
             written.append(tokens[index])
             index += 1
         elif mark_length:
@@ -117,80 +133,3 @@ def apply_spoken_marks(tokens: list[str]) -> list[str]:
             written.append(PARAGRAPH_BREAK)
             index += break_length
     return written
-
-
-def apply_corrections(tokens: list[str]) -> list[str]:
-    kept: list[str] = []
-    remaining = list(tokens)
-    while remaining:
-        corrected = correct_tokens(kept, remaining)
-        if corrected:
-            kept, remaining = corrected
-        else:
-            kept.append(remaining.pop(0))
-    return kept
-
-
-def correct_tokens(spoken: list[str], remaining: list[str]) -> tuple[list[str], list[str]] | None:
-    """Apply the correction that `remaining` starts with; return None when there is none."""
-    if length := match_phrase(RESTART, remaining, 0):
-        repair = remaining[length:]
-        return replace_phrase(spoken, repair, len(spoken)) or (drop_sentence(spoken), repair)
-    length = match_phrase(CORRECTION, remaining, 0)
-    if length and get_word(remaining, 0) not in LITERAL_CORRECTIONS:
-        repair = remaining[length:]
-        window = CORRECTION_WINDOW_TOKEN_COUNT
-        return replace_value(spoken, repair, window) or replace_phrase(spoken, repair, window)
-    if length := length or match_phrase(WEAK_CORRECTION, remaining, 0):
-        if is_new_statement(spoken, remaining[length:]):
-            return None
-        window = 2 if get_word(spoken, len(spoken) - 1) in TIME_SUFFIXES else 1
-        return replace_value(spoken, remaining[length:], window)
-    return None
-
-
-def is_new_statement(spoken: list[str], following: list[str]) -> bool:
-    """Return True for "not on Monday, no, Tuesday is also bad", which corrects nothing."""
-    is_spoken_complete = get_word(spoken, len(spoken) - 2) in PREPOSITIONS
-    words = (normalize_word(token) for token in following)
-    return is_spoken_complete and is_finite_verb(
-        next((word for word in words if get_value_kind(word) is None), "")
-    )
-
-
-def replace_value(
-    spoken: list[str], repair: list[str], window: int
-) -> tuple[list[str], list[str]] | None:
-    """Replace the latest day, month or number with the one that starts `repair`."""
-    kind = get_value_kind(get_word(repair, 0))
-    for index in reversed(range(max(len(spoken) - window, 0), len(spoken))):
-        if kind is None or get_value_kind(get_word(spoken, index)) is not kind:
-            continue
-        value_length = 2 if get_word(repair, 1) in TIME_SUFFIXES else 1
-        tail = [token.rstrip(",") for token in spoken[index + 1 :]]
-        if value_length == 2 and get_word(tail, 0) in TIME_SUFFIXES:
-            tail = tail[1:]
-        if not tail or get_word(repair, value_length) == get_word(tail, 0):
-            return spoken[:index], repair
-        value = [normalize_word(token) for token in repair[:value_length]]
-        return [*spoken[:index], *value, *tail], repair[value_length:]
-    return None
-
-
-def replace_phrase(
-    spoken: list[str], repair: list[str], window: int
-) -> tuple[list[str], list[str]] | None:
-    """Cut `spoken` where the speaker started over: at the last use of `repair`'s first word."""
-    for index in reversed(range(max(len(spoken) - window, 0), len(spoken))):
-        if get_word(spoken, index) == get_word(repair, 0):
-            return spoken[:index], repair
-    return None
-
-
-def drop_sentence(spoken: list[str]) -> list[str]:
-    for index in reversed(range(len(spoken) - 1)):
-        if spoken[index].endswith((".", "?", "!", PARAGRAPH_BREAK)):
-            return spoken[: index + 1]
-        if get_word(spoken, index) in {"and", "also", "but"}:
-            return spoken[:index]
-    return []

@@ -14,6 +14,8 @@ from topcard.analysis.drafting.words import (
     WEEKDAYS,
     capitalize_first,
     get_value_kind,
+    get_word,
+    is_finite_verb,
     normalize_word,
 )
 
@@ -28,7 +30,8 @@ TOPIC = re.compile(
 )
 CLAUSE_SEPARATOR = re.compile(r", (?:and|but|so) ")
 DAY_PATTERN = rf"\b(?:{'|'.join(sorted(WEEKDAYS))}|today|tomorrow)\b"
-NUMBER_PATTERN = r"\b\d{1,2}(?::\d\d)?(?: ?[ap]m\b)?(?!\w)|\bnoon\b"
+NUMBER_PATTERN = r"(?<![\w$€£.,:])\d{1,2}(?::\d\d)?(?: ?[ap]m\b)?(?!\w|[.,]\d)|\bnoon\b"
+AMOUNT_PATTERN = r"[$€£]\d{1,9}(?:[.,]\d{2,3}){0,4}"
 TIME_PATTERN = rf"(?:(?<=\bat )|(?=\d[\d:]{{0,4}} ?[ap]m\b))(?:{NUMBER_PATTERN})"
 MONTH_PATTERN = rf"\b(?-i:{'|'.join(sorted(month.title() for month in MONTHS))})\b"
 VALUE_PATTERNS = {
@@ -37,7 +40,13 @@ VALUE_PATTERNS = {
     "month": MONTH_PATTERN,
     "time": TIME_PATTERN,
     "number": NUMBER_PATTERN,
+    "amount": AMOUNT_PATTERN,
+    "price": AMOUNT_PATTERN,
 }
+AMOUNT = re.compile(r"[$€£]\d.*|\d[\d,.]{2,}")
+BARE_NUMBER = re.compile(r"\d[\d,.:]*")
+VALUE_WITH_UNIT = re.compile(r"(?P<currency>[$€£]?)\d[\d,.:]*(?P<suffix> ?[ap]m|)", re.I)
+DETERMINER_PATTERN = r"(?:the|a|an|my|your|our|some)"
 STEM_LENGTH = 5
 
 
@@ -84,7 +93,15 @@ def remove_topic(paragraphs: list[list[str]], topic: str) -> str:
     """Remove each clause that has all the content words of `topic`."""
     topic_stems = get_stems(topic)
 
+    # Of "the quote and the plan", only the named item goes.
+    item = rf"(?:{DETERMINER_PATTERN} )?{build_phrase_pattern(topic.removeprefix('the '))}"
+    conjunct = re.compile(
+        rf" and {item}(?=[.?!]$)|(?<= ){item} and (?={DETERMINER_PATTERN} )", re.I
+    )
+
     def remove_clauses(sentence: str) -> str:
+        if conjunct.search(sentence):
+            return conjunct.sub("", sentence)
         clauses = CLAUSE_SEPARATOR.split(sentence)
         kept = [item for item in clauses if not topic_stems or not topic_stems <= get_stems(item)]
         if len(kept) == len(clauses):
@@ -100,9 +117,19 @@ def get_stems(text: str) -> set[str]:
 
 
 def remove_phrase(paragraphs: list[list[str]], phrase: str) -> str:
-    pattern = re.compile(rf"(?:,? |^){build_phrase_pattern(phrase)},?", re.I)
+    """Remove `phrase`, and the preposition or the sentence that would be left dangling."""
+    phrase_pattern = build_phrase_pattern(phrase)
+    pattern = re.compile(
+        rf" (?:{'|'.join(sorted(PREPOSITIONS))}|and) {phrase_pattern}(?=[.?!,])"
+        rf"|(?:,? |^){phrase_pattern},?",
+        re.I,
+    )
+    subject_pattern = re.compile(rf"{phrase_pattern} (\S+)", re.I)
 
     def remove_from_sentence(sentence: str) -> str:
+        subject = subject_pattern.match(sentence)
+        if subject and is_finite_verb(normalize_word(subject[1])) and sentence[-1] != "?":
+            return remove_topic([[sentence]], phrase)
         remainder, count = pattern.subn("", sentence)
         return capitalize_first(remainder.lstrip(" .?!")) if count else sentence
 
@@ -110,11 +137,14 @@ def remove_phrase(paragraphs: list[list[str]], phrase: str) -> str:
 
 
 def replace_text(letter: Letter, old: str, new: str, context: DraftContext) -> Letter | None:
-    """Replace the phrase `old`; "the day" or "the time" stands for the letter's only such value."""
+    """Replace the phrase `old`, or the value that it names."""
+    if not any(map(normalize_word, old.split())):
+        return None
     replacement = " ".join(capitalize_tokens(new.split(), collect_proper_nouns(context)))
-    value_pattern = VALUE_PATTERNS.get(old.lower().removeprefix("the "))
-    values = set(re.findall(value_pattern, letter.body, re.I)) if value_pattern else set()
-    pattern = re.compile(build_phrase_pattern(values.pop() if len(values) == 1 else old), re.I)
+    old = find_named_value(letter.body, old, new) or old
+    if BARE_NUMBER.fullmatch(new) and (value := VALUE_WITH_UNIT.fullmatch(old)):
+        replacement = f"{value['currency']}{new}{value['suffix']}"
+    pattern = re.compile(build_phrase_pattern(old), re.I)
 
     def get_replacement(match: re.Match[str]) -> str:
         preceding = match.string[max(match.start() - 3, 0) : match.start()].rstrip(" ")
@@ -131,7 +161,31 @@ def replace_text(letter: Letter, old: str, new: str, context: DraftContext) -> L
     )
 
 
+def classify_value(text: str) -> str | None:
+    """Return the key of `VALUE_PATTERNS` for the value that `text` starts with."""
+    if AMOUNT.fullmatch(text):
+        return "amount"
+    if text.lower().endswith(("am", "pm")) and text[0].isdigit():
+        return "time"
+    return get_value_kind(get_word(text.split(), 0))
+
+
+def find_named_value(body: str, name: str, new: str) -> str | None:
+    """Return the only value that a `name` such as "the time" or "the deposit" can stand for."""
+    noun = name.lower().removeprefix("the ")
+    if noun in VALUE_PATTERNS:
+        kind, text = noun, body
+    elif noun != name.lower() and not classify_value(noun) and (new_kind := classify_value(new)):
+        sentences = (item for paragraph in split_body(body) for item in paragraph)
+        kind = new_kind
+        text = " ".join(item for item in sentences if get_stems(noun) <= get_stems(item))
+    else:
+        return None
+    values: set[str] = set(re.findall(VALUE_PATTERNS[kind], text, re.I))
+    return values.pop() if len(values) == 1 else None
+
+
 def build_phrase_pattern(phrase: str) -> str:
     """Match `phrase` as whole words, across commas that the speaker did not say."""
     words = (re.escape(normalize_word(word)) for word in phrase.split())
-    return rf"(?<![\w']){',? '.join(words)}(?![\w'])"
+    return rf"(?<![\w'])(?<!\d[.,:]){',? '.join(words)}(?![\w']|[.,:]\d)"

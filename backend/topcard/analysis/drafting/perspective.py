@@ -2,10 +2,12 @@
 
 from collections.abc import Collection, Sequence
 
+from topcard.analysis.drafting.people import is_third_party
 from topcard.analysis.drafting.words import (
     ADVERBS,
     COORDINATORS,
     DETERMINERS,
+    PARTICIPLES,
     PREPOSITIONS,
     QUESTION_WORDS,
     SUBJECT_PRONOUNS,
@@ -26,10 +28,6 @@ SECOND_PERSON_FORMS = {
     "him": {"he": "you", "him": "you", "his": "your", "himself": "yourself"},
     "them": {"they": "you", "them": "you", "their": "your", "theirs": "yours"},
 }
-THIRD_PARTY_NOUNS = parse_word_set(
-    "mom mum mother dad father sister brother wife husband son daughter boss manager colleague "
-    "assistant friend partner doctor lawyer client customer"
-)
 WORDS_AFTER_OBJECT = (
     DETERMINERS
     | PREPOSITIONS
@@ -44,31 +42,51 @@ WORDS_AFTER_OBJECT = (
 )
 # "Them" usually refers to things, so it becomes "you" only after a verb that takes people.
 VERBS_WITH_PERSON_OBJECT = parse_word_set("call meet meeting thank let tell join help seeing owe")
-PARTICIPLES = parse_word_set("been got had done seen gotten taken given")
+MAX_ANTECEDENT_DISTANCE = 30
+CLAUSE_OPENERS = COORDINATORS | SUBORDINATORS | SUBJECT_PRONOUNS | {"that"}
 
 
-def find_pronoun_group(words: Sequence[str]) -> str | None:
-    """Return the key of `SECOND_PERSON_FORMS` for the first singular pronoun, else the plural."""
-    stems = [normalize_word(word).partition("'")[0] for word in words]
-    for stem in stems:
-        for group in ("her", "him"):
-            if stem in SECOND_PERSON_FORMS[group]:
-                return group
-    return "them" if "they" in stems[:2] else None
+def find_pronoun_group(tokens: Sequence[str], recipient_words: Collection[str]) -> str | None:
+    """Return the key of `SECOND_PERSON_FORMS` for the first pronoun without an antecedent."""
+    stems = [normalize_word(token).partition("'")[0] for token in tokens]
+    for group, forms in SECOND_PERSON_FORMS.items():
+        indexes = [index for index, stem in enumerate(stems) if stem in forms]
+        if group == "them":
+            indexes = [index for index in indexes if index < 3 and stems[index] == "they"]
+        if indexes and not has_antecedent(tokens, indexes[0], group, recipient_words):
+            return group
+    return None
+
+
+def has_antecedent(
+    tokens: Sequence[str], index: int, group: str, recipient_words: Collection[str]
+) -> bool:
+    """Return True when the pronoun at `index` could refer to someone mentioned before it."""
+    is_object = get_word(tokens, index) in {"her", "him"} and not is_possessive(tokens, index)
+    is_same_clause = True
+    for earlier_index in reversed(range(max(index - MAX_ANTECEDENT_DISTANCE, 0), index)):
+        word = get_word(tokens, earlier_index)
+        if word in CLAUSE_OPENERS or is_contracted_subject(word) or "." in tokens[earlier_index]:
+            is_same_clause = False
+        # In "Anna will call her", the object cannot be Anna.
+        is_excluded = is_object and is_same_clause
+        if not is_excluded and is_third_party(tokens, earlier_index, group, recipient_words):
+            return True
+    return False
 
 
 def convert_to_second_person(
-    tokens: Sequence[str], group: str, third_party_names: Collection[str]
+    tokens: Sequence[str], start_index: int, group: str, recipient_words: Collection[str]
 ) -> list[str]:
-    """Convert `group`'s pronouns, up to the first mention of another person they could mean."""
+    """Return the tokens from `start_index`, with the recipient's pronouns converted."""
     converted = list(tokens)
     forms = SECOND_PERSON_FORMS[group]
-    for index in range(len(converted)):
+    for index in range(start_index, len(converted)):
         word = get_word(converted, index)
-        if word in third_party_names or word in THIRD_PARTY_NOUNS:
-            break
         stem, _, contraction = word.partition("'")
         if stem not in forms or (stem == "them" and not is_person_object(tokens, index)):
+            continue
+        if has_antecedent(tokens, index, group, recipient_words):
             continue
         if contraction == "s":
             following = get_word(tokens, index + 1)
@@ -80,7 +98,7 @@ def convert_to_second_person(
         converted[index] = replace_word(converted[index], replacement + suffix)
         if word in {"she", "he"}:
             conjugate_verb(converted, index)
-    return converted
+    return converted[start_index:]
 
 
 def is_perfect(tokens: Sequence[str], index: int) -> bool:

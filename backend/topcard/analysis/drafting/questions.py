@@ -8,6 +8,7 @@ from topcard.analysis.drafting.words import (
     AUXILIARIES,
     DETERMINERS,
     IRREGULAR_PAST_VERBS,
+    PARTICIPLES,
     QUESTION_WORDS,
     SUBJECT_PRONOUNS,
     THIRD_PERSON_VERBS,
@@ -27,6 +28,7 @@ CONTRACTED_AUXILIARIES = {
     "ll": "will",
     "d": "would",
 }
+PERFECT_AUXILIARIES = {"s": "has", "d": "had"}
 MAX_SUBJECT_TOKEN_COUNT = 5
 MAX_QUESTION_PHRASE_TOKEN_COUNT = 4
 SUBJECT_STARTS = SUBJECT_PRONOUNS | DETERMINERS | {"there"}
@@ -71,8 +73,9 @@ def invert_clause(clause: Sequence[str]) -> list[str] | None:
     first_word = get_word(clause, 0)
     if is_contracted_subject(first_word):
         subject, _, contraction = first_word.partition("'")
-        auxiliary = CONTRACTED_AUXILIARIES.get(contraction)
-        return [auxiliary, subject, *clause[1:]] if auxiliary else None
+        is_perfect = get_word(clause, 1) in PARTICIPLES and contraction in PERFECT_AUXILIARIES
+        auxiliary = (PERFECT_AUXILIARIES if is_perfect else CONTRACTED_AUXILIARIES).get(contraction)
+        return [auxiliary, "I" if subject == "i" else subject, *clause[1:]] if auxiliary else None
 
     verb_index = find_verb_index(clause)
     if verb_index is None:

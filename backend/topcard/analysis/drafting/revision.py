@@ -2,16 +2,17 @@
 
 import re
 from collections.abc import Callable
+from dataclasses import replace
 
 from topcard.analysis.drafting.boundaries import has_predicate
 from topcard.analysis.drafting.dictation import get_recipient_words
 from topcard.analysis.drafting.directives import match_directive
 from topcard.analysis.drafting.disfluency import clean_transcript
-from topcard.analysis.drafting.edits import add_text, remove_text, replace_text
+from topcard.analysis.drafting.edits import add_text, classify_value, remove_text, replace_text
 from topcard.analysis.drafting.letter import Letter, format_letter, parse_letter
 from topcard.analysis.drafting.tone import make_formal, make_friendly, shorten_letter
 from topcard.analysis.drafting.types import MAX_DRAFT_LENGTH, DraftContext, Revision, RevisionStatus
-from topcard.analysis.drafting.words import get_value_kind, get_word
+from topcard.analysis.drafting.words import capitalize_first, get_word
 
 MAX_INSTRUCTION_PART_COUNT = 4
 MAX_REPLACEMENT_READING_COUNT = 4
@@ -46,6 +47,9 @@ NEW_BEFORE_OLD = re.compile(
 )
 OLD_BEFORE_NEW = re.compile(r"instead of (.+?),? (?:say|use|put|write) (.+)", re.I)
 NEW_VALUE = re.compile(r"(?:make|change|move) (?:it|that)(?: to)? (\S+(?: [ap]m)?)", re.I)
+NAMED_VALUE = re.compile(r"(the \w+) should be (\S+(?: [ap]m)?)", re.I)
+NEGATED_VALUE = re.compile(r"not (\S+?(?: [ap]m)?),? (?:but |it's )?(\S+(?: [ap]m)?)", re.I)
+SIGN = re.compile(r"sign (?:it|off)(?: off)?(?: as| from)? (?!with )(\w+(?: \w+)?)", re.I)
 ADD = re.compile(
     r"(?:also )?(?:add|include|put|append|(?P<start>start|begin|open) (?:with|by)|end with)(?: in)?"
     r"(?: a (?:line|sentence|note))?(?: that| saying)? (?P<text>.+)|also (?P<point>.+)",
@@ -96,6 +100,8 @@ def apply_instruction(letter: Letter, spoken: str, context: DraftContext) -> Let
         return remove_text(letter, match[1] or match[2])
     if match := OMIT_TOPIC.fullmatch(command.lower()):
         return remove_text(letter, f"the part about {match[1]}")
+    if match := SIGN.fullmatch(command):
+        return replace(letter, name=" ".join(map(capitalize_first, match[1].split())))
 
     addition = parse_addition(instruction, context)
     candidates = list_replacements(command)
@@ -112,16 +118,18 @@ def apply_instruction(letter: Letter, spoken: str, context: DraftContext) -> Let
 
 def list_replacements(command: str) -> list[tuple[str, str]]:
     """Return each (old, new) reading of `command`; "to" can also be part of either phrase."""
-    if (match := NEW_VALUE.fullmatch(command)) and (
-        kind := get_value_kind(match[1].split()[0].lower())
-    ):
+    if (match := NEW_VALUE.fullmatch(command)) and (kind := classify_value(match[1])):
         return [(f"the {kind}", match[1])]
+    if (match := NEGATED_VALUE.fullmatch(command)) and all(map(classify_value, match.groups())):
+        return [(match[1], match[2])]
     if match := REPLACE.fullmatch(command):
         phrases = match[1]
         separators = reversed(
             list(REPLACE_SEPARATOR.finditer(phrases))[:MAX_REPLACEMENT_READING_COUNT]
         )
         return [(phrases[: item.start()], phrases[item.end() :]) for item in separators]
+    if (match := NAMED_VALUE.fullmatch(command)) and classify_value(match[2]):
+        return [(match[1], match[2])]
     if match := OLD_BEFORE_NEW.fullmatch(command):
         return [(match[1], match[2])]
     # In "say I'm not coming", "not" belongs to the sentence that is being added.

@@ -11,7 +11,8 @@ from topcard.analysis.drafting.boundaries import (
     is_sentence_start,
     is_statement_start,
 )
-from topcard.analysis.drafting.directives import Directive, SpeechAct, match_directive
+from topcard.analysis.drafting.directives import ACT_OPENINGS, Directive, SpeechAct, match_directive
+from topcard.analysis.drafting.people import PERSON_NOUNS, has_third_party
 from topcard.analysis.drafting.words import (
     INDIRECT_QUESTION_WORDS,
     PARAGRAPH_BREAK,
@@ -28,12 +29,12 @@ TOPIC_CHANGE = compile_phrases(
     "|plus(?= i| we| can| could| the)|anyway)|oh and"
 )
 SPOKEN_LEAD_IN = compile_phrases(
-    "(?:(?:ok|okay|alright|well|yeah|right|oh) ){0,2}(?:so(?! sorry| glad| far| happy)|oh|and)"
-    "(?: yeah| like)?"
+    "(?:(?:ok|okay|alright|well|yeah|right|oh) ){0,2}(?:oh|and|so(?! (?:sorry|glad|far|happy"
+    "|many|much|few|little|long|good|nice|lovely|excited|pleased|sad|you know)\\b))(?: yeah| like)?"
 )
 INTERJECTION = compile_phrases(
     "(?:yes|yeah|yep|no|nope|sure|ok|okay|great|perfect|absolutely|of course|unfortunately"
-    "|otherwise|actually|however)"
+    "|otherwise|actually|however|(?:first|second|third)ly)"
 )
 WORDS_THAT_EXTEND_INTERJECTION = parse_word_set(
     "problem worries rush need thanks please thing job work to idea one news with not"
@@ -43,6 +44,7 @@ COMMON_IMPERATIVE = compile_phrases(
     "(?:give|send|call|text|email|ping|drop|tell|bring) (?:me|us|it)"
 )
 ABBREVIATIONS = parse_word_set("mr. mrs. ms. dr. prof. st. a.m. p.m. e.g. i.e. vs. etc.")
+ORDINAL = compile_phrases("(?:and )?(?:second|third)(?:ly)?")
 CONDITIONS = SUBORDINATORS | {"as"}
 
 
@@ -60,15 +62,14 @@ def split_sentences(tokens: list[str], names: Collection[str]) -> list[Sentence]
     index = 0
     while index < len(tokens):
         current = sentences[-1]
-        is_reported = any(sentence.directive for sentence in sentences)
         if tokens[index] == PARAGRAPH_BREAK:
             sentences.append(Sentence(starts_paragraph=True))
             index += 1
-        elif not current.tokens and (length := read_opening(current, tokens, index, names)):
+        elif is_bare_act(current) and get_word(tokens, index) in {"and", "but"}:
+            sentences.append(Sentence())
+        elif not current.tokens and (length := read_opening(sentences, tokens, index, names)):
             index += length
-        elif current.tokens and (
-            following := find_break(current, tokens, index, names, is_reported)
-        ):
+        elif current.tokens and (following := find_break(sentences, tokens, index, names)):
             sentences.append(following)
         else:
             append_token(current, tokens, index)
@@ -78,8 +79,38 @@ def split_sentences(tokens: list[str], names: Collection[str]) -> list[Sentence]
     return [sentence for sentence in sentences if sentence.tokens or sentence.directive]
 
 
-def read_opening(sentence: Sentence, tokens: list[str], index: int, names: Collection[str]) -> int:
-    """Record the words that open `sentence` without belonging to it; return their count."""
+def is_bare_act(sentence: Sentence) -> bool:
+    """Return True for "thank her" or "apologise", which need no further words."""
+    return not sentence.tokens and bool(get_act_opening(sentence))
+
+
+def get_act_opening(sentence: Sentence) -> list[str]:
+    return ACT_OPENINGS.get(sentence.directive.act, "").split() if sentence.directive else []
+
+
+def find_directive(
+    sentences: list[Sentence], tokens: list[str], index: int, names: Collection[str]
+) -> Directive | None:
+    """Like `match_directive`, but None for "call Tom and ask him", which is for the recipient."""
+    directive = match_directive(tokens, index, names)
+    if directive is None or directive.addressee not in PERSON_NOUNS:
+        return directive
+    addressees = {item.directive.addressee for item in sentences if item.directive}
+    request = sentences[-1].tokens
+    if get_word(request, 0) == "to":
+        candidates = request
+    elif directive.addressee in addressees or (addressees and addressees.isdisjoint(PERSON_NOUNS)):
+        return directive
+    else:
+        candidates = tokens[:index]
+    return None if has_third_party(candidates, directive.addressee, names) else directive
+
+
+def read_opening(
+    sentences: list[Sentence], tokens: list[str], index: int, names: Collection[str]
+) -> int:
+    """Record the words that open the last sentence without belonging to it; return their count."""
+    sentence = sentences[-1]
     if length := match_phrase(TOPIC_CHANGE, tokens, index):
         sentence.starts_paragraph = True
         return length
@@ -91,33 +122,39 @@ def read_opening(sentence: Sentence, tokens: list[str], index: int, names: Colle
         return 1
     if length := match_phrase(SPOKEN_LEAD_IN, tokens, index):
         return length
-    if sentence.directive is None and (directive := match_directive(tokens, index, names)):
+    if sentence.directive is None and (
+        directive := find_directive(sentences, tokens, index, names)
+    ):
         sentence.directive = directive
         return directive.token_count
     return 0
 
 
 def find_break(
-    sentence: Sentence, tokens: list[str], index: int, names: Collection[str], is_reported: bool
+    sentences: list[Sentence], tokens: list[str], index: int, names: Collection[str]
 ) -> Sentence | None:
-    """Return the next sentence, still empty, when `sentence` ends before `index`."""
-    clause = sentence.tokens[sentence.main_clause_index :]
+    """Return the next sentence, still empty, when the last one ends before `index`."""
+    sentence = sentences[-1]
+    clause = [*get_act_opening(sentence), *sentence.tokens[sentence.main_clause_index :]]
     word = get_word(tokens, index)
+    is_further_question = word == "and" and get_word(tokens, index + 1) in INDIRECT_QUESTION_WORDS
+    if is_further_question and is_asking(sentence):
+        return Sentence(directive=sentence.directive)
     if clause and not can_end_clause(clause):
         return Sentence() if is_sentence_start(clause, tokens, index) else None
 
+    if match_phrase(ORDINAL, tokens, index) and any(
+        get_word(item.tokens, 0) in {"first", "firstly"} for item in sentences
+    ):
+        return Sentence()
+
     link_length = match_phrase(TOPIC_CHANGE, tokens, index) or int(word in {"and", "but"})
     next_index = index + link_length
-    directive = match_directive(tokens, next_index, names)
+    directive = find_directive(sentences, tokens, next_index, names)
+    is_reported = any(item.directive for item in sentences)
     # Until the speaker has used one directive, "call Anna and tell her" is for the recipient.
     if directive and (is_reported or directive.addressee in names or word == "also"):
         return Sentence()
-    if (
-        is_asking(sentence)
-        and word == "and"
-        and get_word(tokens, index + 1) in INDIRECT_QUESTION_WORDS
-    ):
-        return Sentence(directive=sentence.directive)
     if link_length:
         is_new_topic = word not in {"and", "but"} or link_length > 1
         starts_clause = is_question_start(tokens, next_index) or (

@@ -45,6 +45,17 @@ COORDINATORS = parse_word_set("and but so or")
 SUBORDINATORS = parse_word_set(
     "if when once since because although though unless while whenever after before until"
 )
+FUNCTION_WORDS = (
+    DETERMINERS
+    | PREPOSITIONS
+    | AUXILIARIES
+    | SUBJECT_PRONOUNS
+    | OBJECT_PRONOUNS
+    | INDIRECT_QUESTION_WORDS
+    | COORDINATORS
+    | SUBORDINATORS
+    | {"not", "there"}
+)
 ADVERBS = parse_word_set(
     "still already just really also ever always never only actually definitely probably usually"
 )
@@ -78,6 +89,7 @@ IRREGULAR_PAST_VERBS = {
     "did": "do",
     "had": "have",
 }
+PARTICIPLES = parse_word_set("been got had done seen gotten taken given gone")
 
 
 class ValueKind(StrEnum):
