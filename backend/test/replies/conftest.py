@@ -25,7 +25,7 @@ def mailbox(google):
 def send(user):
     """Post a send action to Maya; with `source`, as a reply to that message or a forward of it."""
 
-    def post_send(source=None, relation="reply", omitted=(), **fields):
+    def post_send(source=None, relation="reply", omitted=(), source_account_id=None, **fields):
         body = {
             "account_id": user.account_id,
             "from_address": "alex@example.com",
@@ -36,7 +36,7 @@ def send(user):
             "upload_ids": [],
             "source": source
             and {
-                "account_id": user.account_id,
+                "account_id": source_account_id or user.account_id,
                 "message_id": source.id,
                 "relation": relation,
                 "omitted_attachment_indexes": list(omitted),

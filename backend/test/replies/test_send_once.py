@@ -2,6 +2,8 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from uuid import UUID
 
+import pytest
+
 from topcard.replies.models import SendAttempt, SendStatus
 
 
@@ -78,3 +80,38 @@ def test_refused_send_can_be_retried(mailbox, send, action_id):
     mailbox.clear_faults()
 
     assert (send(id=action_id).status_code, len(mailbox.sent_messages)) == (204, 1)
+
+
+@pytest.mark.parametrize("status", [400, 404])
+def test_refused_check_of_sent_is_not_a_refused_send(mailbox, clock, send, action_id, status):
+    mailbox.inject_fault("messages.send", is_applied=True, drops_connection=True)
+    mailbox.inject_fault("messages.list", status, count=None)
+    send(id=action_id)
+    clock.advance_time(timedelta(minutes=1))
+
+    assert send(id=action_id).json()["code"] == "send_unconfirmed"
+
+
+def test_send_undone_before_it_arrives_is_not_sent(user, mailbox, send, action_id):
+    user.apply_action("undo", action_id=action_id)
+
+    send(id=action_id)
+
+    assert mailbox.sent_messages == []
+
+
+def test_repeat_succeeds_after_the_source_account_was_removed(
+    server, google, user, send, action_id
+):
+    account_id = server.link_account(user, google.add_mailbox("alex@home.example").address)
+    message = user.receive_email()
+    fields = {
+        "id": action_id,
+        "account_id": account_id,
+        "from_address": "alex@home.example",
+        "source_account_id": user.account_id,
+    }
+    send(message, **fields).raise_for_status()
+    user.request("DELETE", f"/accounts/{fields['source_account_id']}").raise_for_status()
+
+    assert send(message, **fields).status_code == 204

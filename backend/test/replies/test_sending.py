@@ -168,25 +168,23 @@ def test_another_users_account_cannot_send(other_user, send):
     assert (response.status_code, other_user.mailbox.sent_messages) == (404, [])
 
 
-def test_another_users_message_cannot_be_forwarded(user, other_user, mailbox):
-    source = {
-        "account_id": other_user.account_id,
-        "message_id": other_user.receive_email().id,
-        "relation": "forward",
-        "omitted_attachment_indexes": [],
-    }
-    recipients = [{"address": mailbox.address, "name": ""}]
+@pytest.mark.parametrize("relation", ["reply", "forward"])
+def test_another_users_message_cannot_be_the_source(other_user, mailbox, send, relation):
+    message = other_user.receive_email()
 
-    response = user.post_action(
-        "send",
-        account_id=user.account_id,
-        from_address=mailbox.address,
-        to=recipients,
-        cc=[],
-        subject="",
-        text="",
-        upload_ids=[],
-        source=source,
-    )
+    response = send(message, relation, source_account_id=other_user.account_id)
 
     assert (response.status_code, mailbox.sent_messages) == (404, [])
+
+
+def test_revoked_source_account_does_not_sign_out_the_sending_account(
+    server, google, user, mailbox, send
+):
+    account_id = server.link_account(user, google.add_mailbox("alex@home.example").address)
+    message = user.receive_email()
+    mailbox.revoke_tokens()
+
+    send(message, "forward", account_id=account_id, from_address="alex@home.example")
+
+    statuses = {account["id"]: account["status"] for account in user.get_json("/me")["accounts"]}
+    assert statuses[account_id] == "active"

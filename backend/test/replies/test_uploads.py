@@ -68,3 +68,12 @@ def test_another_users_upload_is_neither_attached_nor_deleted(other_user, send, 
     response = send(upload_ids=[upload_file(other_user)])
 
     assert (response.status_code, len(list(tmp_path.iterdir()))) == (404, 1)
+
+
+def test_forwarded_files_count_towards_the_limit(user, mailbox, send):
+    message = user.receive_email(attachments=[build_attachment("first.pdf")])
+    upload_id = upload_file(user, content=bytes(MAX_ATTACHMENT_BYTES))
+
+    response = send(message, "forward", upload_ids=[upload_id])
+
+    assert (response.json()["code"], mailbox.sent_messages) == ("attachments_too_large", [])

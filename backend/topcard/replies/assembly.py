@@ -1,12 +1,13 @@
 """Assembles the email that a send action describes."""
 
 from dataclasses import dataclass
-from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from topcard.accounts.models import Account
+from topcard.accounts.queries import get_user_account
 from topcard.context import AppContext
 from topcard.errors import AppError
+from topcard.google.errors import ReauthRequiredError
 from topcard.google.interfaces import GmailClient, MessageFormat
 from topcard.messages.models import Message, MessageBody
 from topcard.mime.builder import OutgoingMessage
@@ -42,7 +43,7 @@ def assemble_message(
     alias = aliases.get(action.from_address.lower())
     if alias is None:
         raise UnknownSenderAddressError("from_address is not a send-as address of the account.")
-    source = _load_source_content(context, account.user_id, action.source)
+    source = _load_source_content(context, account, action.source)
     uploads = read_uploads(context, account.user_id, action.upload_ids)
     attachments = (*source.attachments, *uploads)
     check_attachment_size(sum(len(attachment.content) for attachment in attachments))
@@ -60,15 +61,22 @@ def assemble_message(
 
 
 def _load_source_content(
-    context: AppContext, user_id: UUID, source: SendSource | None
+    context: AppContext, account: Account, source: SendSource | None
 ) -> SourceContent:
     if source is None:
         return SourceContent()
     with context.begin_transaction() as session:
-        time_zone = get_time_zone(session, user_id)
-    if source.relation is SourceRelation.FORWARD:
-        return _load_forwarded_content(context, source, time_zone)
-    return _load_answered_content(context, source, time_zone)
+        get_user_account(session, account.user_id, source.account_id)
+        time_zone = get_time_zone(session, account.user_id)
+    try:
+        if source.relation is SourceRelation.FORWARD:
+            return _load_forwarded_content(context, source, time_zone)
+        return _load_answered_content(context, source, time_zone)
+    except ReauthRequiredError:
+        if source.account_id == account.id:
+            raise
+        # The enclosing `open_gmail` would mark the sending account as `reauth_needed`.
+        raise UnreadableSourceError(f"Account {source.account_id} needs a new sign-in.") from None
 
 
 def _load_answered_content(

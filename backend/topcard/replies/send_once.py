@@ -1,7 +1,7 @@
 """At-most-once sending. Gmail has no idempotency key, so an attempt is recorded before the call."""
 
 from collections.abc import Callable
-from datetime import timedelta
+from datetime import datetime, timedelta
 from email.parser import BytesHeaderParser
 from uuid import UUID
 
@@ -11,8 +11,14 @@ from sqlalchemy.dialects.postgresql import insert
 from topcard.accounts.access import open_gmail
 from topcard.context import AppContext
 from topcard.errors import AppError, InvalidInputError
-from topcard.google.errors import GoogleError, SendOutcomeUnknownError
-from topcard.google.interfaces import GmailClient, MessageFormat
+from topcard.google.errors import (
+    GoogleError,
+    InvalidRequestError,
+    NotFoundError,
+    PermissionDeniedError,
+    SendOutcomeUnknownError,
+)
+from topcard.google.interfaces import GmailClient, MessageBatch, MessageFormat
 from topcard.mime.builder import SEND_ID_HEADER, InvalidAddressError, OutgoingMessage, build_message
 from topcard.replies.models import SendAttempt, SendStatus
 
@@ -112,12 +118,11 @@ def _confirm_send(context: AppContext, gmail: GmailClient, account_id: UUID, sen
         raise SendPendingError(f"A concurrent attempt of send {send_id} was refused.")
     if attempt.message_id is not None:
         return attempt.message_id
-    after = int((attempt.started_at - CLOCK_SKEW).timestamp())
-    before = int((attempt.started_at + SEARCH_WINDOW).timestamp())
-    page = gmail.list_messages(
-        f"in:sent after:{after} before:{before}", page_size=MAX_INSPECTED_MESSAGE_COUNT
-    )
-    batch = gmail.get_messages([item.id for item in page.references], MessageFormat.METADATA)
+    try:
+        batch = _fetch_sent_headers(gmail, attempt.started_at)
+    except (InvalidRequestError, NotFoundError, PermissionDeniedError):
+        # The app would read these as a refused send, and offer to send again without a warning.
+        batch = MessageBatch(messages=[], missing_ids=[], failed_ids=[])
     for message in batch.messages:
         if BytesHeaderParser().parsebytes(message.content).get(SEND_ID_HEADER) == send_id.hex:
             return message.id
@@ -125,6 +130,15 @@ def _confirm_send(context: AppContext, gmail: GmailClient, account_id: UUID, sen
     if batch.failed_ids or context.get_now() < deadline:
         raise SendPendingError(f"Send {send_id} is not in Sent yet.")
     raise SendUnconfirmedError(f"Send {send_id} may or may not have been accepted by Gmail.")
+
+
+def _fetch_sent_headers(gmail: GmailClient, started_at: datetime) -> MessageBatch:
+    after = int((started_at - CLOCK_SKEW).timestamp())
+    before = int((started_at + SEARCH_WINDOW).timestamp())
+    page = gmail.list_messages(
+        f"in:sent after:{after} before:{before}", page_size=MAX_INSPECTED_MESSAGE_COUNT
+    )
+    return gmail.get_messages([item.id for item in page.references], MessageFormat.METADATA)
 
 
 def _find_attempt(context: AppContext, account_id: UUID, send_id: UUID) -> SendAttempt | None:

@@ -5,9 +5,9 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from topcard.accounts.queries import get_user_account, lock_accounts
+from topcard.accounts.queries import get_user_account, list_accounts, lock_accounts
 from topcard.actions.log import lock_action
-from topcard.actions.models import ActionStatus
+from topcard.actions.models import ActionRecord, ActionStatus
 from topcard.context import AppContext
 from topcard.events.publish import EventType, publish_event
 from topcard.google.errors import GoogleError
@@ -37,6 +37,9 @@ def _execute_send(context: AppContext, user_id: UUID, action: SendAction) -> Non
     with context.begin_transaction() as session:
         account = get_user_account(session, user_id, action.account_id)
         answered = _find_answered_message(session, user_id, action)
+        record = session.get(ActionRecord, (user_id, action.id))
+    if record is not None and record.status != ActionStatus.STARTED:
+        return
     # Thread ids mean nothing in another mailbox; the reference headers still thread the reply.
     thread_id = answered.thread_id if answered and answered.account_id == account.id else None
 
@@ -74,12 +77,13 @@ def _execute_send(context: AppContext, user_id: UUID, action: SendAction) -> Non
 
 
 def _find_answered_message(session: Session, user_id: UUID, action: SendAction) -> Message | None:
-    if action.source is None:
+    """Raises nothing for a removed account, so that a repeated request still finds its attempt."""
+    source = action.source
+    if source is None or source.relation is not SourceRelation.REPLY:
         return None
-    get_user_account(session, user_id, action.source.account_id)
-    if action.source.relation is not SourceRelation.REPLY:
+    if all(account.id != source.account_id for account in list_accounts(session, user_id)):
         return None
-    return session.get(Message, (action.source.account_id, action.source.message_id))
+    return session.get(Message, (source.account_id, source.message_id))
 
 
 def _record_reply(session: Session, answered: Message) -> None:
