@@ -591,6 +591,7 @@ def upgrade() -> None:
         sa.Column("blocked_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("filter_id", sa.Text(), nullable=True),
         sa.Column("has_written_to", sa.Boolean(), nullable=True),
+        sa.Column("is_unsubscribe_recipient", sa.Boolean(), nullable=False),
         sa.Column("received_count", sa.Integer(), nullable=False),
         sa.Column("sent_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(

@@ -166,3 +166,13 @@ def test_failed_unblock_keeps_the_sender_blocked(user):
 
     assert post_sender_action(user, "unblock").status_code == 503
     assert list_blocked_addresses(user) == [ADDRESS]
+
+
+def test_own_alias_cannot_be_blocked(server, google):
+    mailbox = google.add_mailbox("kim@example.com", aliases=["sales@example.com"])
+    user = server.sign_in(mailbox.address)
+    server.run_jobs()
+
+    response = post_sender_action(user, "block", "sales@example.com")
+
+    assert (response.status_code, mailbox.filters) == (422, {})

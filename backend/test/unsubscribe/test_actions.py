@@ -157,3 +157,32 @@ def test_action_undone_before_it_arrives_sends_nothing(user, message, endpoint):
     post_unsubscribe(user, message, "one_click", id=action_id)
 
     assert endpoint.requests == []
+
+
+def test_sender_stays_noisy_after_the_email_to_its_own_address(user):
+    newsletter = build_newsletter(f"mailto:{NEWSLETTER_ADDRESS}")
+    user.receive_email(**newsletter)
+
+    post_unsubscribe(user, user.receive_email(**newsletter), "email")
+    user.sync_mail()
+
+    senders = user.get_json("/senders/noisy")["senders"]
+    assert [sender["address"] for sender in senders] == [NEWSLETTER_ADDRESS]
+
+
+def test_recipient_of_the_email_is_not_suggested_as_a_contact(user, message):
+    post_unsubscribe(user, message, "email")
+    user.sync_mail()
+
+    assert user.get_json("/compose/address-book")["contacts"] == []
+
+
+def test_reply_to_the_unsubscribe_address_counts_as_correspondence(user):
+    message = user.receive_email(**build_newsletter(f"mailto:{NEWSLETTER_ADDRESS}"))
+    post_unsubscribe(user, message, "email")
+
+    user.receive_email(
+        sender=user.mailbox.address, to=NEWSLETTER_ADDRESS, in_reply_to="<1@x>", labels={"SENT"}
+    )
+
+    assert user.get_card(message)["has_written_to_sender"]

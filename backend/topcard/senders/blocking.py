@@ -31,8 +31,8 @@ def apply_block_action(context: AppContext, user_id: UUID, action: SenderAction)
         if record.status != ActionStatus.STARTED:
             return
         account = get_account(session, action.account_id)
-        if address == account.email.lower():
-            raise InvalidInputError("address must not be the account's own address.")
+        if address in account.own_addresses:
+            raise InvalidInputError("address must not be one of the account's own addresses.")
         _check_filter_scope(account)
     with open_gmail(context, account.id) as gmail:
         filter_id = gmail.create_trash_filter(address)

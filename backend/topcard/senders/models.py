@@ -23,6 +23,8 @@ class Sender(Base):
 
     has_written_to: Mapped[bool | None]
     """Whether the user has ever sent mail to the address; None until that is known."""
+    is_unsubscribe_recipient: Mapped[bool] = mapped_column(default=False)
+    """True once an unsubscribe email was due here. Only replies then count as writing to it."""
     received_count: Mapped[int] = mapped_column(default=0)
     sent_count: Mapped[int] = mapped_column(default=0)
 

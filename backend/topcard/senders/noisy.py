@@ -30,7 +30,7 @@ def list_noisy_senders(context: AppContext, user_id: UUID) -> list[NoisySender]:
         accounts = {account.id: account for account in list_accounts(session, user_id)}
         done_action = get_preferences(session, user_id).done_action
         ranking = _build_ranking(list(accounts), done_action, period_start)
-        # A receipt from a newsletter's address has no header, so prefer a message that has one.
+        # A receipt from a newsletter's address has no header, so take the newest that has one.
         has_header = Message.unsubscribe_url.is_not(None) | Message.unsubscribe_mailto.is_not(None)
         source = (
             select(Message)
@@ -38,15 +38,16 @@ def list_noisy_senders(context: AppContext, user_id: UUID) -> list[NoisySender]:
                 Message.account_id == ranking.c.account_id,
                 Message.sender_address == ranking.c.address,
                 _build_counted_condition(period_start),
+                has_header,
             )
-            .order_by(has_header.desc(), Message.received_at.desc())
+            .order_by(Message.received_at.desc())
             .limit(1)
             .lateral()
         )
         rows = session.execute(
             select(ranking, aliased(Message, source, name="message"))
             .select_from(ranking)
-            .join(source, true())
+            .outerjoin(source, true())
             .order_by(ranking.c.unopened_count.desc(), ranking.c.address)
         ).all()
     return [
@@ -57,7 +58,9 @@ def list_noisy_senders(context: AppContext, user_id: UUID) -> list[NoisySender]:
             unopened_count=row.unopened_count,
             message_count=row.message_count,
             last_received_at=row.last_received_at,
-            unsubscribe_options=build_unsubscribe_options(row.message, accounts[row.account_id]),
+            unsubscribe_options=(
+                row.message and build_unsubscribe_options(row.message, accounts[row.account_id])
+            ),
         )
         for row in rows
     ]

@@ -17,6 +17,7 @@ from topcard.messages.queries import get_user_message
 from topcard.mime.builder import OutgoingMessage
 from topcard.mime.types import Address
 from topcard.replies.send_once import SendUnconfirmedError, send_message_once
+from topcard.senders.history import mark_unsubscribe_recipient
 from topcard.unsubscribe.addresses import parse_one_click_url
 from topcard.unsubscribe.models import UnsubscribeMethod, UnsubscribeOutcome, Unsubscription
 from topcard.unsubscribe.one_click import post_one_click
@@ -92,6 +93,9 @@ def _send_email(
         subject=options.email.subject,
         text=options.email.body,
     )
+    with context.begin_transaction() as session:
+        lock_account(session, account.id)
+        mark_unsubscribe_recipient(session, account.id, options.email.to_address)
     try:
         send_message_once(context, account.id, send_id, lambda _gmail: outgoing)
     except SendUnconfirmedError:
