@@ -13,6 +13,8 @@ const KEY_PREFIX = 'thread-v1';
 
 /** Copies of the few threads that may be opened next, by thread prefix. */
 const preloadedThreads = new Map<string, Thread>();
+/** The last listing, which may be outdated. It spares most reads a scan of the directory. */
+let listedEntries: CacheEntry[] = [];
 
 /** Changes when the thread's messages do, unlike `version`, which every action increments. */
 export function getThreadRevision(card: Card): string {
@@ -31,7 +33,8 @@ function reportFailure(error: unknown): null {
 }
 
 async function listEntries(): Promise<CacheEntry[]> {
-  return (await getServices().fileCache.listEntries().catch(reportFailure)) ?? [];
+  listedEntries = (await getServices().fileCache.listEntries().catch(reportFailure)) ?? [];
+  return listedEntries;
 }
 
 async function removeEntries(entries: readonly CacheEntry[]): Promise<void> {
@@ -39,14 +42,21 @@ async function removeEntries(entries: readonly CacheEntry[]): Promise<void> {
   await Promise.all(entries.map(({ key }) => fileCache.removeEntry(key).catch(reportFailure)));
 }
 
-/** Returns the stored thread, which may be of an older revision. */
-export async function readCachedThread(thread: ThreadRef): Promise<Thread | null> {
-  const entry = (await listEntries()).find(({ key }) => key.startsWith(getThreadPrefix(thread)));
+async function readEntry(
+  thread: ThreadRef,
+  entries: readonly CacheEntry[],
+): Promise<Thread | null> {
+  const entry = entries.find(({ key }) => key.startsWith(getThreadPrefix(thread)));
   if (!entry) return null;
   return getServices()
     .fileCache.readText(entry.key)
     .then((text) => (text === null ? null : (JSON.parse(text) as Thread)))
     .catch(reportFailure);
+}
+
+/** Returns the stored thread, which may be of an older revision. */
+export async function readCachedThread(thread: ThreadRef): Promise<Thread | null> {
+  return (await readEntry(thread, listedEntries)) ?? readEntry(thread, await listEntries());
 }
 
 /** Keeps the stored threads of exactly these cards in memory, for `getPreloadedThread`. */
