@@ -70,6 +70,7 @@ export function sendDraft(draft: Draft, card: Card | undefined): void {
   const undo: ToastAction = { label: i18n.t('undo'), onPress: () => undoSend(action.id, draft) };
   const done = answeredCard && { label: i18n.t('done'), onPress: () => markDone(answeredCard) };
   showToast({
+    id: getDraftKey(draft),
     message: t(getServices().network.isOnline() ? 'sending.online' : 'sending.offline', { name }),
     icon: 'send',
     durationMs: UNDO_WINDOW_MS,
