@@ -353,6 +353,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("account_id", "id", name=op.f("pk_messages")),
     )
     op.create_index(
+        op.f("ix_messages_account_id_received_at"),
+        "messages",
+        ["account_id", "received_at"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_messages_account_id_sender_address_received_at"),
         "messages",
         ["account_id", "sender_address", "received_at"],
@@ -1018,6 +1024,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_messages_account_id_thread_id"), table_name="messages")
     op.drop_index(op.f("ix_messages_account_id_sender_address_received_at"), table_name="messages")
+    op.drop_index(op.f("ix_messages_account_id_received_at"), table_name="messages")
     op.drop_table("messages")
     op.drop_table("backlog_kept_threads")
     op.drop_index(op.f("ix_backlog_accounts_due_at"), table_name="backlog_accounts")

@@ -46,6 +46,7 @@ class Message(Base):
     __tablename__ = "messages"
     __table_args__ = (
         Index(None, "account_id", "thread_id"),
+        Index(None, "account_id", "received_at"),
         Index(None, "account_id", "sender_address", "received_at"),
         Index(None, "received_at", postgresql_where=text("login_code NOTNULL")),
     )
