@@ -73,7 +73,8 @@ async function observeValues(world: World): Promise<Map<string, Value>> {
     }
     for (const event of events) {
       values.set(getEventKey(address, event.summary), true);
-      values.set(getResponseKey(address, event.summary), getOwnResponse(address, event));
+      const response = getOwnResponse(address, event);
+      if (response !== 'needsAction') values.set(getResponseKey(address, event.summary), response);
     }
   }
   for (const card of world.phone.getCards()) {
@@ -115,10 +116,15 @@ function checkValues(world: World, actualValues: Map<string, Value>): void {
   }
 }
 
+/** An Undo that races with a move to Trash can leave both labels, and Trash wins. */
+function isInInbox({ labels }: Message): boolean {
+  return labels.includes('INBOX') && !labels.includes('TRASH');
+}
+
 /** Returns the message that the thread's card must show as new mail, if any. */
 function findAwaitingMessage(world: World, address: string, messages: Message[]) {
   const { model } = world;
-  const inboxMessages = messages.filter(({ labels }) => labels.includes('INBOX'));
+  const inboxMessages = messages.filter(isInInbox);
   const message = inboxMessages.at(-1);
   if (!message) return undefined;
   const isAnswered = messages.some(
@@ -138,7 +144,7 @@ function checkCardsMatchMailbox(world: World, { address, messages }: Mailbox): v
     .filter((card) => world.getAddress(card.account_id) === address);
   for (const threadId of new Set(messages.map((message) => message.threadId))) {
     const threadMessages = world.getThreadMessages(address, threadId);
-    const inboxMessages = threadMessages.filter(({ labels }) => labels.includes('INBOX'));
+    const inboxMessages = threadMessages.filter(isInInbox);
     const card = cards.find(({ thread_id }) => thread_id === threadId);
     const name = `${address} thread ${threadId}`;
     if (getSchedule(card) === NO_SCHEDULE) {

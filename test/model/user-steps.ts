@@ -128,11 +128,11 @@ export function saveForLater(world: World): void {
   const card = pickStackCard(world);
   if (!card) return;
   const until = pickFutureTime(world);
-  const value = buildScheduleValue(
-    world,
-    card,
-    formatSchedule(card.todo ? 'todo' : 'later', until),
-  );
+  // A Todo stays one, and Later never brings its due time forward.
+  const schedule = card.todo
+    ? formatSchedule('todo', new Date(Math.max(Date.parse(card.todo.due_at), until.getTime())))
+    : formatSchedule('later', until);
+  const value = buildScheduleValue(world, card, schedule);
   const command = () => world.phone.app.saveForLater(card, until);
   recordIntents(world, command, () => ({ values: [value] }));
 }
