@@ -114,3 +114,15 @@ def test_reply_to_an_earlier_message_does_not_answer_a_newer_one(user):
     )
 
     assert user.get_stack_subjects() == ["Newer"]
+
+
+def test_reply_to_a_trashed_message_does_not_answer_a_newer_one(user):
+    first = user.receive_email(headers={"Message-ID": "<first@example.com>"})
+    user.mailbox.modify_labels(first.id, add=["TRASH"])
+    user.receive_email(subject="Newer", thread_id=first.thread_id)
+
+    user.receive_email(
+        sender=user.mailbox.address, labels={"SENT"}, in_reply_to="<first@example.com>"
+    )
+
+    assert user.get_stack_subjects() == ["Newer"]

@@ -100,7 +100,7 @@ def _project_messages(all_messages: list[Message]) -> Thread:
         is_in_inbox=bool(inbox_messages),
         is_unread=any(UNREAD in message.labels for message in inbox_messages or messages),
         is_starred=any(STARRED in message.labels for message in messages),
-        is_answered=_is_answered(messages, messages.index(card_message)),
+        is_answered=_is_answered(all_messages, all_messages.index(card_message)),
         is_discarded=card_message.is_discarded,
     )
 
@@ -110,7 +110,9 @@ def _is_answered(messages: list[Message], index: int) -> bool:
     earlier_ids = {message.rfc_message_id for message in messages[:index]}
     earlier_ids.discard(messages[index].rfc_message_id)
     return any(
-        message.is_outgoing and earlier_ids.isdisjoint(message.references[-1:])
+        message.is_outgoing
+        and not message.is_discarded
+        and earlier_ids.isdisjoint(message.references[-1:])
         for message in messages[index + 1 :]
     )
 
