@@ -108,3 +108,44 @@ it('keeps a Done card off the Stack when it falls back to an earlier message', (
 
   expect(createOverlay([done], 'archive')(earlierCard).state).toBe('done');
 });
+
+describe('a Later card of a muted sender', () => {
+  const mutedCard = buildCard();
+
+  function buildLaterCard(returnOffsetMs: number) {
+    const snoozed_until = new Date(TEST_NOW.getTime() + returnOffsetMs).toISOString();
+    return buildCard({ sender: mutedCard.sender, state: 'later', snoozed_until });
+  }
+
+  function buildSenderAction(kind: 'mute' | 'mute_sender' | 'unmute') {
+    const sender = { account_id: mutedCard.account_id, address: mutedCard.sender.address };
+    const change =
+      kind === 'mute'
+        ? { kind, payload: { card: getCardRef(mutedCard) } }
+        : { kind, payload: sender };
+    return {
+      ...buildQueuedAction(mutedCard, change),
+      createdAt: TEST_NOW.getTime(),
+      orderKeys: [getSenderKey(sender.account_id, sender.address)],
+    };
+  }
+
+  it.each(['mute', 'mute_sender'] as const)('is muted by %s once it has returned', (kind) => {
+    const overlay = createOverlay([buildSenderAction(kind)], 'archive');
+
+    expect(overlay(buildLaterCard(-60_000)).state).toBe('muted');
+  });
+
+  it.each(['mute', 'mute_sender'] as const)('keeps its future return after %s', (kind) => {
+    const overlay = createOverlay([buildSenderAction(kind)], 'archive');
+
+    expect(overlay(buildLaterCard(60_000)).state).toBe('later');
+  });
+
+  it('is a Later card again after unmute', () => {
+    const card = buildLaterCard(-60_000);
+    const actions = [buildSenderAction('mute'), buildSenderAction('unmute')];
+
+    expect(createOverlay(actions, 'archive')(card)).toEqual(card);
+  });
+});

@@ -1,6 +1,6 @@
 import type { Card, CardRef, Preferences } from '@/lib/api/types';
 
-import { getSenderKey, getThreadKey } from './cards';
+import { getReturnTime, getSenderKey, getThreadKey } from './cards';
 import { memoizeByIdentity } from './memoize';
 import type { QueuedAction } from './queued-action';
 import { getReceivedTime } from './stack-order';
@@ -42,6 +42,12 @@ function postpone(card: Card, until: string): Card {
   return { ...card, state: 'later', snoozed_until: until };
 }
 
+/** Muting a sender takes its cards off the Stack. A Later that is still waiting keeps its return. */
+function muteCard(card: Card, { createdAt }: QueuedAction): Card {
+  const hasReturned = card.state === 'later' && (getReturnTime(card) ?? Infinity) < createdAt;
+  return card.state === 'new' || hasReturned ? { ...card, state: 'muted' } : card;
+}
+
 function revertTo(card: Card, previous: Card): Card {
   const { state, snoozed_until, todo, is_in_inbox, is_unread, is_starred } = previous;
   return { ...card, state, snoozed_until, todo, is_in_inbox, is_unread, is_starred };
@@ -70,11 +76,13 @@ function applyAction(card: Card, action: QueuedAction, doneAction: DoneAction): 
       return isTarget ? { ...card, ...UNSCHEDULED, state: 'later', snoozed_until } : card;
     }
     case 'mute':
-      return isTarget || card.state === 'new' ? { ...card, ...UNSCHEDULED, state: 'muted' } : card;
+      return isTarget ? { ...card, ...UNSCHEDULED, state: 'muted' } : muteCard(card, action);
     case 'unmute':
-      return card.state === 'muted' ? { ...card, state: 'new' } : card;
+      return card.state === 'muted'
+        ? { ...card, state: card.snoozed_until ? 'later' : 'new' }
+        : card;
     case 'mute_sender':
-      return card.state === 'new' ? { ...card, state: 'muted' } : card;
+      return muteCard(card, action);
     case 'block':
       return card.todo || card.state === 'done'
         ? card
