@@ -11,7 +11,7 @@ import { getDisplayName } from '@/lib/compose/recipients';
 
 import { FieldRow } from './field-row';
 
-const TEXT_PROPS = { numberOfLines: 2, maxFontSizeMultiplier: fontScaleLimits.control };
+const TEXT_PROPS = { numberOfLines: 2, maxFontSizeMultiplier: fontScaleLimits.compact };
 
 type RecipientSummaryProps = PropsWithChildren<{
   field: RecipientField;
