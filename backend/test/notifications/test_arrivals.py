@@ -15,6 +15,7 @@ from test.support.notifications import (
 from test.support.server import build_services
 from topcard.analysis.builtin.model import BuiltinModel
 from topcard.senders.models import Sender
+from topcard.sync.jobs import run_next_poll
 
 
 class ScoreFromSubjectModel(BuiltinModel):
@@ -111,6 +112,16 @@ def test_resync_causes_no_notification(user):
     assert get_notifications(user) == []
 
 
+def test_mail_arriving_during_a_resync_is_pushed(user):
+    user.mailbox.expire_history()
+    user.request("POST", "/sync")
+    run_next_poll(user.context)
+
+    user.receive_email(subject="Score 1.0")
+
+    assert len(get_notifications(user)) == 1
+
+
 def test_thread_merges_within_two_minutes(user, clock):
     first = user.receive_email(subject="Score 1.0")
     [original] = get_notifications(user)
@@ -179,6 +190,18 @@ def test_code_in_promotions_is_pushed(user):
     receive_code_email(user, labels={"INBOX", "UNREAD", "CATEGORY_PROMOTIONS"})
 
     assert len(get_notifications(user, "login_code")) == 1
+
+
+def test_code_that_skips_the_inbox_is_pushed(user):
+    receive_code_email(user, labels={"UNREAD"})
+
+    assert len(get_notifications(user, "login_code")) == 1
+
+
+def test_other_mail_that_skips_the_inbox_is_not_pushed(user):
+    user.receive_email(subject="Score 1.0", labels={"UNREAD"})
+
+    assert get_notifications(user) == []
 
 
 def test_code_from_muted_sender_is_pushed(user):

@@ -35,6 +35,15 @@ def test_add_creates_an_event_with_each_end_in_its_zone(user, plan_id, calendar,
     assert list_plans()[0]["status"] == "added"
 
 
+def test_calendar_401_makes_the_account_need_a_sign_in(user, plan_id):
+    user.mailbox.revoke_tokens()
+
+    response = user.post_action("add_plan", plan_id=plan_id)
+
+    assert (response.status_code, response.json()["code"]) == (409, "reauth_needed")
+    assert user.get_json("/me")["accounts"][0]["status"] == "reauth_needed"
+
+
 def test_double_tap_makes_one_event(user, plan_id, calendar):
     with ThreadPoolExecutor(2) as executor:
         list(executor.map(lambda _: user.apply_action("add_plan", plan_id=plan_id), range(2)))

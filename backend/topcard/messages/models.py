@@ -155,6 +155,8 @@ class Thread(Base):
     is_starred: Mapped[bool]
     is_answered: Mapped[bool]
     is_discarded: Mapped[bool]
+    has_skipped_inbox: Mapped[bool] = mapped_column(default=False)
+    """True while no cached message has ever been seen in the inbox."""
 
     state: Mapped[ThreadState] = mapped_column(default=ThreadState.NEW)
     snoozed_until: Mapped[datetime | None]

@@ -48,6 +48,7 @@ def refresh_threads(
         projection = _project_messages(messages_by_thread[thread.id])
         _follow_mailbox_change(session, thread, projection, has_todo=todo is not None)
         _copy_projection(projection, thread)
+        thread.has_skipped_inbox = thread.has_skipped_inbox and not thread.is_in_inbox
         thread.revision += 1
         threads[thread.id] = thread
     for thread_id in messages_by_thread.keys() - threads.keys():
@@ -61,6 +62,7 @@ def _create_thread(session: Session, messages: list[Message]) -> Thread:
     thread.account_id, thread.id = first_message.account_id, first_message.thread_id
     # Gmail gives a thread the id of its first message, and history reports every later one.
     thread.is_complete = first_message.id == thread.id and first_message.is_arrival
+    thread.has_skipped_inbox = not thread.is_in_inbox
     session.add(thread)
     session.flush()
     return thread

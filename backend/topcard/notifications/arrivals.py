@@ -28,7 +28,7 @@ def notify_of_arrival(
 ) -> None:
     """The caller holds the account lock."""
     sender = session.get_one(Sender, (message.account_id, message.sender_address))
-    if not message.is_in_inbox or sender.blocked_at is not None:
+    if message.is_discarded or message.is_outgoing or sender.blocked_at is not None:
         return
     if message.login_code is not None:
         if login_code := build_login_code(message, now):
@@ -40,6 +40,7 @@ def notify_of_arrival(
     priority = resolve_priority(thread.model_score, sender.score, thread.priority_override)
     if (
         priority in MAIL_PRIORITIES_BY_LEVEL[level]
+        and message.is_in_inbox
         and sender.muted_at is None
         and thread.message_id == message.id
         and UNREAD in message.labels

@@ -10,7 +10,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from topcard.context import AppContext
-from topcard.messages.models import Thread
+from topcard.messages.models import Thread, ThreadState
 from topcard.notifications.levels import KINDS_BY_LEVEL
 from topcard.notifications.models import Notification
 from topcard.notifications.schemas import NotificationKind, NotificationList
@@ -61,7 +61,9 @@ def list_notifications(context: AppContext, user_id: UUID) -> NotificationList:
             )
             notified_threads.add(thread)
         elif notification.kind == NotificationKind.LOGIN_CODE:
-            is_current = is_awaiting_triage
+            # A code that the user's own Gmail filter archived was never in the Stack to leave it.
+            is_unhandled = thread.state == ThreadState.NEW
+            is_current = is_awaiting_triage or (thread.has_skipped_inbox and is_unhandled)
         else:
             is_current = _is_reminder_current(notification, thread, todo_due_at)
 

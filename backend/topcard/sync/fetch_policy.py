@@ -5,7 +5,7 @@ import re
 from topcard.analysis.login_codes import find_login_code, has_login_code_wording
 from topcard.analysis.plans.prose.wording import CONFIRMATION, states_cancellation
 from topcard.google.interfaces import GmailMessage, MessageFormat
-from topcard.messages.labels import BULK_LABELS, INBOX
+from topcard.messages.labels import BULK_LABELS, DISCARDED_LABELS, INBOX, SENT
 from topcard.mime.types import ParsedMessage
 
 # Subjects whose body holds a code, a calendar part or travel markup without naming a booking.
@@ -23,9 +23,12 @@ def choose_format(labels: frozenset[str]) -> MessageFormat:
 
 def needs_body(message: GmailMessage, parsed: ParsedMessage) -> bool:
     """Return whether a message read as headers suggests a code, a booking or an invite."""
-    if message.format != MessageFormat.METADATA or INBOX not in message.labels:
+    if message.format != MessageFormat.METADATA:
         return False
     subject = parsed.subject
+    if INBOX not in message.labels:
+        is_filtered = message.labels.isdisjoint({SENT, *DISCARDED_LABELS})
+        return is_filtered and _suggests_login_code(subject, message.snippet)
     return (
         bool(_BODY_CUE_PATTERN.search(subject))
         or _suggests_login_code(subject, message.snippet)

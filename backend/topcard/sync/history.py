@@ -13,7 +13,7 @@ from topcard.events.publish import EventType, publish_event
 from topcard.google.interfaces import ChangeKind, History, HistoryChange, MessageFormat
 from topcard.leases import LEASE_DURATION
 from topcard.messages.label_changes import delete_cached_messages, set_cached_labels
-from topcard.messages.labels import INBOX, NON_MAIL_LABELS, SENT
+from topcard.messages.labels import DISCARDED_LABELS, INBOX, NON_MAIL_LABELS, SENT
 from topcard.messages.models import Message, Thread
 from topcard.messages.queries import find_messages
 from topcard.sync.fetch_policy import choose_format
@@ -116,7 +116,8 @@ def _is_relevant_arrival(
     if cached is not None:
         # A listing can cache new mail before history reports it; it still counts as an arrival.
         return INBOX in change.labels and not cached.is_arrival
+    # Mail that a Gmail filter archives is read too, because it may hold a login code.
     return (
-        not change.labels.isdisjoint({INBOX, SENT})
+        DISCARDED_LABELS.isdisjoint(change.labels)
         or session.get(Thread, (account_id, change.thread_id)) is not None
     )
