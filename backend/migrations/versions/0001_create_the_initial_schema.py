@@ -645,6 +645,7 @@ def upgrade() -> None:
         sa.Column("is_starred", sa.Boolean(), nullable=False),
         sa.Column("is_answered", sa.Boolean(), nullable=False),
         sa.Column("is_discarded", sa.Boolean(), nullable=False),
+        sa.Column("has_skipped_inbox", sa.Boolean(), nullable=False),
         sa.Column(
             "state",
             sa.Enum(

@@ -36,7 +36,7 @@ def test_linked_accounts_have_their_own_label_and_color(user):
 
 
 def test_account_of_another_user_cannot_be_linked(server, user, other_user):
-    body = server.authorize(other_user.mailbox.address, headers=user.headers)
+    body = server.grant_access(other_user.mailbox.address, headers=user.headers)
 
     assert user.request("POST", "/accounts", json=body).json()["code"] == "account_in_use"
 

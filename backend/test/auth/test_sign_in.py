@@ -37,7 +37,7 @@ def test_refresh_token_is_encrypted_at_rest(user):
 
 
 def test_consent_without_the_mail_scope_is_refused(server, mailbox):
-    body = server.authorize(mailbox.address, scopes=[*IDENTITY_SCOPES, CALENDAR_SCOPE])
+    body = server.grant_access(mailbox.address, scopes=[*IDENTITY_SCOPES, CALENDAR_SCOPE])
 
     assert get_error(server.client.post("/auth/session", json=body)) == (403, "mail_scope_missing")
 
@@ -49,33 +49,33 @@ def test_consent_without_the_calendar_scope_still_signs_in(server, mailbox):
 
 
 def test_wrong_code_verifier_is_refused(server, mailbox):
-    body = {**server.authorize(mailbox.address), "code_verifier": "x" * 43}
+    body = {**server.grant_access(mailbox.address), "code_verifier": "x" * 43}
 
     assert get_error(server.client.post("/auth/session", json=body)) == (400, "invalid_attempt")
 
 
 def test_attempt_is_redeemable_once(server, mailbox):
-    body = server.authorize(mailbox.address)
+    body = server.grant_access(mailbox.address)
     server.client.post("/auth/session", json=body)
 
     assert get_error(server.client.post("/auth/session", json=body)) == (400, "invalid_attempt")
 
 
 def test_expired_attempt_is_refused(server, mailbox, clock):
-    body = server.authorize(mailbox.address)
+    body = server.grant_access(mailbox.address)
     clock.advance_time(timedelta(minutes=16))
 
     assert get_error(server.client.post("/auth/session", json=body)) == (400, "invalid_attempt")
 
 
 def test_linking_attempt_cannot_be_redeemed_by_another_user(server, google, user, other_user):
-    body = server.authorize(google.add_mailbox("c@example.com").address, headers=user.headers)
+    body = server.grant_access(google.add_mailbox("c@example.com").address, headers=user.headers)
 
     assert get_error(other_user.request("POST", "/accounts", json=body)) == (400, "invalid_attempt")
 
 
 def test_unknown_time_zone_is_refused(server, mailbox):
-    body = server.authorize(mailbox.address, time_zone="Mars/Olympus")
+    body = server.grant_access(mailbox.address, time_zone="Mars/Olympus")
 
     assert get_error(server.client.post("/auth/session", json=body)) == (422, "invalid_request")
 

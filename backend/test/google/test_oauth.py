@@ -25,7 +25,7 @@ def authorization_url(provider):
 
 @pytest.fixture
 def code(google, mailbox, authorization_url):
-    return read_query(google.authorize(authorization_url, mailbox.address))["code"]
+    return read_query(google.grant_access(authorization_url, mailbox.address))["code"]
 
 
 def exchange_code(provider, code, code_verifier=VERIFIER):
@@ -47,7 +47,7 @@ def test_authorization_url_requests_offline_access_with_pkce(authorization_url):
 
 def test_grant_identifies_the_account(google, provider, authorization_url):
     mailbox = google.add_mailbox("sam@work.example", "Sam Reyes", hosted_domain="work.example")
-    code = read_query(google.authorize(authorization_url, mailbox.address))["code"]
+    code = read_query(google.grant_access(authorization_url, mailbox.address))["code"]
 
     grant = exchange_code(provider, code)
 
@@ -60,7 +60,7 @@ def test_grant_identifies_the_account(google, provider, authorization_url):
 
 
 def test_partial_consent_reports_only_granted_scopes(google, provider, mailbox, authorization_url):
-    redirect_url = google.authorize(authorization_url, mailbox.address, [GMAIL_MODIFY_SCOPE])
+    redirect_url = google.grant_access(authorization_url, mailbox.address, [GMAIL_MODIFY_SCOPE])
 
     grant = exchange_code(provider, read_query(redirect_url)["code"])
 

@@ -33,7 +33,7 @@ hostile_text = st.lists(st.sampled_from(HOSTILE_FRAGMENTS) | st.text(max_size=8)
 )
 
 
-def build(**changes):
+def build_test_message(**changes):
     return build_message(replace(MESSAGE, **changes), datetime(2027, 1, 11, tzinfo=UTC), "id")
 
 
@@ -42,7 +42,7 @@ def list_header_names(content):
 
 
 def build_with_text(text):
-    return build(
+    return build_test_message(
         to=(Address("priya@harbor.example", text),),
         subject=text,
         text=text,
@@ -61,7 +61,7 @@ def test_user_text_adds_no_header(text):
 @settings(derandomize=True, max_examples=200, deadline=None)
 @given(hostile_text)
 def test_display_name_adds_no_recipient(name):
-    content = build(to=(Address("priya@harbor.example", name),))
+    content = build_test_message(to=(Address("priya@harbor.example", name),))
 
     recipients = message_from_bytes(content, policy=policy.default)["To"].addresses
 
@@ -73,17 +73,17 @@ def test_display_name_adds_no_recipient(name):
 )
 def test_anything_but_one_plain_address_is_refused(address):
     with pytest.raises(InvalidAddressError):
-        build(to=(Address(address),))
+        build_test_message(to=(Address(address),))
 
 
 def test_international_domain_is_encoded():
-    assert b"To: jo@xn--mller-kva.example" in build(to=(Address("jo@müller.example"),))
+    assert b"To: jo@xn--mller-kva.example" in build_test_message(to=(Address("jo@müller.example"),))
 
 
 def test_non_latin_text_survives_a_round_trip():
     recipient = Address("yuki@sakura.example", "田中, 由紀")
 
-    parsed = parse_message(build(to=(recipient,), subject="ご確認", text="مرحباً"))
+    parsed = parse_message(build_test_message(to=(recipient,), subject="ご確認", text="مرحباً"))
 
     assert (parsed.to, parsed.subject, parsed.text.strip()) == ((recipient,), "ご確認", "مرحباً")
 
@@ -91,13 +91,13 @@ def test_non_latin_text_survives_a_round_trip():
 def test_long_message_id_is_not_encoded():
     message_id = f"<{'a' * 120}@outlook.example>"
 
-    assert f"In-Reply-To: {message_id}".encode() in build(references=(message_id,))
+    assert f"In-Reply-To: {message_id}".encode() in build_test_message(references=(message_id,))
 
 
 def test_long_reference_list_keeps_its_first_and_latest_ids():
     references = tuple(f"<{index}@harbor.example>" for index in range(150))
 
-    assert parse_message(build(references=references)).references == (
+    assert parse_message(build_test_message(references=references)).references == (
         references[0],
         *references[-19:],
     )
@@ -106,12 +106,14 @@ def test_long_reference_list_keeps_its_first_and_latest_ids():
 def test_inline_image_stays_referenced_by_the_html():
     image = Attachment("chart.png", "image/png", b"png", "chart@harbor.example", is_inline=True)
 
-    content = build(html='<img src="cid:chart@harbor.example">', attachments=(image,))
+    content = build_test_message(html='<img src="cid:chart@harbor.example">', attachments=(image,))
 
     assert parse_message(content).attachments == (image,)
 
 
 def test_calendar_reply_declares_its_method():
-    message = message_from_bytes(build(calendar_reply="BEGIN:VCALENDAR\r\nEND:VCALENDAR\r\n"))
+    message = message_from_bytes(
+        build_test_message(calendar_reply="BEGIN:VCALENDAR\r\nEND:VCALENDAR\r\n")
+    )
 
     assert message.get_payload()[-1].get_param("method") == "REPLY"

@@ -60,7 +60,7 @@ class Server:
         run_due_jobs(self.context)
 
     # The result is a JSON request body.
-    def authorize(
+    def grant_access(
         self,
         address: str,
         *,
@@ -75,7 +75,9 @@ class Server:
             json={"state": state, "code_challenge": compute_code_challenge(code_verifier)},
             headers=headers,
         ).raise_for_status()
-        redirect_url = self.google.authorize(attempt.json()["authorization_url"], address, scopes)
+        redirect_url = self.google.grant_access(
+            attempt.json()["authorization_url"], address, scopes
+        )
         code = dict(parse_qsl(urlsplit(redirect_url).query))["code"]
         return {
             "code": code,
@@ -88,7 +90,7 @@ class Server:
         self, address: str, *, scopes: Collection[str] | None = None, time_zone: str = "UTC"
     ) -> SignedInUser:
         """Sign in with an existing fake mailbox. The first sync runs on the next `run_jobs`."""
-        body = self.authorize(address, scopes=scopes, time_zone=time_zone)
+        body = self.grant_access(address, scopes=scopes, time_zone=time_zone)
         token = self.client.post("/auth/session", json=body).raise_for_status().json()["token"]
         return SignedInUser(self.client, self.context, self.google.mailboxes[address], token)
 
@@ -96,7 +98,7 @@ class Server:
         self, user: SignedInUser, address: str, *, scopes: Collection[str] | None = None
     ) -> str:
         """Link or reconnect an existing fake mailbox, and return its account id."""
-        body = self.authorize(address, headers=user.headers, scopes=scopes)
+        body = self.grant_access(address, headers=user.headers, scopes=scopes)
         return str(user.request("POST", "/accounts", json=body).raise_for_status().json()["id"])
 
 

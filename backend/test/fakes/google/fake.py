@@ -30,7 +30,7 @@ class FakeGoogle:
             gmail.modify_labels([message.id], remove=["INBOX"])
             assert "INBOX" not in mailbox.get_labels(message.id)
 
-    `authorize` and `refuse_consent` stand in for the browser during a sign-in. `Mailbox` holds
+    `grant_access` and `refuse_consent` stand in for the browser during a sign-in. `Mailbox` holds
     the mail, the injected faults and the recorded calls.
 
     Quota units are always counted. With `enforce_quota`, the fake rejects calls above Gmail's
@@ -98,7 +98,7 @@ class FakeGoogle:
             sleep=lambda _seconds: None,
         )
 
-    def authorize(
+    def grant_access(
         self, authorization_url: str, address: str, scopes: Collection[str] | None = None
     ) -> str:
         """Consent as `address` to `scopes` (default: all), and return Google's redirect URL."""

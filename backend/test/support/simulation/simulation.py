@@ -56,7 +56,7 @@ class Simulation:
 
     def authorize_mailbox(self, address: str, token: str | None) -> Json:
         headers = {"Authorization": f"Bearer {token}"} if token else None
-        return self._server.authorize(address, headers=headers)
+        return self._server.grant_access(address, headers=headers)
 
     def send_request(self, request: Json) -> Json:
         response = self._server.client.request(**request)

@@ -125,7 +125,7 @@ def write_body(tokens: list[str], context: DraftContext) -> str:
         is_full = len(paragraphs[-1]) == MAX_PARAGRAPH_SENTENCE_COUNT
         if sentence.starts_paragraph or is_first_question or is_full:
             paragraphs.append([])
-        paragraphs[-1].append(punctuate(insert_list_commas(words), is_question))
+        paragraphs[-1].append(add_punctuation(insert_list_commas(words), is_question))
     return join_body(paragraphs)
 
 
@@ -159,7 +159,7 @@ def is_direct_question(words: list[str], main_clause_index: int) -> bool:
     return is_question_start(words, index) or first_word in AUXILIARIES - IMPERATIVE_AUXILIARIES
 
 
-def punctuate(words: list[str], is_question: bool) -> str:
+def add_punctuation(words: list[str], is_question: bool) -> str:
     text = capitalize_first(" ".join(words)).rstrip(",;")
     if is_question:
         is_abbreviation = text.endswith(".m.")
