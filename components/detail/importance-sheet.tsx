@@ -9,6 +9,7 @@ import { spacing } from '@/constants/theme';
 import type { Card } from '@/lib/api/types';
 
 const OPTIONS = [
+  { priority: null, icon: 'auto-awesome' },
   { priority: 'high', icon: 'priority-high' },
   { priority: 'normal', icon: 'drag-handle' },
   { priority: 'low', icon: 'low-priority' },
@@ -28,10 +29,10 @@ export function ImportanceSheet({ card, onClose }: ImportanceSheetProps) {
       <View role="radiogroup" style={styles.options}>
         {OPTIONS.map(({ priority, icon }) => (
           <RadioOption
-            key={priority}
+            key={priority ?? 'automatic'}
             icon={icon}
-            title={t(`inbox:priority.${priority}`)}
-            subtitle={t(`importance.${priority}`)}
+            title={priority ? t(`inbox:priority.${priority}`) : t('importance.automaticTitle')}
+            subtitle={t(`importance.${priority ?? 'automatic'}`)}
             isSelected={card.priority_override === priority}
             onPress={() => {
               if (card.priority_override !== priority) setPriority(card, priority);

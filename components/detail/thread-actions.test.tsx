@@ -74,6 +74,24 @@ test('an importance override shows at once', async () => {
   expect(screen.getByLabelText(/^Importance: High/)).toBeOnTheScreen();
 });
 
+test('Automatic is selected while there is no importance override', async () => {
+  await renderLoadedThread();
+
+  await chooseMenuItem('Change importance');
+
+  expect(await screen.findByRole('radio', { checked: true })).toHaveTextContent(/Automatic/);
+});
+
+test('Automatic clears the importance override', async () => {
+  const card = buildCard({ priority: 'high', priority_override: 'high' });
+  await renderLoadedThread(buildThread({ card }));
+
+  await chooseMenuItem('Change importance');
+  await pressText('Automatic');
+
+  expect(getActions().at(-1)).toMatchObject({ kind: 'set_priority', payload: { priority: null } });
+});
+
 test('Star shows a badge and keeps the email open', async () => {
   const thread = buildThread();
   const { routes, server } = await renderLoadedThread(thread);
