@@ -9,7 +9,7 @@ import {
 } from '@/lib/api/senders';
 import { subscribeToEvent } from '@/lib/realtime/events';
 import { subscribeToSettledActions } from '@/lib/stores/cards-store';
-import { coalesceCalls } from '@/lib/stores/coalesce-calls';
+import { createRefresher } from '@/lib/stores/refresher';
 import { createUserStore } from '@/lib/stores/user-store';
 
 import { getKeyOfSender } from './identity';
@@ -27,14 +27,17 @@ function createSenderList<Item>(name: string, fetchSenders: () => Promise<Item[]
     { senders: null, hasRefreshFailed: false },
     { name, version: 1, partialize: ({ senders }) => ({ senders }) },
   );
-  const refreshSenders = coalesceCalls(async () => {
+  const loadSenders = createRefresher(async () => {
+    useStore.setState({ senders: await fetchSenders(), hasRefreshFailed: false });
+  });
+  async function refreshSenders(): Promise<void> {
     try {
-      useStore.setState({ senders: await fetchSenders(), hasRefreshFailed: false });
+      await loadSenders();
     } catch (error) {
       ignoreApiError(error);
       useStore.setState({ hasRefreshFailed: true });
     }
-  });
+  }
   return [useStore, refreshSenders] as const;
 }
 
