@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { openTopCard } from './support/reading';
 import {
   buildRequestEmail,
@@ -21,6 +23,20 @@ import { expectTopSubject, getTopCard } from './support/stack';
 
 async function endUndoWindow(app: App): Promise<void> {
   await app.advanceClock({ seconds: 6 });
+}
+
+/** `pauseAt` rejects a past time, so its target must outlast the call's own latency. */
+const PAUSE_MARGIN_MS = 15_000;
+
+/**
+ * Taps Send, then the toast's `label`. The page's timers are paused meanwhile, because the toast
+ * and the Undo window expire after 5 s of real time. Requires `page.clock.install()`.
+ */
+async function sendAndTapToastAction(page: Page, label: string): Promise<void> {
+  await page.clock.pauseAt(Date.now() + PAUSE_MARGIN_MS);
+  await tapSend(page);
+  await page.getByTestId('toast').getByText(label).tap();
+  await page.clock.resume();
 }
 
 async function waitForSentMessage(mailbox: Mailbox) {
@@ -84,11 +100,11 @@ test('a hold survives finger movement and a recogniser that ends', async ({
 
 test('Undo cancels the send and reopens the draft', async ({ app, mailbox, page }) => {
   await mailbox.deliver(buildRequestEmail());
+  await page.clock.install();
   await app.signIn(mailbox);
   await dictateReply(page, 'thursday works');
-  await tapSend(page);
 
-  await page.getByTestId('toast').getByText('Undo').tap();
+  await sendAndTapToastAction(page, 'Undo');
   await endUndoWindow(app);
 
   await expect(getDraftText(page)).toHaveValue(/Thursday works/);
@@ -97,11 +113,11 @@ test('Undo cancels the send and reopens the draft', async ({ app, mailbox, page 
 
 test('Done in the toast sends the reply and archives the email', async ({ app, mailbox, page }) => {
   const message = await mailbox.deliver(buildRequestEmail());
+  await page.clock.install();
   await app.signIn(mailbox);
   await dictateReply(page, 'thursday works');
-  await tapSend(page);
 
-  await page.getByTestId('toast').getByText('Done').tap();
+  await sendAndTapToastAction(page, 'Done');
   await endUndoWindow(app);
 
   await waitForSentMessage(mailbox);
