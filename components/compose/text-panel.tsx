@@ -82,7 +82,8 @@ const useStyles = makeStyles(() => ({
   panel: { flexGrow: 1, padding: 0, overflow: 'hidden' },
   input: { flexGrow: 1, flexBasis: 0, padding: spacing.lg, paddingTop: spacing.lg },
   tall: { minHeight: 220 },
-  pending: { opacity: opacities.disabled },
+  // Shorter than `tall`, so that the progress row below it stays visible on a small phone.
+  pending: { minHeight: 96, opacity: opacities.disabled },
   footnote: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.lg },
 }));
