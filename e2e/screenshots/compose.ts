@@ -54,6 +54,30 @@ test('a voice reply', async ({ app, mailbox, page }) => {
   await captureScreenshots(page, 'compose/sent');
 });
 
+test('a pending draft', async ({ app, mailbox, page }) => {
+  await mailbox.deliver(BUDGET_EMAIL);
+  await app.signIn(mailbox);
+  // The handler never responds, so the request stays pending.
+  await page.route('**/compose/draft', () => {});
+  await page.getByTestId('reply-button').tap();
+  await dictate(
+    page.getByTestId('hold-to-talk'),
+    'tell her the budget looks good and i approve it',
+  );
+  await expect(page.getByText(/^Writing/)).toBeVisible();
+  await captureScreenshots(page, 'compose/drafting');
+});
+
+test('a pending revision', async ({ app, mailbox, page }) => {
+  await mailbox.deliver(BUDGET_EMAIL);
+  await app.signIn(mailbox);
+  await page.route('**/compose/revise', () => {});
+  await dictateReply(page, 'tell her the budget looks good and i approve it');
+  await dictate(page.getByTestId('voice-button'), 'make it shorter');
+  await expect(getDraftText(page)).not.toBeEditable();
+  await captureScreenshots(page, 'compose/revising');
+});
+
 test('a new email', async ({ app, google, page }) => {
   await app.signIn(await google.loadDemoMailboxes());
   await openNewEmail(page);

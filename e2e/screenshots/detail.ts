@@ -79,6 +79,22 @@ test('loading and offline', async ({ app, mailbox, page }) => {
   await captureScreenshots(page, 'detail/offline');
 });
 
+test('a failed load and a deleted thread', async ({ app, mailbox, page }) => {
+  const message = await mailbox.deliver(buildRequestEmail());
+  await page.route('**/threads/**', (route) => route.fulfill({ status: 503 }));
+  await app.signIn(mailbox);
+  await openTopCard(page, message.subject);
+  await expect(page.getByText('The full email didn’t load.')).toBeVisible();
+  await captureScreenshots(page, 'detail/failed');
+
+  await page.route('**/threads/**', (route) =>
+    route.fulfill({ status: 404, json: { code: 'not_found', message: 'Thread not found.' } }),
+  );
+  await page.getByTestId('thread-screen').getByRole('button', { name: 'Retry' }).tap();
+  await expect(page.getByText('This email is gone')).toBeVisible();
+  await captureScreenshots(page, 'detail/deleted');
+});
+
 test('right-to-left mail and its reply', async ({ app, mailbox, page }) => {
   const message = await mailbox.deliver(
     buildRequestEmail({
