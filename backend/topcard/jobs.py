@@ -77,6 +77,8 @@ def run_scheduler(context: AppContext) -> Iterator[None]:
             args=[job],
             name=job.run_next.__name__,
             seconds=job.interval_seconds,
+            # Aligned ticks would all hold the interpreter at once and delay a request.
+            jitter=job.interval_seconds / 4,
             max_instances=job.max_thread_count,
             misfire_grace_time=None,
         )

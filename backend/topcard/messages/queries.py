@@ -3,13 +3,22 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, any_, literal, select
+from sqlalchemy import ColumnElement, Text, any_, bindparam, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from topcard.accounts.queries import get_user_account
 from topcard.errors import NotFoundError
 from topcard.messages.models import Message, Thread
+
+ANY_THREAD_ID = any_(bindparam("thread_ids", type_=ARRAY(Text)))
+
+# Built once, because each action runs it several times.
+_THREAD_MESSAGES_QUERY = (
+    select(Message)
+    .where(Message.account_id == bindparam("account_id"), Message.thread_id == ANY_THREAD_ID)
+    .order_by(Message.received_at, Message.id)
+)
 
 
 def get_user_thread(session: Session, user_id: UUID, account_id: UUID, thread_id: str) -> Thread:
@@ -30,8 +39,7 @@ def get_user_message(session: Session, user_id: UUID, account_id: UUID, message_
 
 def list_thread_messages(session: Session, account_id: UUID, thread_id: str) -> list[Message]:
     """Return the cached messages, oldest first, including those in Trash or Spam."""
-    query = select(Message).where(Message.account_id == account_id, Message.thread_id == thread_id)
-    return list(session.scalars(query.order_by(Message.received_at, Message.id)))
+    return list_messages_by_thread(session, account_id, [thread_id]).get(thread_id, [])
 
 
 def list_messages_by_thread(
@@ -39,11 +47,8 @@ def list_messages_by_thread(
 ) -> dict[str, list[Message]]:
     """`list_thread_messages` for many threads. A thread without cached messages has no entry."""
     messages_by_thread: dict[str, list[Message]] = {}
-    for message in session.scalars(
-        select(Message)
-        .where(Message.account_id == account_id, is_any_of(Message.thread_id, thread_ids))
-        .order_by(Message.received_at, Message.id)
-    ):
+    parameters = {"account_id": account_id, "thread_ids": list(thread_ids)}
+    for message in session.scalars(_THREAD_MESSAGES_QUERY, parameters):
         messages_by_thread.setdefault(message.thread_id, []).append(message)
     return messages_by_thread
 

@@ -4,12 +4,19 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from topcard.messages.models import Thread
-from topcard.messages.queries import is_any_of
+from topcard.messages.queries import ANY_THREAD_ID
 from topcard.todos.models import THREAD_TODO_JOIN, Todo, TodoStatus
+
+# Built once, because each action runs it several times.
+_THREADS_WITH_TODOS_QUERY = (
+    select(Thread, Todo)
+    .outerjoin(Todo, THREAD_TODO_JOIN)
+    .where(Thread.account_id == bindparam("account_id"), Thread.id == ANY_THREAD_ID)
+)
 
 
 def find_open_todo(session: Session, thread: Thread) -> Todo | None:
@@ -22,11 +29,8 @@ def find_threads_with_todos(
     session: Session, account_id: UUID, thread_ids: Collection[str]
 ) -> dict[str, tuple[Thread, Todo | None]]:
     """Return each existing thread and its open or due Todo, by thread id."""
-    rows = session.execute(
-        select(Thread, Todo)
-        .outerjoin(Todo, THREAD_TODO_JOIN)
-        .where(Thread.account_id == account_id, is_any_of(Thread.id, thread_ids))
-    )
+    parameters = {"account_id": account_id, "thread_ids": list(thread_ids)}
+    rows = session.execute(_THREADS_WITH_TODOS_QUERY, parameters)
     return {thread.id: (thread, todo) for thread, todo in rows}
 
 

@@ -5,7 +5,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import func, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, defer
 
 from topcard.actions.models import ActionRecord, ActionStatus
 from topcard.context import AppContext
@@ -44,6 +44,7 @@ def list_recent_actions(context: AppContext, user_id: UUID) -> list[RecentAction
     with context.begin_transaction() as session:
         records = session.scalars(
             select(ActionRecord)
+            .options(defer(ActionRecord.data))
             .where(
                 ActionRecord.user_id == user_id,
                 ActionRecord.status == ActionStatus.APPLIED,

@@ -4,11 +4,12 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Text, Uuid, func, literal, select
+from sqlalchemy import Text, Uuid, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
 from topcard.accounts.models import Account
+from topcard.accounts.queries import list_accounts
 from topcard.analysis.login_codes import redact_login_code
 from topcard.analysis.scoring import Priority
 from topcard.messages.models import Message, Thread, ThreadState
@@ -30,6 +31,23 @@ THREAD_SENDER_JOIN = (Sender.account_id == Thread.account_id) & (
 )
 THREAD_MESSAGE_JOIN = (Message.account_id == Thread.account_id) & (Message.id == Thread.message_id)
 
+_KEYS = (
+    func.unnest(
+        bindparam("account_ids", type_=ARRAY(Uuid)), bindparam("thread_ids", type_=ARRAY(Text))
+    )
+    .table_valued("account_id", "thread_id", with_ordinality="position")
+    .render_derived()
+)
+_CARD_ROWS_QUERY = (
+    select(Thread, Message, Sender, Todo)
+    .select_from(_KEYS)
+    .join(Thread, (Thread.account_id == _KEYS.c.account_id) & (Thread.id == _KEYS.c.thread_id))
+    .join(Message, THREAD_MESSAGE_JOIN)
+    .join(Sender, THREAD_SENDER_JOIN)
+    .outerjoin(Todo, THREAD_TODO_JOIN)
+    .order_by(_KEYS.c.position)
+)
+
 
 def format_card_version(
     revision: int, priority: Priority, has_written_to_sender: bool | None, is_muted: bool
@@ -42,31 +60,19 @@ def load_cards(
     session: Session, user_id: UUID, keys: Sequence[ThreadKey], now: datetime
 ) -> list[Card]:
     """Return the cards in the order of `keys`, without those that the user does not have."""
-    key_table = (
-        func.unnest(
-            literal([account_id for account_id, _ in keys], ARRAY(Uuid)),
-            literal([thread_id for _, thread_id in keys], ARRAY(Text)),
-        )
-        .table_valued("account_id", "thread_id", with_ordinality="position")
-        .render_derived()
-    )
-    rows = session.execute(
-        select(Account, Thread, Message, Sender, Todo)
-        .select_from(key_table)
-        .join(
-            Thread,
-            (Thread.account_id == key_table.c.account_id) & (Thread.id == key_table.c.thread_id),
-        )
-        .join(Account, (Account.id == Thread.account_id) & (Account.user_id == user_id))
-        .join(Message, THREAD_MESSAGE_JOIN)
-        .join(Sender, THREAD_SENDER_JOIN)
-        .outerjoin(Todo, THREAD_TODO_JOIN)
-        .order_by(key_table.c.position)
-    ).all()
+    accounts = {account.id: account for account in list_accounts(session, user_id)}
+    owned_keys = [key for key in keys if key[0] in accounts]
+    parameters = {
+        "account_ids": [account_id for account_id, _ in owned_keys],
+        "thread_ids": [thread_id for _, thread_id in owned_keys],
+    }
+    rows = session.execute(_CARD_ROWS_QUERY, parameters).all()
     plans_by_thread = load_thread_plans(session, [row.Thread for row in rows], now)
     return [
-        _build_card(account, thread, message, sender, todo, plans_by_thread[thread], now)
-        for account, thread, message, sender, todo in rows
+        _build_card(
+            accounts[thread.account_id], thread, message, sender, todo, plans_by_thread[thread], now
+        )
+        for thread, message, sender, todo in rows
     ]
 
 

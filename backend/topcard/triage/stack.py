@@ -87,7 +87,7 @@ def _list_entries(
         has_written_to,
         is_muted,
         due_at,
-    ) in rows:
+    ) in rows.all():
         priority = resolve_priority(model_score, sender_score, override)
         entries.append(
             StackEntry(
