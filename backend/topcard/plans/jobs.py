@@ -4,7 +4,7 @@ import logging
 from contextlib import suppress
 from datetime import datetime, timedelta
 
-from sqlalchemy import delete, update
+from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
 from topcard.accounts.models import Account
@@ -12,7 +12,7 @@ from topcard.accounts.queries import get_account
 from topcard.context import AppContext
 from topcard.errors import AppError, NotFoundError
 from topcard.google.errors import GoogleError, ReauthRequiredError, TransientError
-from topcard.leases import claim_due_row
+from topcard.leases import claim_due_row, release_lease
 from topcard.messages.models import Thread
 from topcard.plans import calendar_sync
 from topcard.plans.announcements import announce_change
@@ -51,19 +51,19 @@ def _sync_plan(context: AppContext, plan: Plan) -> None:
         account = get_account(session, plan.account_id)
         needs_sync = _needs_automatic_sync(session, account, plan, now)
     if not needs_sync:
-        _reschedule_plan(context, plan, None)
+        release_lease(context, plan, Plan.sync_due_at, None)
         return
     try:
         with calendar_sync.open_calendar(context, account) as calendar:
             link = calendar_sync.sync_event(context, calendar, plan, is_user_request=False)
     except TransientError as error:
         delay = max(MIN_RETRY_DELAY, timedelta(seconds=error.retry_after_seconds))
-        _reschedule_plan(context, plan, now + delay)
+        release_lease(context, plan, Plan.sync_due_at, now + delay)
     except (ReauthRequiredError, CalendarScopeMissingError):
-        _reschedule_plan(context, plan, now + ACCESS_RETRY_DELAY)
+        release_lease(context, plan, Plan.sync_due_at, now + ACCESS_RETRY_DELAY)
     except (GoogleError, AppError) as error:
         logger.warning("Plan %s stays manual after %s.", plan.id, type(error).__name__)
-        _reschedule_plan(context, plan, None)
+        release_lease(context, plan, Plan.sync_due_at, None)
     else:
         _record_sync(context, plan, link)
 
@@ -81,16 +81,6 @@ def _needs_automatic_sync(session: Session, account: Account, plan: Plan, now: d
         and thread is not None
         and not thread.is_discarded
     )
-
-
-def _reschedule_plan(context: AppContext, plan: Plan, due_at: datetime | None) -> None:
-    """Leave the row alone if newer mail has scheduled it again since it was claimed."""
-    with context.begin_transaction() as session:
-        session.execute(
-            update(Plan)
-            .where(Plan.id == plan.id, Plan.sync_due_at == plan.sync_due_at)
-            .values(sync_due_at=due_at)
-        )
 
 
 def _record_sync(context: AppContext, plan: Plan, link: calendar_sync.EventLink | None) -> None:

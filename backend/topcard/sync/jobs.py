@@ -5,7 +5,6 @@ from collections.abc import Callable
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import update
 from sqlalchemy.orm import InstrumentedAttribute
 
 from topcard.accounts.access import open_gmail
@@ -19,7 +18,7 @@ from topcard.google.errors import (
     TransientError,
 )
 from topcard.google.interfaces import GmailClient
-from topcard.leases import claim_due_row
+from topcard.leases import claim_due_row, release_lease
 from topcard.sync.fetch_queue import fetch_next_batch, get_next_fetch_time
 from topcard.sync.first_sync import start_first_sync
 from topcard.sync.history import apply_history
@@ -65,15 +64,7 @@ def _run_next_step(
     except GoogleError:
         logger.exception("Account %s could not be synced.", state.account_id)
         due_at = context.get_now() + IDLE_POLL_INTERVAL
-
-    # A due time other than the lease was requested during the step, and must be kept.
-    lease_end = getattr(state, due_column.key)
-    with context.begin_transaction() as session:
-        session.execute(
-            update(SyncState)
-            .where(SyncState.account_id == state.account_id, due_column == lease_end)
-            .values({due_column: due_at})
-        )
+    release_lease(context, state, due_column, due_at)
     return True
 
 
