@@ -41,12 +41,6 @@ def lock_account(session: Session, account_id: UUID) -> Account:
     return account
 
 
-def lock_user_account(session: Session, user_id: UUID, account_id: UUID) -> Account:
-    """`lock_account` with the ownership check of `get_user_account`."""
-    account = lock_account(session, account_id)
-    return get_user_account(session, user_id, account.id)
-
-
 def lock_user_accounts(session: Session, user_id: UUID, account_ids: Collection[UUID]) -> set[UUID]:
     """Lock those of `account_ids` that the user has, and return them. There must be one."""
     locked_ids = set(
