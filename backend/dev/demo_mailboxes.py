@@ -16,7 +16,7 @@ def add_demo_mailboxes(google: FakeGoogle) -> list[Mailbox]:
         )
         thread_ids: dict[str | None, str] = {}
         for message in demo.messages:
-            stored_message = mailbox.deliver(
+            stored_message = mailbox.deliver_message(
                 message.content,
                 message.labels,
                 message.received_at,

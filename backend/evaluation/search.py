@@ -81,7 +81,7 @@ def load_mailbox(emails: list[Json]) -> Iterator[tuple[SignedInUser, dict[str, s
     ):
         mailbox = google.add_mailbox("owner@example.com")
         gmail_ids = {
-            email["message_id"]: mailbox.deliver(
+            email["message_id"]: mailbox.deliver_message(
                 _build_content(email), labels=(), received_at=datetime.fromisoformat(email["date"])
             ).id
             for email in emails

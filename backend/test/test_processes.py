@@ -74,7 +74,9 @@ def test_socket_on_one_process_receives_an_event_from_the_other(user, second_ser
 def test_two_processes_fetch_and_notify_once_for_each_message(user):
     for index in range(20):
         text_body = f"Your verification code is {481900 + index}."
-        user.mailbox.deliver(build_email(sender=f"no-reply@{index}.example", text=text_body))
+        user.mailbox.deliver_message(
+            build_email(sender=f"no-reply@{index}.example", text=text_body)
+        )
 
     user.request("POST", "/sync")
     wait_until(lambda: len(user.get_json("/notifications")["notifications"]) >= 20)
@@ -88,7 +90,7 @@ def test_another_process_finishes_the_sync_of_a_killed_one(
     first_server, database_url, google, mailbox
 ):
     for _ in range(40):
-        mailbox.deliver(build_email())
+        mailbox.deliver_message(build_email())
     google.latency_seconds = 0.3
     user = first_server.sign_in(mailbox.address)
     wait_until(lambda: mailbox.get_calls("messages.get"))
@@ -114,7 +116,7 @@ def test_database_outage_is_reported_as_temporary(user, database_url):
 def test_sync_and_sockets_recover_after_a_database_outage(user, first_server, database_url):
     with first_server.open_socket(user) as socket:
         set_database_availability(database_url, is_available=False)
-        user.mailbox.deliver(build_email())
+        user.mailbox.deliver_message(build_email())
         set_database_availability(database_url, is_available=True)
 
         wait_for_event(socket, "ready")

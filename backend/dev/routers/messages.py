@@ -120,7 +120,7 @@ def deliver_sample(
     environment: Environment, mailbox: AddressedMailbox, request: SampleRequest
 ) -> MessageSummary:
     sample = build_sample_arrival(request.kind, mailbox.address, environment.clock.get_now())
-    message = mailbox.deliver(sample.content, sample.labels, sample.received_at)
+    message = mailbox.deliver_message(sample.content, sample.labels, sample.received_at)
     environment.sync_accounts()
     return summarize_message(message)
 
@@ -133,7 +133,9 @@ def deliver_messages(
     for email in emails:
         received_at = environment.clock.get_now() - timedelta(minutes=email.age_minutes)
         content = build_content(email, mailbox, received_at)
-        messages.append(mailbox.deliver(content, email.labels, received_at, email.thread_id))
+        messages.append(
+            mailbox.deliver_message(content, email.labels, received_at, email.thread_id)
+        )
     environment.sync_accounts()
     return [summarize_message(message) for message in messages]
 

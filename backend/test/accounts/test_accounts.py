@@ -103,7 +103,9 @@ def test_removing_an_account_leaves_none_of_its_rows(server, user, work_mailbox)
     row_counts = count_rows_by_table(user.context)
     account_id = server.link_account(user, work_mailbox.address)
     server.run_jobs()
-    message = work_mailbox.deliver(build_email(text="Dinner on Friday at 7 pm at Osteria Verde?"))
+    message = work_mailbox.deliver_message(
+        build_email(text="Dinner on Friday at 7 pm at Osteria Verde?")
+    )
     user.sync_mail()
     user.apply_action("todo", user.get_card(message, account_id), due_at="2027-01-12T09:00:00Z")
 

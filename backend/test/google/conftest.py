@@ -35,4 +35,4 @@ def gmail(google, provider, mailbox):
 def deliver_messages(mailbox):
     """A function that delivers `count` unrelated messages and returns their ids."""
     content = build_email()
-    return lambda count: [mailbox.deliver(content).id for _ in range(count)]
+    return lambda count: [mailbox.deliver_message(content).id for _ in range(count)]

@@ -15,12 +15,14 @@ def names_by_id(mailbox):
     )
     sale = build_email(sender="Shop <news@shop.example>", subject="Sale", html="<p>Half price</p>")
     messages = {
-        "report": mailbox.deliver(report),
-        "sale": mailbox.deliver(
+        "report": mailbox.deliver_message(report),
+        "sale": mailbox.deliver_message(
             sale, ["INBOX", "CATEGORY_PROMOTIONS"], DEFAULT_DATE - timedelta(days=20)
         ),
-        "sent": mailbox.deliver(build_email(sender=mailbox.address, cc="li@x.example"), ["SENT"]),
-        "trashed": mailbox.deliver(build_email(), ["TRASH"]),
+        "sent": mailbox.deliver_message(
+            build_email(sender=mailbox.address, cc="li@x.example"), ["SENT"]
+        ),
+        "trashed": mailbox.deliver_message(build_email(), ["TRASH"]),
     }
     return {message.id: name for name, message in messages.items()}
 

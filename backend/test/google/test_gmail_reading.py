@@ -29,7 +29,7 @@ def test_query_too_long_for_a_url_is_sent(gmail, deliver_messages):
 
 def test_raw_message_is_returned_byte_for_byte(gmail, mailbox, clock):
     content = b"Subject: a\x00b\r\n\r\nTom &amp; Jerry <3 \xff\r\n"
-    message_id = mailbox.deliver(content).id
+    message_id = mailbox.deliver_message(content).id
 
     [message] = gmail.get_messages([message_id], MessageFormat.RAW).messages
 
@@ -37,7 +37,7 @@ def test_raw_message_is_returned_byte_for_byte(gmail, mailbox, clock):
 
 
 def test_snippet_has_its_entities_decoded(gmail, mailbox):
-    message_id = mailbox.deliver(build_email(text="Tom & Jerry's <3")).id
+    message_id = mailbox.deliver_message(build_email(text="Tom & Jerry's <3")).id
 
     [message] = gmail.get_messages([message_id], MessageFormat.METADATA).messages
 
@@ -46,7 +46,7 @@ def test_snippet_has_its_entities_decoded(gmail, mailbox):
 
 def test_metadata_headers_parse_like_the_raw_message(gmail, mailbox):
     content = build_email(sender='"Müller, Jörg" <jorg@example.com>', subject="会議の予定 für März")
-    message_id = mailbox.deliver(content).id
+    message_id = mailbox.deliver_message(content).id
 
     [message] = gmail.get_messages([message_id], MessageFormat.METADATA).messages
 
@@ -55,7 +55,7 @@ def test_metadata_headers_parse_like_the_raw_message(gmail, mailbox):
 
 
 def test_line_break_in_a_decoded_header_forges_no_header(gmail, mailbox):
-    message_id = mailbox.deliver(b"Subject: =?utf-8?q?Hi=0D=0AFrom:_boss?=\r\n\r\n").id
+    message_id = mailbox.deliver_message(b"Subject: =?utf-8?q?Hi=0D=0AFrom:_boss?=\r\n\r\n").id
 
     [message] = gmail.get_messages([message_id], MessageFormat.METADATA).messages
 
@@ -115,8 +115,8 @@ def test_failed_outer_batch_request_is_transient(gmail, mailbox, deliver_message
 
 
 def test_thread_is_returned_oldest_first(gmail, mailbox, clock):
-    newer = mailbox.deliver(build_email())
-    older = mailbox.deliver(
+    newer = mailbox.deliver_message(build_email())
+    older = mailbox.deliver_message(
         build_email(), received_at=clock.get_now() - timedelta(days=1), thread_id=newer.thread_id
     )
 
@@ -130,7 +130,7 @@ def test_unknown_thread_is_not_found(gmail):
 
 def test_history_reports_each_kind_of_change_in_order(gmail, mailbox):
     history_id = gmail.get_history_id()
-    message_id = mailbox.deliver(build_email()).id
+    message_id = mailbox.deliver_message(build_email()).id
     mailbox.modify_labels(message_id, add=["STARRED"], remove=["UNREAD"])
     mailbox.delete_message(message_id)
 
@@ -169,8 +169,8 @@ def test_expired_history_id_is_reported(gmail, mailbox):
 
 
 def test_written_addresses_are_found_in_sent_mail(gmail, mailbox):
-    mailbox.deliver(build_email(to="joann@example.com"), labels=["SENT"])
-    mailbox.deliver(build_email(to="maya@example.com"))
+    mailbox.deliver_message(build_email(to="joann@example.com"), labels=["SENT"])
+    mailbox.deliver_message(build_email(to="maya@example.com"))
 
     addresses = ["joann@example.com", "ann@example.com", "maya@example.com"]
 
@@ -178,7 +178,7 @@ def test_written_addresses_are_found_in_sent_mail(gmail, mailbox):
 
 
 def test_address_with_search_operators_is_not_searched(gmail, mailbox):
-    mailbox.deliver(build_email(), labels=["SENT"])
+    mailbox.deliver_message(build_email(), labels=["SENT"])
 
     assert gmail.find_written_addresses(["x@example.com OR in:sent"]) == set()
 

@@ -45,7 +45,9 @@ def test_modify_raises_when_one_message_stays_unchanged(gmail, mailbox, deliver_
 
 
 def test_reply_joins_its_thread(gmail, mailbox):
-    original = mailbox.deliver(build_email(subject="Plan", headers={"Message-ID": "<1@example>"}))
+    original = mailbox.deliver_message(
+        build_email(subject="Plan", headers={"Message-ID": "<1@example>"})
+    )
     reply = build_email(subject="Re: Plan", in_reply_to="<1@example>")
 
     assert gmail.send_message(reply, original.thread_id).thread_id == original.thread_id
@@ -79,7 +81,7 @@ def test_aliases_include_the_primary_address(google, provider):
 def test_trash_filter_trashes_future_mail(gmail, mailbox):
     gmail.create_trash_filter(SENDER)
 
-    assert mailbox.deliver(build_email(sender=SENDER)).labels == {"TRASH", "UNREAD"}
+    assert mailbox.deliver_message(build_email(sender=SENDER)).labels == {"TRASH", "UNREAD"}
 
 
 def test_duplicate_filter_returns_the_existing_id(gmail):

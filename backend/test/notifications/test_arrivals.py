@@ -92,8 +92,8 @@ def test_mail_from_a_disconnected_period_causes_no_notification(user, clock):
 
 
 def test_mail_that_predates_the_first_sync_causes_no_notification(server, mailbox):
-    mailbox.deliver(build_email(subject="Score 1.0"))
-    mailbox.deliver(build_email(**CODE_EMAIL))
+    mailbox.deliver_message(build_email(subject="Score 1.0"))
+    mailbox.deliver_message(build_email(**CODE_EMAIL))
 
     user = server.sign_in(mailbox.address)
     server.run_jobs()
@@ -103,7 +103,7 @@ def test_mail_that_predates_the_first_sync_causes_no_notification(server, mailbo
 
 
 def test_resync_causes_no_notification(user):
-    user.mailbox.deliver(build_email(subject="Score 1.0"))
+    user.mailbox.deliver_message(build_email(subject="Score 1.0"))
     user.mailbox.expire_history()
 
     user.sync_mail()

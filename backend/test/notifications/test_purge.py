@@ -92,7 +92,7 @@ def test_purge_covers_a_message_deleted_in_gmail(user, server, context):
 
 
 def test_code_that_is_expired_when_first_fetched_is_never_stored(user, context, clock):
-    message = user.mailbox.deliver(
+    message = user.mailbox.deliver_message(
         build_email(**CODE_EMAIL), received_at=clock.get_now() - timedelta(days=30)
     )
 
@@ -102,7 +102,7 @@ def test_code_that_is_expired_when_first_fetched_is_never_stored(user, context, 
 
 
 def test_fetching_the_body_after_the_purge_does_not_restore_the_code(user, context, clock):
-    message = user.mailbox.deliver(
+    message = user.mailbox.deliver_message(
         build_email(**CODE_EMAIL, html=SPLIT_CODE_HTML),
         received_at=clock.get_now() - timedelta(days=30),
     )

@@ -144,7 +144,7 @@ def test_cancelled_plan_cannot_be_added(user, plan_id, receive_booking):
 
 def test_account_without_the_calendar_scope_is_told_so(server, google):
     mailbox = google.add_mailbox("kim@example.com")
-    mailbox.deliver(build_email(html=build_markup(LATER_FLIGHT)))
+    mailbox.deliver_message(build_email(html=build_markup(LATER_FLIGHT)))
     user = server.sign_in(mailbox.address, scopes=["openid", GMAIL_MODIFY_SCOPE])
     server.run_jobs()
     [card] = user.get_stack_cards()

@@ -201,7 +201,7 @@ def test_malformed_invite_still_shows_its_email(user):
 def test_invite_to_an_alias_is_imported_and_answered_from_the_alias(server, google):
     mailbox = google.add_mailbox("sam@example.org", aliases=["team@work.example"])
     invite = build_calendar_attachment(build_calendar(attendee="team@work.example"))
-    mailbox.deliver(build_email(to="team@work.example", attachments=[invite]))
+    mailbox.deliver_message(build_email(to="team@work.example", attachments=[invite]))
     user = server.sign_in(mailbox.address)
     server.run_jobs()
 

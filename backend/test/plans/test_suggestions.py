@@ -193,7 +193,7 @@ def test_suggestion_leaves_the_list_with_its_trashed_mail(user, receive_booking,
 
 
 def test_booking_in_spam_is_not_suggested(user, list_plans):
-    user.mailbox.deliver(build_email(html=build_markup(LATER_FLIGHT)), {"SPAM"})
+    user.mailbox.deliver_message(build_email(html=build_markup(LATER_FLIGHT)), {"SPAM"})
 
     user.sync_mail()
 

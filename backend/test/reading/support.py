@@ -12,9 +12,9 @@ def deliver_thread(mailbox, message_count):
         content = build_email(text=f"Step {index} of the plan is on schedule.")
         received_at = mailbox.clock.get_now() - timedelta(days=30) + timedelta(minutes=index)
         thread_id = messages[0].thread_id if messages else None
-        messages.append(mailbox.deliver(content, (), received_at, thread_id))
+        messages.append(mailbox.deliver_message(content, (), received_at, thread_id))
     content = build_email(text="Can you approve the plan?")
-    return [*messages, mailbox.deliver(content, thread_id=messages[0].thread_id)]
+    return [*messages, mailbox.deliver_message(content, thread_id=messages[0].thread_id)]
 
 
 def sign_in(server, mailbox):

@@ -91,9 +91,9 @@ def test_login_code_never_reaches_the_summary(server, mailbox, model):
 
 def test_bodies_too_large_for_one_batch_are_still_summarized(server, mailbox, monkeypatch):
     content = build_email(attachments=[build_attachment(content=bytes(60_000))])
-    thread_id = mailbox.deliver(content).thread_id
+    thread_id = mailbox.deliver_message(content).thread_id
     for _ in range(3):
-        mailbox.deliver(content, thread_id=thread_id)
+        mailbox.deliver_message(content, thread_id=thread_id)
     user = server.sign_in(mailbox.address)
     server.run_jobs()
     monkeypatch.setattr(executor, "MAX_BATCH_RESPONSE_BYTES", 50_000)

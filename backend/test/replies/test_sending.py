@@ -104,7 +104,7 @@ def test_mail_that_arrived_before_a_queued_reply_stays_in_the_stack(user, clock,
 def test_mail_that_is_synced_after_a_queued_reply_enters_the_stack(user, mailbox, clock, send):
     message = user.receive_email()
     clock.advance_time(timedelta(minutes=1))
-    newer_message = mailbox.deliver(build_email(), thread_id=message.thread_id)
+    newer_message = mailbox.deliver_message(build_email(), thread_id=message.thread_id)
     clock.advance_time(timedelta(minutes=1))
 
     send(message)

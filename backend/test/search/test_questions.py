@@ -200,7 +200,7 @@ def test_removed_account_leaves_no_text_behind(server, user, google, context, ad
     mailbox = google.add_mailbox("alex@home.example")
     account_id = server.link_account(user, mailbox.address)
     set_follow_up(user, ask_question(user, QUESTION))
-    mailbox.deliver(build_email(**RENT_EMAIL))
+    mailbox.deliver_message(build_email(**RENT_EMAIL))
     advance_minutes(10)
     assert "$2,450" in read_search_tables(context)
 

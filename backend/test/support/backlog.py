@@ -28,7 +28,7 @@ def deliver_old_emails(
     content = build_email(**{"to": mailbox.address, **fields})
     received_at = mailbox.clock.get_now() - age
     return [
-        mailbox.deliver(content, labels, received_at - timedelta(minutes=index), thread_id)
+        mailbox.deliver_message(content, labels, received_at - timedelta(minutes=index), thread_id)
         for index in range(count)
     ]
 

@@ -33,4 +33,4 @@ def list_subjects(matches: list[Json]) -> list[str]:
 def archive_old_email(mailbox: Mailbox, age_days: int = 200, **fields: Json) -> StoredMessage:
     """Add mail that stays out of the cache, as long as no poll follows."""
     received_at = mailbox.clock.get_now() - timedelta(days=age_days)
-    return mailbox.deliver(build_email(**fields), (), received_at)
+    return mailbox.deliver_message(build_email(**fields), (), received_at)

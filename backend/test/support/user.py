@@ -68,7 +68,7 @@ class SignedInUser:
     ) -> StoredMessage:
         """Deliver `build_email(**fields)` to the mailbox, and sync."""
         content = build_email(**{"to": self.mailbox.address, **fields})
-        message = self.mailbox.deliver(content, labels, received_at, thread_id)
+        message = self.mailbox.deliver_message(content, labels, received_at, thread_id)
         self.sync_mail()
         return message
 

@@ -18,7 +18,7 @@ def google(clock):
 
 def deliver_messages(mailbox, count):
     for index in range(count):
-        mailbox.deliver(build_email(subject=f"Message {index}"))
+        mailbox.deliver_message(build_email(subject=f"Message {index}"))
 
 
 def sign_in_and_sync(server, mailbox):
@@ -33,9 +33,9 @@ def get_fetch_formats(mailbox):
 
 def test_stack_holds_the_last_14_days_of_the_inbox(server, mailbox, clock):
     now = clock.get_now()
-    mailbox.deliver(build_email(subject="Recent"), received_at=now - timedelta(days=13))
-    mailbox.deliver(build_email(subject="Old"), received_at=now - timedelta(days=15))
-    mailbox.deliver(build_email(subject="Archived"), labels=set())
+    mailbox.deliver_message(build_email(subject="Recent"), received_at=now - timedelta(days=13))
+    mailbox.deliver_message(build_email(subject="Old"), received_at=now - timedelta(days=15))
+    mailbox.deliver_message(build_email(subject="Archived"), labels=set())
 
     user = sign_in_and_sync(server, mailbox)
 
@@ -44,7 +44,7 @@ def test_stack_holds_the_last_14_days_of_the_inbox(server, mailbox, clock):
 
 def test_first_batch_holds_important_mail_before_newer_mail(server, mailbox, clock):
     yesterday = clock.get_now() - timedelta(days=1)
-    mailbox.deliver(build_email(subject="Contract"), {"INBOX", "IMPORTANT"}, yesterday)
+    mailbox.deliver_message(build_email(subject="Contract"), {"INBOX", "IMPORTANT"}, yesterday)
     deliver_messages(mailbox, 40)
     user = server.sign_in(mailbox.address)
 
@@ -85,7 +85,7 @@ def test_arrival_is_fetched_while_the_quota_holds_the_sync_back(server, mailbox)
 
 
 def test_promotion_is_read_without_its_body(server, mailbox):
-    mailbox.deliver(build_email(subject="Winter sale"), PROMOTION_LABELS)
+    mailbox.deliver_message(build_email(subject="Winter sale"), PROMOTION_LABELS)
 
     sign_in_and_sync(server, mailbox)
 
@@ -93,7 +93,7 @@ def test_promotion_is_read_without_its_body(server, mailbox):
 
 
 def test_promotion_that_suggests_a_booking_is_read_with_its_body(server, mailbox):
-    mailbox.deliver(build_email(subject="Your booking is confirmed"), PROMOTION_LABELS)
+    mailbox.deliver_message(build_email(subject="Your booking is confirmed"), PROMOTION_LABELS)
 
     sign_in_and_sync(server, mailbox)
 
@@ -101,8 +101,10 @@ def test_promotion_that_suggests_a_booking_is_read_with_its_body(server, mailbox
 
 
 def test_answered_thread_is_not_in_the_stack(server, mailbox):
-    question = mailbox.deliver(build_email())
-    mailbox.deliver(build_email(sender=mailbox.address), {"SENT"}, thread_id=question.thread_id)
+    question = mailbox.deliver_message(build_email())
+    mailbox.deliver_message(
+        build_email(sender=mailbox.address), {"SENT"}, thread_id=question.thread_id
+    )
 
     user = sign_in_and_sync(server, mailbox)
 
@@ -111,8 +113,10 @@ def test_answered_thread_is_not_in_the_stack(server, mailbox):
 
 def test_correspondent_is_recognised_from_old_sent_mail(server, mailbox, clock):
     last_year = clock.get_now() - timedelta(days=365)
-    mailbox.deliver(build_email(sender=mailbox.address, to="maya@example.com"), {"SENT"}, last_year)
-    mailbox.deliver(build_email(sender="Maya <MAYA@Example.com>"))
+    mailbox.deliver_message(
+        build_email(sender=mailbox.address, to="maya@example.com"), {"SENT"}, last_year
+    )
+    mailbox.deliver_message(build_email(sender="Maya <MAYA@Example.com>"))
 
     user = sign_in_and_sync(server, mailbox)
 

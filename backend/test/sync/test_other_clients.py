@@ -66,7 +66,7 @@ def test_done_mail_moved_back_to_the_inbox_returns(user):
 
 
 def test_uncached_mail_moved_out_of_spam_enters_the_stack(user):
-    message = user.mailbox.deliver(build_email(subject="Not spam"), {"SPAM"})
+    message = user.mailbox.deliver_message(build_email(subject="Not spam"), {"SPAM"})
     user.sync_mail()
 
     user.mailbox.modify_labels(message.id, add=["INBOX"], remove=["SPAM"])
@@ -89,7 +89,7 @@ def test_draft_that_is_sent_under_its_own_id_answers_the_thread(user):
 
 @pytest.mark.parametrize("is_deleted", [False, True], ids=["archived", "deleted"])
 def test_mass_change_runs_fewer_statements_than_it_has_messages(user, is_deleted):
-    messages = [user.mailbox.deliver(build_email()) for _ in range(60)]
+    messages = [user.mailbox.deliver_message(build_email()) for _ in range(60)]
     user.sync_mail()
     for message in messages:
         if is_deleted:

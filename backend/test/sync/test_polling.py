@@ -12,7 +12,7 @@ from topcard.leases import LEASE_DURATION
 
 
 def test_connected_user_is_polled_after_10_seconds(user, server, clock):
-    user.mailbox.deliver(build_email(subject="New"))
+    user.mailbox.deliver_message(build_email(subject="New"))
 
     clock.advance_time(timedelta(seconds=10))
     server.run_jobs()
@@ -41,7 +41,7 @@ def test_message_after_an_empty_history_page_is_imported(user):
 
 
 def test_message_that_returns_404_does_not_block_the_next(user):
-    missing = user.mailbox.deliver(build_email(subject="Missing"))
+    missing = user.mailbox.deliver_message(build_email(subject="Missing"))
     user.mailbox.inject_fault("messages.get", 404, resource_id=missing.id, count=None)
 
     user.receive_email(subject="Present")
@@ -50,7 +50,7 @@ def test_message_that_returns_404_does_not_block_the_next(user):
 
 
 def test_message_that_returns_404_is_not_fetched_again(user):
-    missing = user.mailbox.deliver(build_email())
+    missing = user.mailbox.deliver_message(build_email())
     user.mailbox.inject_fault("messages.get", 404, resource_id=missing.id, count=None)
     user.sync_mail()
 
@@ -60,7 +60,7 @@ def test_message_that_returns_404_is_not_fetched_again(user):
 
 
 def test_rate_limited_batch_parts_are_imported_and_the_account_stays_active(user):
-    messages = [user.mailbox.deliver(build_email()) for _ in range(25)]
+    messages = [user.mailbox.deliver_message(build_email()) for _ in range(25)]
     for message in messages[:3]:
         user.mailbox.inject_fault("messages.get", 429, resource_id=message.id)
 
@@ -72,7 +72,7 @@ def test_rate_limited_batch_parts_are_imported_and_the_account_stays_active(user
 
 
 def test_message_that_keeps_failing_is_imported_once_gmail_recovers(user, server, clock):
-    message = user.mailbox.deliver(build_email(subject="Delayed"))
+    message = user.mailbox.deliver_message(build_email(subject="Delayed"))
     user.mailbox.inject_fault("messages.get", 500, resource_id=message.id, count=None)
     user.sync_mail()
     user.mailbox.clear_faults()
@@ -84,7 +84,9 @@ def test_message_that_keeps_failing_is_imported_once_gmail_recovers(user, server
 
 
 def test_subject_with_a_nul_byte_is_imported_with_the_next_message(user):
-    user.mailbox.deliver(b"From: a@example.com\r\nSubject: =?utf-8?q?Bad=00byte?=\r\n\r\nHello.")
+    user.mailbox.deliver_message(
+        b"From: a@example.com\r\nSubject: =?utf-8?q?Bad=00byte?=\r\n\r\nHello."
+    )
 
     user.receive_email(subject="Normal")
 
@@ -96,7 +98,7 @@ def test_unreadable_message_becomes_a_card_from_its_headers(user):
         b'Content-Type: multipart/mixed; boundary="b%d"\r\n\r\n--b%d\r\n' % (depth, depth)
         for depth in range(200)
     )
-    user.mailbox.deliver(b"From: a@example.com\r\nSubject: Deep\r\n" + nested_parts)
+    user.mailbox.deliver_message(b"From: a@example.com\r\nSubject: Deep\r\n" + nested_parts)
 
     user.sync_mail()
 
@@ -106,7 +108,9 @@ def test_unreadable_message_becomes_a_card_from_its_headers(user):
 
 def test_sender_address_too_long_for_an_index_does_not_block_the_next_message(user):
     local_part = "".join(f"{index * 7919:x}" for index in range(3000))
-    user.mailbox.deliver(f"From: {local_part}@example.com\r\nSubject: Long\r\n\r\nHi.".encode())
+    user.mailbox.deliver_message(
+        f"From: {local_part}@example.com\r\nSubject: Long\r\n\r\nHi.".encode()
+    )
 
     user.receive_email(subject="Normal")
 
@@ -164,7 +168,9 @@ def test_deadlock_while_storing_does_not_blank_the_message(user, server, clock):
 def test_large_messages_are_imported_one_at_a_time(user, monkeypatch):
     monkeypatch.setattr(executor, "MAX_BATCH_RESPONSE_BYTES", 50_000)
     for _ in range(3):
-        user.mailbox.deliver(build_email(attachments=[build_attachment(content=bytes(60_000))]))
+        user.mailbox.deliver_message(
+            build_email(attachments=[build_attachment(content=bytes(60_000))])
+        )
 
     user.sync_mail()
 

@@ -32,7 +32,7 @@ def test_cursor_is_read_before_listing(user):
 
 
 def test_missed_mail_is_imported(user):
-    user.mailbox.deliver(build_email(subject="Missed"))
+    user.mailbox.deliver_message(build_email(subject="Missed"))
 
     expire_cursor_and_sync(user)
 
@@ -70,7 +70,7 @@ def test_triage_state_is_kept(user):
 def test_old_mail_that_was_never_cached_is_not_listed(server, mailbox, clock):
     content = build_email()
     for _ in range(1100):
-        mailbox.deliver(content, received_at=clock.get_now() - timedelta(days=400))
+        mailbox.deliver_message(content, received_at=clock.get_now() - timedelta(days=400))
     user = server.sign_in(mailbox.address)
     server.run_jobs()
 
@@ -82,7 +82,9 @@ def test_old_mail_that_was_never_cached_is_not_listed(server, mailbox, clock):
 @pytest.mark.parametrize("old_count", [3, MAX_REFETCHED_OLD_COUNT + 3])
 def test_missed_archiving_of_old_cached_mail_is_applied(user, clock, old_count):
     oldest, *_, newest = [
-        user.mailbox.deliver(build_email(), received_at=clock.get_now() - timedelta(days=400 - day))
+        user.mailbox.deliver_message(
+            build_email(), received_at=clock.get_now() - timedelta(days=400 - day)
+        )
         for day in range(old_count)
     ]
     user.sync_mail()

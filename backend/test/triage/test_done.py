@@ -45,8 +45,8 @@ def test_done_leaves_a_message_newer_than_the_displayed_one(user):
 
 
 def test_done_archives_earlier_messages_that_were_never_cached(server, mailbox, clock):
-    old = mailbox.deliver(build_email(), received_at=clock.get_now() - timedelta(days=40))
-    recent = mailbox.deliver(build_email(), thread_id=old.thread_id)
+    old = mailbox.deliver_message(build_email(), received_at=clock.get_now() - timedelta(days=40))
+    recent = mailbox.deliver_message(build_email(), thread_id=old.thread_id)
     user = server.sign_in(mailbox.address)
     server.run_jobs()
 
@@ -127,12 +127,12 @@ def test_intermittent_precondition_failure_can_be_retried(user):
 
 
 def test_done_during_the_fetch_of_its_batch_is_not_reverted(user, google):
-    code = user.mailbox.deliver(
+    code = user.mailbox.deliver_message(
         build_email(
             to=user.mailbox.address, headers={"Auto-Submitted": "auto-generated"}, **CODE_EMAIL
         )
     )
-    user.mailbox.deliver(build_email(sender="unknown@example.net"))
+    user.mailbox.deliver_message(build_email(sender="unknown@example.net"))
     # The code is stored first. The look-up of the unknown sender is the second batch request.
     google.run_before_request(
         "/batch",

@@ -6,7 +6,7 @@ from test.factories.mail import build_email
 def deliver_daily_messages(mailbox, clock, count, prefix="Day"):
     for day in range(count):
         received_at = clock.get_now() - timedelta(days=day, hours=1)
-        mailbox.deliver(build_email(subject=f"{prefix} {day}"), received_at=received_at)
+        mailbox.deliver_message(build_email(subject=f"{prefix} {day}"), received_at=received_at)
 
 
 def read_whole_list(user, **parameters):
@@ -43,7 +43,7 @@ def test_list_merges_accounts_newest_first(user, server, google, clock):
 
 def test_list_pages_through_messages_of_one_instant(server, mailbox, clock):
     for _ in range(70):
-        mailbox.deliver(build_email(), received_at=clock.get_now() - timedelta(days=30))
+        mailbox.deliver_message(build_email(), received_at=clock.get_now() - timedelta(days=30))
     user = server.sign_in(mailbox.address)
     server.run_jobs()
 
@@ -51,7 +51,7 @@ def test_list_pages_through_messages_of_one_instant(server, mailbox, clock):
 
 
 def test_list_filters_by_account(user, server, google):
-    google.add_mailbox("alex@work.example").deliver(build_email(subject="Work"))
+    google.add_mailbox("alex@work.example").deliver_message(build_email(subject="Work"))
     account_id = server.link_account(user, "alex@work.example")
     user.receive_email(subject="Personal")
 

@@ -17,7 +17,9 @@ def list_card_references(user):
 @pytest.fixture
 def many_cards(user):
     for index in range(CARD_COUNT):
-        user.mailbox.deliver(build_email(sender=f"news@shop{index}.example"), PROMOTION_LABELS)
+        user.mailbox.deliver_message(
+            build_email(sender=f"news@shop{index}.example"), PROMOTION_LABELS
+        )
     user.sync_mail()
     return list_card_references(user)
 
@@ -29,7 +31,7 @@ def mailboxes_by_account_id(server, user, google):
     work_account_id = server.link_account(user, work_mailbox.address)
     mailboxes = {user.account_id: user.mailbox, work_account_id: work_mailbox}
     for mailbox in mailboxes.values():
-        mailbox.deliver(build_email(), PROMOTION_LABELS)
+        mailbox.deliver_message(build_email(), PROMOTION_LABELS)
     user.sync_mail()
     return mailboxes
 
@@ -52,8 +54,8 @@ def test_undo_runs_fewer_statements_than_it_has_cards(user, many_cards):
 
 def test_clearing_reads_no_thread_that_the_sync_has_cached_from_its_start(server, mailbox):
     for _ in range(2):
-        first = mailbox.deliver(build_email(), PROMOTION_LABELS)
-        mailbox.deliver(build_email(), PROMOTION_LABELS, thread_id=first.thread_id)
+        first = mailbox.deliver_message(build_email(), PROMOTION_LABELS)
+        mailbox.deliver_message(build_email(), PROMOTION_LABELS, thread_id=first.thread_id)
     user = server.sign_in(mailbox.address)
     server.run_jobs()
 

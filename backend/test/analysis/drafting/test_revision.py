@@ -16,19 +16,19 @@ def build_draft(body):
 DRAFT = build_draft("Thursday at 3 works, and I'll book a room.\n\nCan you bring the slides?")
 
 
-def revise(instruction, draft=DRAFT):
+def get_revised_text(instruction, draft=DRAFT):
     return revise_draft(draft, instruction, CONTEXT).text
 
 
 def test_shorter_drops_padding_and_keeps_the_facts():
     draft = build_draft("Hope you're well. I just wanted to say that I am really busy on Monday.")
 
-    assert revise("make it shorter", draft) == build_draft("I'm busy on Monday.")
+    assert get_revised_text("make it shorter", draft) == build_draft("I'm busy on Monday.")
 
 
 def test_shorter_drops_the_closing_of_a_concise_draft():
     assert (
-        revise("shorter please", build_draft("Monday works."))
+        get_revised_text("shorter please", build_draft("Monday works."))
         == "Hi Priya,\n\nMonday works.\n\nSam"
     )
 
@@ -38,16 +38,16 @@ def test_shortest_draft_reports_nothing_to_change():
 
 
 def test_formal_changes_frame_contractions_and_requests():
-    assert revise("can you make it a bit more formal") == (
+    assert get_revised_text("can you make it a bit more formal") == (
         "Dear Priya,\n\nThursday at 3 works, and I will book a room.\n\n"
         "Could you please bring the slides?\n\nKind regards,\nSam Reyes"
     )
 
 
 def test_friendlier_adds_warmth():
-    assert revise("friendlier", "Dear Priya,\n\nI will be there.\n\nKind regards,\nSam Reyes") == (
-        "Hi Priya,\n\nHope you're doing well! I'll be there.\n\nThanks so much,\nSam"
-    )
+    assert get_revised_text(
+        "friendlier", "Dear Priya,\n\nI will be there.\n\nKind regards,\nSam Reyes"
+    ) == ("Hi Priya,\n\nHope you're doing well! I'll be there.\n\nThanks so much,\nSam")
 
 
 @pytest.mark.parametrize(
@@ -60,11 +60,11 @@ def test_friendlier_adds_warmth():
     ],
 )
 def test_addition_goes_before_the_sign_off(instruction, addition):
-    assert revise(instruction, build_draft("Yes.")) == build_draft(f"Yes.\n\n{addition}")
+    assert get_revised_text(instruction, build_draft("Yes.")) == build_draft(f"Yes.\n\n{addition}")
 
 
 def test_addition_can_go_first():
-    revised = revise("add sorry for the delay at the beginning", build_draft("Yes."))
+    revised = get_revised_text("add sorry for the delay at the beginning", build_draft("Yes."))
 
     assert revised == build_draft("Sorry for the delay.\n\nYes.")
 
@@ -80,7 +80,7 @@ def test_addition_can_go_first():
     ],
 )
 def test_removal_takes_only_the_named_part(instruction, expected_body):
-    assert revise(instruction) == build_draft(expected_body)
+    assert get_revised_text(instruction) == build_draft(expected_body)
 
 
 @pytest.mark.parametrize(
@@ -98,12 +98,13 @@ def test_removal_takes_only_the_named_part(instruction, expected_body):
     ],
 )
 def test_replacement_changes_only_the_named_text(instruction, old, new):
-    assert revise(instruction) == DRAFT.replace(old, new)
+    assert get_revised_text(instruction) == DRAFT.replace(old, new)
 
 
 def test_time_is_told_apart_from_other_numbers():
     assert (
-        revise("change the time to 3 pm", "See you at 2 in room 4.") == "See you at 3 pm in room 4."
+        get_revised_text("change the time to 3 pm", "See you at 2 in room 4.")
+        == "See you at 3 pm in room 4."
     )
 
 
@@ -121,7 +122,7 @@ def test_time_is_told_apart_from_other_numbers():
 def test_new_value_replaces_the_value_of_its_kind(instruction, old, new):
     draft = "The visit is on Monday at 3 pm. The deposit is $3.50."
 
-    assert revise(instruction, draft) == draft.replace(old, new)
+    assert get_revised_text(instruction, draft) == draft.replace(old, new)
 
 
 @pytest.mark.parametrize(
@@ -134,19 +135,21 @@ def test_new_value_replaces_the_value_of_its_kind(instruction, old, new):
     ],
 )
 def test_removal_leaves_whole_sentences(instruction, draft, expected):
-    assert revise(instruction, draft) == expected
+    assert get_revised_text(instruction, draft) == expected
 
 
 def test_formal_keeps_the_literal_sense_of_an_idiom():
-    assert "I cannot make it cheaper." in revise("more formal", "I can't make it cheaper.")
+    assert "I cannot make it cheaper." in get_revised_text(
+        "more formal", "I can't make it cheaper."
+    )
 
 
 def test_thanks_can_be_the_text_to_remove():
-    assert revise("drop the thanks", "Thanks for the update. I agree.") == "I agree."
+    assert get_revised_text("drop the thanks", "Thanks for the update. I agree.") == "I agree."
 
 
 def test_two_instructions_are_applied_in_order():
-    revised = revise("change thursday to friday and remove the question")
+    revised = get_revised_text("change thursday to friday and remove the question")
 
     assert revised == build_draft("Friday at 3 works, and I'll book a room.")
 

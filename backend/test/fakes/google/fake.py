@@ -24,7 +24,7 @@ class FakeGoogle:
 
         with FakeGoogle(clock) as google:
             mailbox = google.add_mailbox("ada@example.com", "Ada Lovelace")
-            message = mailbox.deliver(content)
+            message = mailbox.deliver_message(content)
             provider = google.create_provider("http://testserver/auth/callback")
             gmail = provider.get_gmail_client(google.issue_refresh_token(mailbox.address))
             gmail.modify_labels([message.id], remove=["INBOX"])

@@ -57,7 +57,7 @@ class Mailbox:
     def spent_quota_units(self) -> int:
         return self.traffic.spent_quota_units
 
-    def deliver(
+    def deliver_message(
         self,
         content: bytes,
         labels: Collection[str] = NEW_MAIL_LABELS,

@@ -88,7 +88,7 @@ class Simulation:
         mailbox = self._google.mailboxes[address]
         request = EmailRequest.model_validate(email)
         content = build_content(request, mailbox, self._clock.get_now())
-        return mailbox.deliver(content, request.labels, thread_id=request.thread_id).id
+        return mailbox.deliver_message(content, request.labels, thread_id=request.thread_id).id
 
     def add_event(self, address: str, event: Json) -> None:
         self._google.mailboxes[address].calendar.store_event(event)

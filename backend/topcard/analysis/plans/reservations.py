@@ -105,18 +105,18 @@ def _parse_time(text: str, place_zone: ZoneInfo | None, default_zone: ZoneInfo) 
     return convert_to_iana_zone(stated_moment, default_zone)
 
 
-def _format_address(place: Item) -> str:
-    address = place.get_item("address")
+def _format_address(location: Item) -> str:
+    address = location.get_item("address")
     street = address.get_text("streetAddress", "name")
-    return join_present(", ", street, _get_city(place))
+    return join_present(", ", street, _get_city(location))
 
 
-def _format_place(place: Item) -> str:
-    return join_present(", ", place.get_text("name"), _format_address(place))
+def _format_location(location: Item) -> str:
+    return join_present(", ", location.get_text("name"), _format_address(location))
 
 
-def _get_city(place: Item) -> str:
-    return place.get_item("address").get_text("addressLocality")
+def _get_city(location: Item) -> str:
+    return location.get_item("address").get_text("addressLocality")
 
 
 def _read_flight(_reservation: Item, flight: Item) -> _Details:
@@ -163,7 +163,7 @@ def _read_journey(reservation: Item, trip: Item) -> _Details:
         title=format_journey_title(category, origin_name, destination_name),
         start_text=trip.get_text("departureTime"),
         end_text=trip.get_text("arrivalTime"),
-        location=_format_place(origin),
+        location=_format_location(origin),
         leg=f"{origin_name}-{destination_name}",
         start_city=_get_city(origin),
         end_city=_get_city(destination),
@@ -199,7 +199,7 @@ def _read_ticket(_reservation: Item, event: Item) -> _Details:
         title=event.get_text("name"),
         start_text=event.get_text("startDate"),
         end_text=event.get_text("endDate"),
-        location=_format_place(venue),
+        location=_format_location(venue),
         start_city=_get_city(venue),
     )
 
@@ -214,7 +214,7 @@ def _read_car(reservation: Item, service: Item) -> _Details:
         title=join_present(" from ", label, provider),
         start_text=reservation.get_text("pickupTime"),
         end_text=reservation.get_text("dropoffTime"),
-        location=_format_place(pickup),
+        location=_format_location(pickup),
         start_city=_get_city(pickup),
         end_city=_get_city(reservation.get_item("dropoffLocation")),
     )
